@@ -1,0 +1,1 @@
+"""The Bellnote API, worker and operator CLI."""
