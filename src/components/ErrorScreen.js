@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { createStylesHook } from "../theme";
+import { EmptyState } from "./EmptyState";
+
+/** The route error boundary's screen. It needs no provider, since a provider may be what failed. */
+export function ErrorScreen({ retry }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.screen}>
+      <EmptyState
+        icon="construct"
+        title={t("states.crashTitle")}
+        message={t("states.crashMessage")}
+        actionLabel={t("retry")}
+        actionIcon="refresh"
+        onAction={retry}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+}));

@@ -1,0 +1,60 @@
+import { View } from "react-native";
+
+import { createStylesHook, RADIUS, SPACING, TOUCH_TARGET } from "../theme";
+import { AppText } from "./AppText";
+import { playSelectionHaptic } from "./haptics";
+import { Touchable } from "./Touchable";
+
+/** A choice among two to four `options` ({value, label}), exposed as radio buttons. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+
+  function selectOption(option) {
+    playSelectionHaptic();
+    onChange(option.value);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            onPress={() => selectOption(option)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText weight="semibold" align="center" color={isSelected ? "text" : "textSecondary"}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const TRACK_PADDING = 3;
+
+const useStyles = createStylesHook(({ colors, tones, isLargeText }) => ({
+  track: {
+    flexDirection: "row",
+    flexWrap: isLargeText ? "wrap" : "nowrap",
+    padding: TRACK_PADDING,
+    borderRadius: RADIUS.control,
+    backgroundColor: tones.neutral.fill,
+  },
+  segment: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? "auto" : 0,
+    maxWidth: "100%",
+    minHeight: TOUCH_TARGET - 2 * TRACK_PADDING,
+    justifyContent: "center",
+    paddingHorizontal: isLargeText ? SPACING.sm : 2,
+    borderRadius: RADIUS.control - TRACK_PADDING,
+  },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
+}));

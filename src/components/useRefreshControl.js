@@ -1,0 +1,33 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useState } from "react";
+import { RefreshControl } from "react-native";
+
+import { useTheme } from "../theme";
+
+/** Returns a pull-to-refresh control that spins until the promise of `onRefresh` settles. */
+export function useRefreshControl(onRefresh) {
+  const { colors, tones } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    // An offline refetch stays pending until the connection returns, so it shows no spinner.
+    setIsRefreshing(onlineManager.isOnline());
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  if (!onRefresh) {
+    return undefined;
+  }
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.textSecondary}
+      colors={[tones.brand.solid]}
+    />
+  );
+}
