@@ -1,0 +1,65 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from bellnote.schemas import ApiModel
+
+
+class UploadKind(StrEnum):
+    IMAGE = "image"
+    PDF = "pdf"
+
+
+class UploadStatus(StrEnum):
+    QUEUED = "queued"
+    PROCESSING = "processing"
+    DONE = "done"
+    FAILED = "failed"
+
+
+class UploadStage(StrEnum):
+    READING = "reading"
+    WRITING = "writing"
+    FINISHED = "finished"
+
+
+class UploadFailure(StrEnum):
+    AI_UNAVAILABLE = "ai_unavailable"
+    AI_INVALID_OUTPUT = "ai_invalid_output"
+    AI_REFUSED = "ai_refused"
+    FILE_DAMAGED = "file_damaged"
+    NO_READABLE_PAGES = "no_readable_pages"
+    PROCESSING_FAILED = "processing_failed"
+
+
+class SkippedPageResponse(ApiModel):
+    page: int
+    reason: Literal["blank", "unreadable"]
+    detail: str | None = Field(description="An explanation in the student's language.")
+
+
+class UploadNoteResponse(ApiModel):
+    id: UUID
+    subject: str
+    unit: str
+    title: str
+
+
+class UploadResponse(ApiModel):
+    id: UUID
+    kind: UploadKind
+    file_name: str | None = Field(description="The first PDF's name; null for photos.")
+    subject: str | None
+    status: UploadStatus
+    stage: UploadStage = Field(description="The running stage, or the one that failed.")
+    pages: int
+    read_page_count: int
+    written_page_count: int
+    skipped_pages: list[SkippedPageResponse]
+    error: UploadFailure | None
+    note_ids: list[UUID]
+    notes: list[UploadNoteResponse]
+    created_at: datetime

@@ -1,0 +1,8 @@
+"""A rule-based stand-in for the model provider, used when no API key is set."""
+
+from bellnote.ai.client import AiClient
+from dev.fake_ai.notes import FakeNoteWriter
+
+
+def create_fake_ai_client() -> AiClient:
+    return AiClient(notes=FakeNoteWriter())

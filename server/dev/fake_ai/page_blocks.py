@@ -1,0 +1,151 @@
+"""Recovery of headings, lists, paragraphs and tables from a page's plain text."""
+
+import re
+from dataclasses import dataclass, field
+from typing import Literal
+
+from dev.fake_ai.ocr import UNREAD_LINE
+from dev.fake_ai.text import HANGUL
+
+BlockKind = Literal["chapter", "heading", "bullet", "sub_bullet", "step", "paragraph", "table"]
+
+PAGE_NUMBER = re.compile(r"^[-–\s]*\d+[-–\s]*$")
+RUNNING_LINE = re.compile(r"https?://|\t\d+\t.* |^\d+\s+[A-Z][A-Z -]+$")
+FOOTNOTE = re.compile(r"^(\d{1,2}\)) ")
+CHAPTER = re.compile(r"^([Ⅰ-Ⅻ]\.?\s|[IVX]+\.\s|(Chapter|Unit|Lesson)\s\w+|제?\s?\d+\s?(장|단원)\b)")
+BOX_MARKER = re.compile(r"^[❏❒□■▣◆◇]\s*")
+NUMBER_MARKER = re.compile(r"^(\d{1,2}[.)]\s+|\d{1,2}\t|[가나다라마바][.)]\s+|[①-⑳]\s*)")
+BULLET_MARKER = re.compile(r"^([❍○●◦•▪※★]\s*|[ㅇ*]+\s+|(?=Remarks?:))")
+SUB_BULLET_MARKER = re.compile(r"^(\u00ad|[-–·]\s+)")
+SENTENCE_END = re.compile(r"[.?!:][\"”’)]?$")
+PROSE_WORD = re.compile(
+    r"[가-힣]+|\b[A-Za-z][a-z]{2,}\b|\b(?:a|an|as|be|by|I|if|in|is|it|of|to|we)\b"
+)
+MAX_HEADING_WIDTH = 50
+FULL_LINE_RATIO = 0.7
+
+
+@dataclass
+class Block:
+    kind: BlockKind
+    text: str = ""
+    rows: list[list[str]] = field(default_factory=list)
+
+
+def parse_blocks(page_text: str) -> list[Block]:
+    lines = remove_footnotes(remove_running_lines(page_text.splitlines()))
+    full_width = FULL_LINE_RATIO * max((measure_width(line) for line in lines), default=0)
+    blocks: list[Block] = []
+    index = 0
+    while index < len(lines):
+        if rows := read_table(lines[index:]):
+            blocks.append(Block("table", rows=rows))
+            index += len(rows)
+            continue
+        line = lines[index]
+        is_open = index > 0 and blocks[-1].kind not in {"chapter", "heading", "table"}
+        is_wrapped = is_open and is_line_wrapped(lines[index - 1], full_width)
+        block = start_block(line, is_wrapped)
+        if block is None and is_open and (is_wrapped or not starts_sentence(line)):
+            blocks[-1].text = join_lines(blocks[-1].text, read_prose(line), page_text)
+        else:
+            blocks.append(block or Block("paragraph", read_prose(line)))
+        index += 1
+    return blocks
+
+
+def remove_running_lines(lines: list[str]) -> list[str]:
+    lines = [line.lstrip() for line in lines if line.strip()]
+    return [
+        line
+        for index, line in enumerate(lines)
+        if index not in {0, len(lines) - 1}
+        or not (PAGE_NUMBER.match(line) or RUNNING_LINE.search(line))
+    ]
+
+
+def remove_footnotes(lines: list[str]) -> list[str]:
+    while lines and (footnote := FOOTNOTE.match(lines[-1])):
+        reference = re.compile(rf"(?<=[^\W\d]){re.escape(footnote[1])}")
+        if not any(reference.search(line) for line in lines[:-1]):
+            break
+        lines = [reference.sub("", line) for line in lines[:-1]]
+    return lines
+
+
+def measure_width(line: str) -> int:
+    return len(line) + len(HANGUL.findall(line))
+
+
+def read_table(lines: list[str]) -> list[list[str]]:
+    """Return the leading rows that have equally many cells, or none if they are no table."""
+    rows: list[list[str]] = []
+    for line in lines:
+        cells = [cell.strip() for cell in line.split("\t")]
+        if len(rows) == 1 and len(cells) == len(rows[0]) + 1:
+            rows[0].insert(0, "")
+        if len(cells) < 2 or "=" in line or (rows and len(cells) != len(rows[0])):
+            break
+        rows.append(cells)
+    has_words = any(HANGUL.search(row[0]) or len(row[0]) > 3 for row in rows[1:])
+    return rows if has_words and not NUMBER_MARKER.match(lines[0]) else []
+
+
+def is_prose(line: str) -> bool:
+    word_length = sum(len(word) for word in PROSE_WORD.findall(line))
+    if "→" in line and "∞" not in line:
+        return word_length > 0
+    return line.count("\t") < 2 and word_length >= 0.3 * len(line.replace(" ", ""))
+
+
+def read_prose(line: str) -> str:
+    """Return the line, or for part of a formula the line between two `UNREAD_LINE` marks."""
+    line = line if is_prose(line) else f"{UNREAD_LINE}{line.strip(UNREAD_LINE)}{UNREAD_LINE}"
+    return line.replace("\t", " ")
+
+
+def is_line_wrapped(line: str, full_width: float) -> bool:
+    is_korean_sentence_end = HANGUL.search(line) and SENTENCE_END.search(line.strip())
+    return measure_width(line) >= full_width and not is_korean_sentence_end
+
+
+def starts_sentence(line: str) -> bool:
+    return is_prose(line) and not line[0].islower() and line[0] not in ",)"
+
+
+def is_title(text: str) -> bool:
+    text = text.strip()
+    return (
+        measure_width(text) <= MAX_HEADING_WIDTH
+        and not re.search(r"[.?!:;,-]$|[=→\t]|[다음함됨]$", text)
+        and bool(re.search(r"[가-힣]{2}|[A-Za-z]{4}", text))
+        and starts_sentence(text)
+    )
+
+
+def start_block(line: str, is_wrapped: bool) -> Block | None:
+    if CHAPTER.match(line) and measure_width(line) <= 2 * MAX_HEADING_WIDTH:
+        return Block("chapter", " ".join(line.split()))
+    if marker := BOX_MARKER.match(line):
+        text = line[marker.end() :].replace("\t", " ")
+        return Block("bullet", text) if " – " in text else Block("heading", text.strip())
+    if (marker := NUMBER_MARKER.match(line)) and is_prose(line):
+        text = line[marker.end() :].replace("\t", " ")
+        return Block("heading", text.strip()) if is_title(text) else Block("step", text)
+    if marker := BULLET_MARKER.match(line):
+        return Block("bullet", read_prose(line[marker.end() :]))
+    if (marker := SUB_BULLET_MARKER.match(line)) and is_prose(line):
+        return Block("sub_bullet", read_prose(line[marker.end() :]))
+    if is_title(line) and (line.istitle() or not is_wrapped):
+        return Block("heading", line.strip())
+    return None
+
+
+def join_lines(text: str, line: str, page_text: str) -> str:
+    if hyphenated := re.search(r"(\w+)-$", text):
+        is_compound = re.search(rf"\b{hyphenated[1]}-\w", page_text)
+        return (text if is_compound else text[:-1]) + line
+    # HWP breaks lines inside words, and keeps the space where a line ends between two words.
+    if " \n" in page_text and HANGUL.match(text[-1:]) and HANGUL.match(line):
+        return text + line
+    return f"{text.rstrip()} {line}"

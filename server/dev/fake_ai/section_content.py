@@ -1,0 +1,107 @@
+"""Body, flow and exam points of one section, from the blocks under its heading."""
+
+import re
+
+from dev.fake_ai.ocr import UNREAD_LINE
+from dev.fake_ai.page_blocks import Block
+from dev.fake_ai.text import is_korean, split_sentences
+
+UNREAD_RUN = re.compile(rf"(?:\s*{UNREAD_LINE}[^{UNREAD_LINE}]*{UNREAD_LINE})+")
+# A lone run of these characters is a whole formula; anything else lost its layout in extraction.
+PLAIN_FORMULA = re.compile(r"[A-Za-z0-9()|∩∪+ ]+\) ?= ?[A-Za-z0-9()|∩∪+ ]+")
+TEX_COMMANDS = {"∩": r"\cap", "∪": r"\cup"}
+LABEL = re.compile(r"^(?:\((?P<bracketed>[가-힣 ]{2,20})\) |(?P<term>[^.:=]{2,60}?)\s?(?: –|:) )")
+DEFINED_TERM = re.compile(r"^([가-힣A-Za-z0-9]+?(?: [가-힣]+?)?)(?=(?:이란|란|은|는) .*다\.$)")
+KEY_STATEMENT = re.compile(
+    r"known as|is called|is an? |defined|means|if and only|because|must"
+    r"|이란 |라고 한다|이다\.|때문|가장|중요|반드시|필수"
+)
+INSTRUCTION = re.compile(r"^(?!For|One|Then|But|And)[A-Z][a-z]+(,| (a|in|on|off|out|the|to|with) )")
+ARROW = re.compile(r"\s*(?:→|->|⇒)\s*")
+MIN_FLOW_LENGTH = 3
+MAX_EXAM_POINT_COUNT = 2
+MAX_EXAM_POINT_LENGTH = 170
+MIN_SENTENCE_LENGTH = 15
+LIST_PREFIXES = {"bullet": "- ", "sub_bullet": "  - ", "step": "- "}
+
+
+def escape_markdown(text: str) -> str:
+    return re.sub(r"([\\`*_\[\]<>$#~])", r"\\\1", text)
+
+
+def read_sentences(block: Block) -> list[str]:
+    """Return the block's sentences, without those that an unread line interrupts."""
+    sentences: list[str] = []
+    runs = UNREAD_RUN.split(" ".join(re.sub(r"\s+([;,?])", r"\1", block.text).split()))
+    for index, run in enumerate(runs):
+        run_sentences = split_sentences(run)
+        if index > 0 and run_sentences and not run_sentences[0][0].isupper():
+            run_sentences.pop(0)
+        if index < len(runs) - 1 and run_sentences and run_sentences[-1][-1] not in ".?!:":
+            run_sentences.pop()
+        sentences += run_sentences
+    return sentences
+
+
+def render_block(block: Block) -> str:
+    text = " ".join(read_sentences(block))
+    if not text:
+        return ""
+    if (label := LABEL.match(text)) and block.kind != "paragraph":
+        term = escape_markdown(label["bracketed"] or label["term"])
+        markdown = f"**{term}**: {escape_markdown(text[label.end() :])}"
+    else:
+        markdown = DEFINED_TERM.sub(r"**\1**", escape_markdown(text))
+    if text.endswith(":") and (formula := UNREAD_RUN.search(block.text)):
+        markdown += " " + render_formula(formula[0].strip().strip(UNREAD_LINE), is_korean(text))
+    return markdown
+
+
+def render_formula(formula: str, in_korean: bool) -> str:
+    if not PLAIN_FORMULA.fullmatch(formula):
+        return "*(수식은 원본 쪽에 있어요)*" if in_korean else "*(formula on the original page)*"
+    return "$" + "".join(TEX_COMMANDS.get(character, character) for character in formula) + "$"
+
+
+def render_body(blocks: list[Block]) -> str:
+    body = ""
+    is_in_list = False
+    for block in blocks:
+        if not (markdown := render_block(block)):
+            continue
+        prefix = LIST_PREFIXES.get(block.kind, "")
+        if prefix and is_in_list:
+            body += f"\n{prefix}{markdown}"
+        else:
+            body += f"\n\n{prefix.lstrip()}{markdown}"
+        is_in_list = bool(prefix)
+    return body.strip()
+
+
+def find_flow(blocks: list[Block]) -> list[str]:
+    sentences = [sentence for block in blocks for sentence in read_sentences(block)]
+    candidates = [ARROW.split(sentence.split(": ")[-1].rstrip(".")) for sentence in sentences]
+    candidates.append([" ".join(read_sentences(block)) for block in blocks if block.kind == "step"])
+    instructions = [
+        re.split(r";|, and (?=\w+ \w+ \w+ \w)", sentence)[0].rstrip(".")
+        for sentence in sentences
+        if INSTRUCTION.match(sentence)
+    ]
+    if len(instructions) >= len(sentences) / 2:
+        candidates.append(instructions)
+    return next((steps for steps in candidates if len(steps) >= MIN_FLOW_LENGTH and all(steps)), [])
+
+
+def find_exam_points(blocks: list[Block]) -> list[str]:
+    sentences = [
+        sentence.split(" – ")[-1]
+        for block in blocks
+        for sentence in read_sentences(block)
+        if not sentence.endswith(":")
+    ]
+    concise = [
+        text for text in sentences if MIN_SENTENCE_LENGTH <= len(text) <= MAX_EXAM_POINT_LENGTH
+    ]
+    key_statements = [sentence for sentence in concise if KEY_STATEMENT.search(sentence)]
+    points = key_statements[:MAX_EXAM_POINT_COUNT] or (concise or sentences)[:1]
+    return [escape_markdown(point) for point in points]
