@@ -1,0 +1,156 @@
+import { getISODay, isWeekend, parseISO } from "date-fns";
+
+import { findOverride } from "./timetablePlan";
+
+/**
+ * @typedef {import("../services/schema").components["schemas"]["Day"]} Day
+ * @typedef {import("./timetablePlan").TimetablePlan} TimetablePlan
+ *
+ * @typedef {object} Slot One period of one date.
+ * @property {number} period
+ * @property {string | null} start Null when the bell schedule has no such period.
+ * @property {string | null} end
+ * @property {"lesson" | "free" | "cancelled"} kind
+ * @property {string | null} subject A cancelled slot keeps it, to be shown struck through.
+ * @property {string | null} room
+ * @property {string | null} memo
+ * @property {string | null} classSubject
+ * @property {string | null} examSubject The class's subject, where an override hides an exam.
+ * @property {string | null} electiveId
+ * @property {boolean} isOverridden
+ * @property {boolean} isMakeUp
+ * @property {"school" | "student" | null} cancelledBy
+ *
+ * @typedef {object} SchoolDay A class's day with the student's plan applied.
+ * @property {string} date
+ * @property {number} weekday
+ * @property {"normal" | "exam" | "holiday" | "weekend"} kind
+ * @property {string | null} label
+ * @property {"estimate" | "staff" | "dayStatus" | "student"} bellSource
+ * @property {boolean} isUnpublished The class has a timetable, but not yet for this date.
+ * @property {Slot[]} slots
+ * @property {string[]} events
+ * @property {Day["meals"]} meals
+ */
+
+// NEIS files label every ordinary Saturday as a closure.
+const SATURDAY_CLOSURE_LABEL = "토요휴업일";
+
+function resolveStatus(day, personalStatus) {
+  const { kind, label } = day.status;
+  if (kind === "holiday") {
+    return label === SATURDAY_CLOSURE_LABEL ? { kind: "weekend", label: null } : { kind, label };
+  }
+  if (personalStatus) {
+    return { kind: personalStatus.kind, label: personalStatus.label ?? null };
+  }
+  if (kind === "exam") {
+    return { kind, label };
+  }
+  const isClosed = isWeekend(parseISO(day.date)) && day.lessons.length === 0;
+  return { kind: isClosed ? "weekend" : "normal", label: null };
+}
+
+function resolveBells(day, plan, personalStatus) {
+  if (personalStatus?.periods) {
+    return { periods: personalStatus.periods, source: "dayStatus" };
+  }
+  if (plan.bellSchedule && day.bellSource !== "dayStatus") {
+    return { periods: plan.bellSchedule, source: "student" };
+  }
+  return { periods: day.periods, source: day.bellSource };
+}
+
+/** A date's own bells list all of its periods; regular bells must not hide a later lesson. */
+function listPeriodNumbers(bells, lessons, overrides) {
+  const entries = bells.source === "dayStatus" ? [] : [...lessons, ...overrides];
+  const numbers = [...bells.periods.map(({ no }) => no), ...entries.map(({ period }) => period)];
+  return [...new Set(numbers)].sort((first, second) => first - second);
+}
+
+function findCanceller(day, plan, period) {
+  if (day.status.cancelled.includes(period)) {
+    return "school";
+  }
+  const isCancelledByStudent = plan.cancellations.some(
+    (cancellation) => cancellation.date === day.date && cancellation.period === period,
+  );
+  return isCancelledByStudent ? "student" : null;
+}
+
+function mergeSlot({ day, plan, weekday, period, bells, isExamDay }) {
+  const bell = bells.periods.find(({ no }) => no === period);
+  const lesson = day.lessons.find((candidate) => candidate.period === period);
+  const override = findOverride(plan, { weekday, period });
+  const elective = plan.electives.find(({ id }) => id === override?.electiveId);
+  const ownSubject = override?.subject ?? elective?.name ?? null;
+  const classSubject = lesson?.subject ?? null;
+  const subject = ownSubject ?? classSubject;
+  const isOverridden = ownSubject !== null;
+  const cancelledBy = findCanceller(day, plan, period);
+  const activeKind = subject === null ? "free" : "lesson";
+
+  return {
+    period,
+    start: bell?.start ?? null,
+    end: bell?.end ?? null,
+    kind: cancelledBy ? "cancelled" : activeKind,
+    subject,
+    room: override?.room ?? (isOverridden ? elective?.room : lesson?.room) ?? null,
+    memo: override?.memo ?? null,
+    classSubject,
+    examSubject: isExamDay && subject !== classSubject ? classSubject : null,
+    electiveId: elective?.id ?? null,
+    isOverridden,
+    isMakeUp: !isOverridden && Boolean(lesson?.isMakeUp),
+    cancelledBy,
+  };
+}
+
+/**
+ * Applies the student's plan to the class's day.
+ * @param {Day} day
+ * @param {TimetablePlan} plan
+ * @returns {SchoolDay}
+ */
+export function mergeSchoolDay(day, plan) {
+  const weekday = getISODay(parseISO(day.date));
+  const personalStatus = plan.dayStatuses.find((status) => status.date === day.date);
+  const status = resolveStatus(day, personalStatus);
+  const bells = resolveBells(day, plan, personalStatus);
+  const isOpen = status.kind === "normal" || status.kind === "exam";
+  const overrides = plan.overrides.filter((override) => override.weekday === weekday);
+  const periodNumbers = isOpen ? listPeriodNumbers(bells, day.lessons, overrides) : [];
+  const isExamDay = status.kind === "exam";
+
+  return {
+    ...status,
+    date: day.date,
+    weekday,
+    bellSource: bells.source,
+    isUnpublished: isOpen && plan.hasClassTimetable && !day.isPublished,
+    slots: periodNumbers.map((period) =>
+      mergeSlot({ day, plan, weekday, period, bells, isExamDay }),
+    ),
+    events: day.events,
+    meals: day.meals,
+  };
+}
+
+/** Returns the class view: the day without the student's overrides, statuses and cancellations. */
+export function mergeClassDay(day, plan) {
+  return mergeSchoolDay(day, { ...plan, overrides: [], dayStatuses: [], cancellations: [] });
+}
+
+/** Returns the slots up to the last one in use; on an unpublished day, any slot may be in use. */
+export function listScheduledSlots(schoolDay) {
+  if (schoolDay.isUnpublished) {
+    return schoolDay.slots;
+  }
+  const lastIndex = schoolDay.slots.findLastIndex((slot) => slot.kind !== "free");
+  return schoolDay.slots.slice(0, lastIndex + 1);
+}
+
+export function listLessonSlots(schoolDay) {
+  return schoolDay.slots.filter((slot) => slot.kind === "lesson");
+}

@@ -1,0 +1,109 @@
+/**
+ * The student's own layer over the class timetable. Each edit here mirrors one API write, so that
+ * a queued write shows before the server has it.
+ *
+ * @typedef {import("../services/schema").components["schemas"]["TimetablePlan"]} TimetablePlan
+ * @typedef {{weekday: number, period: number}} Cell
+ */
+
+const EMPTY_OVERRIDE_FIELDS = { electiveId: null, subject: null, room: null, memo: null };
+
+export function isSameCell(first, second) {
+  return first.weekday === second.weekday && first.period === second.period;
+}
+
+/** Returns a complete override for `cell`. With no `fields`, it restores the class's lesson. */
+export function createOverride({ weekday, period }, fields = {}) {
+  return { weekday, period, ...EMPTY_OVERRIDE_FIELDS, ...fields };
+}
+
+function isEmptyOverride(override) {
+  return Object.keys(EMPTY_OVERRIDE_FIELDS).every((field) => override[field] === null);
+}
+
+export function findOverride(plan, cell) {
+  return plan.overrides.find((override) => isSameCell(override, cell));
+}
+
+export function listElectiveCells(plan, electiveId) {
+  return plan.overrides
+    .filter((override) => override.electiveId === electiveId)
+    .map(({ weekday, period }) => ({ weekday, period }))
+    .sort((first, second) => first.weekday - second.weekday || first.period - second.period);
+}
+
+/** Returns the override that puts the elective in `cell` or takes it out. The memo stays. */
+export function toggleElectiveCell(plan, electiveId, cell) {
+  const override = findOverride(plan, cell);
+  return createOverride(cell, {
+    electiveId: override?.electiveId === electiveId ? null : electiveId,
+    memo: override?.memo ?? null,
+  });
+}
+
+/** True when either the class's timetable or the student's own entries give at least one lesson. */
+export function hasTimetable(plan) {
+  return (
+    plan.hasClassTimetable ||
+    plan.overrides.some((override) => override.subject !== null || override.electiveId !== null)
+  );
+}
+
+/** Returns the bells of an ordinary day and their source: "student", "staff" or "estimate". */
+export function getRegularBells(plan) {
+  return plan.bellSchedule
+    ? { periods: plan.bellSchedule, source: "student" }
+    : plan.schoolBellSchedule;
+}
+
+export function withOverrides(plan, overrides) {
+  const otherOverrides = plan.overrides.filter(
+    (existing) => !overrides.some((override) => isSameCell(override, existing)),
+  );
+  const savedOverrides = overrides.filter((override) => !isEmptyOverride(override));
+  return { ...plan, overrides: [...otherOverrides, ...savedOverrides] };
+}
+
+export function withElective(plan, elective) {
+  const isNew = !plan.electives.some(({ id }) => id === elective.id);
+  const electives = isNew
+    ? [...plan.electives, elective]
+    : plan.electives.map((existing) => (existing.id === elective.id ? elective : existing));
+  return { ...plan, electives };
+}
+
+export function withoutElective(plan, electiveId) {
+  const clearedOverrides = listElectiveCells(plan, electiveId).map((cell) =>
+    toggleElectiveCell(plan, electiveId, cell),
+  );
+  return {
+    ...withOverrides(plan, clearedOverrides),
+    electives: plan.electives.filter(({ id }) => id !== electiveId),
+  };
+}
+
+export function withoutDayStatus(plan, date) {
+  return { ...plan, dayStatuses: plan.dayStatuses.filter((status) => status.date !== date) };
+}
+
+export function withDayStatus(plan, dayStatus) {
+  const { dayStatuses } = withoutDayStatus(plan, dayStatus.date);
+  return { ...plan, dayStatuses: [...dayStatuses, dayStatus] };
+}
+
+export function withoutCancellation(plan, { date, period }) {
+  const cancellations = plan.cancellations.filter(
+    (cancellation) => cancellation.date !== date || cancellation.period !== period,
+  );
+  return { ...plan, cancellations };
+}
+
+export function withCancellation(plan, cancellation) {
+  const { cancellations } = withoutCancellation(plan, cancellation);
+  return { ...plan, cancellations: [...cancellations, cancellation] };
+}
+
+export function withElectiveReview(plan, keepElectives) {
+  const clearedFields = keepElectives ? {} : { electives: [], overrides: [] };
+  return { ...plan, ...clearedFields, needsElectiveReview: false };
+}
