@@ -1,0 +1,61 @@
+import { useContext } from "react";
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import { SvgXml } from "react-native-svg";
+
+import { getTextMetrics, SPACING, useColor, useTheme } from "../../theme";
+import { getFormulaSvg } from "./formulaSvg";
+import { TextStyleContext } from "./RichTextContext";
+import { TextBlock } from "./TextBlock";
+
+// TeX's x-height is lower than Pretendard's.
+const FORMULA_SIZE_RATIO = 1.08;
+// An inline formula cannot wrap, so it shrinks to at most this share of the window's width.
+const MAX_INLINE_WIDTH_RATIO = 0.68;
+
+function useEmSize() {
+  const { variant, scale } = useContext(TextStyleContext);
+  const { textScale } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { style, maxFontSizeMultiplier } = getTextMetrics(variant, textScale * scale);
+  return style.fontSize * Math.min(fontScale, maxFontSizeMultiplier) * FORMULA_SIZE_RATIO;
+}
+
+function FormulaImage({ tex, svg, emSize, style }) {
+  const color = useColor(useContext(TextStyleContext).color);
+  const size = { width: svg.width * emSize, height: svg.height * emSize };
+
+  return (
+    <View accessible role="img" aria-label={tex} style={[size, style]}>
+      <SvgXml xml={svg.xml} color={color} {...size} />
+    </View>
+  );
+}
+
+export function InlineFormula({ tex }) {
+  const { width: windowWidth } = useWindowDimensions();
+  const preferredEmSize = useEmSize();
+  const svg = getFormulaSvg(tex, false);
+  if (!svg) return <Text>{tex}</Text>;
+
+  const emSize = Math.min(preferredEmSize, (windowWidth * MAX_INLINE_WIDTH_RATIO) / svg.width);
+  // A view inside text stands on the baseline, so its descent has to be moved below it.
+  const baselineShift = { transform: [{ translateY: svg.depth * emSize }] };
+  return <FormulaImage tex={tex} svg={svg} emSize={emSize} style={baselineShift} />;
+}
+
+export function BlockFormula({ tex }) {
+  const emSize = useEmSize();
+  const svg = getFormulaSvg(tex, true);
+  if (!svg) return <TextBlock>{tex}</TextBlock>;
+
+  return (
+    <ScrollView horizontal tabIndex={0} style={styles.block} contentContainerStyle={styles.content}>
+      <FormulaImage tex={tex} svg={svg} emSize={emSize} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { flexGrow: 0 },
+  content: { flexGrow: 1, justifyContent: "center", paddingVertical: SPACING.sm },
+});
