@@ -1,0 +1,24 @@
+from datetime import UTC, date, datetime
+from typing import Protocol
+from zoneinfo import ZoneInfo
+
+SCHOOL_TIME_ZONE = ZoneInfo("Asia/Seoul")
+ACADEMIC_YEAR_START_MONTH = 3
+
+
+class Clock(Protocol):
+    def now(self) -> datetime:
+        """Return the current time as an aware datetime."""
+
+
+class SystemClock:
+    def now(self) -> datetime:
+        return datetime.now(UTC)
+
+
+def get_school_date(moment: datetime) -> date:
+    return moment.astimezone(SCHOOL_TIME_ZONE).date()
+
+
+def get_academic_year(day: date) -> int:
+    return day.year if day.month >= ACADEMIC_YEAR_START_MONTH else day.year - 1

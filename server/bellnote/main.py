@@ -1,0 +1,60 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from typing import Literal
+
+from fastapi import FastAPI
+
+import bellnote.models  # noqa: F401 (foreign keys resolve only once every table is registered)
+from bellnote.adapters import Adapters
+from bellnote.database import create_pooled_engine, create_session_factory
+from bellnote.error_handlers import ERROR_RESPONSES, register_error_handlers
+from bellnote.events.broker import EventBroker
+from bellnote.request_limits import DEFAULT_MAX_BODY_SIZE, BodyLimitErrorMiddleware
+from bellnote.routers import FEATURE_ROUTERS
+from bellnote.schemas import ApiModel
+from bellnote.transaction_middleware import TransactionMiddleware
+
+
+class HealthResponse(ApiModel):
+    status: Literal["ok"] = "ok"
+
+
+async def get_health() -> HealthResponse:
+    return HealthResponse()
+
+
+@asynccontextmanager
+async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.event_broker.close()
+    await app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without adapters, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Bellnote API",
+        version=version("bellnote"),
+        responses=ERROR_RESPONSES,
+        lifespan=close_connections_on_shutdown,
+        # The interactive pages load scripts from a CDN.
+        docs=None,
+    )
+    register_error_handlers(app)
+    app.add_middleware(TransactionMiddleware)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_api_route("/health", get_health, tags=["health"])
+    for router in FEATURE_ROUTERS:
+        app.include_router(router, max_body_size=DEFAULT_MAX_BODY_SIZE)
+    return app
+
+
+def create_app(adapters: Adapters) -> FastAPI:
+    settings = adapters.settings
+    app = create_api()
+    app.state.adapters = adapters
+    app.state.engine = create_pooled_engine(settings.database_url, settings.database_pool_size)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.event_broker = EventBroker(settings.database_url)
+    return app

@@ -1,0 +1,18 @@
+"""Hourly removal of expired records."""
+
+from sqlalchemy import text
+
+from bellnote.adapters import Adapters
+from bellnote.database import SessionFactory
+from bellnote.idempotency import delete_expired_records
+from bellnote.rate_limits import delete_expired_counters
+
+
+async def run_maintenance(adapters: Adapters, session_factory: SessionFactory) -> None:
+    now = adapters.clock.now()
+    async with session_factory.begin() as session:
+        await delete_expired_records(session, now)
+        await delete_expired_counters(session, now)
+        # Celery's PostgreSQL broker hides consumed messages but never deletes them.
+        if await session.scalar(text("SELECT to_regclass('kombu_message')")):
+            await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))

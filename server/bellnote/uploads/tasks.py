@@ -1,0 +1,5 @@
+from typing import Any
+
+from bellnote.jobs.service import JobDefinition
+
+JOBS: list[JobDefinition[Any]] = []
