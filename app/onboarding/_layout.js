@@ -1,0 +1,5 @@
+import { ThemedStack } from "../../src/components/ThemedStack";
+
+export default function OnboardingLayout() {
+  return <ThemedStack />;
+}

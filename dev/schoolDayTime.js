@@ -1,0 +1,7 @@
+import { isWeekend, nextMonday, parse } from "date-fns";
+
+/** Today at `time` ("HH:mm"), or the next Monday at that time during a weekend. */
+export function getSchoolDayTime(time) {
+  const today = new Date();
+  return parse(time, "HH:mm", isWeekend(today) ? nextMonday(today) : today);
+}

@@ -1,0 +1,54 @@
+import { create, isAxiosError, isCancel } from "axios";
+
+import { API_URL } from "../config/environment";
+import { i18n } from "../i18n";
+import { useSessionStore } from "../store/session.store";
+import { ApiError, NETWORK_ERROR_CODE } from "./ApiError";
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export const apiClient = create({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS });
+
+function getRequestHeaders() {
+  const { token } = useSessionStore.getState();
+  return {
+    "Accept-Language": i18n.language,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+}
+
+/** The URL and headers of `path`, for requests made without axios: images, downloads, events. */
+export function getApiSource(path) {
+  return { uri: `${API_URL}${path}`, headers: getRequestHeaders() };
+}
+
+function convertToApiError({ response, message }) {
+  if (!response) return new ApiError({ code: NETWORK_ERROR_CODE, message });
+  return new ApiError({
+    status: response.status,
+    // A proxy's error page has no code.
+    code: response.data?.code ?? "server_error",
+    message: response.data?.message ?? message,
+    details: response.data?.details,
+    retryAfterSeconds: Number(response.headers?.["retry-after"]) || null,
+  });
+}
+
+apiClient.interceptors.request.use(
+  (config) => {
+    config.headers.set(getRequestHeaders(), false);
+    return config;
+  },
+  null,
+  // Reads the token at call time, so that a request never goes out under a later session.
+  { synchronous: true },
+);
+
+apiClient.interceptors.response.use(null, async (error) => {
+  if (isCancel(error) || !isAxiosError(error)) throw error;
+  const { token, expire } = useSessionStore.getState();
+  if (error.response?.status === 401 && error.config.headers.Authorization === `Bearer ${token}`) {
+    await expire();
+  }
+  throw convertToApiError(error);
+});

@@ -1,0 +1,66 @@
+import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/query-persist-client-core";
+import { QueryClient } from "@tanstack/react-query";
+
+import { createUserStorage } from "../store/storage";
+
+const CACHE_MAX_AGE_MS = 60 * 24 * 60 * 60_000;
+
+// With networkMode "always", an offline request fails with a network error instead of pausing,
+// so a screen without cached data shows its offline state and not an endless skeleton.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: "always",
+      refetchOnReconnect: true,
+      staleTime: 30_000,
+      retry: (failureCount, error) => failureCount < 1 && error.status >= 500,
+    },
+    mutations: { networkMode: "always" },
+  },
+});
+
+/** A query opts out of persistence with `meta: {persist: false}`. */
+const isPersistent = (query) => query.meta?.persist !== false;
+
+let userCache = null;
+
+function setUserCache(cache) {
+  userCache = cache;
+  queryClient.clear();
+  const defaults = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    ...defaults,
+    queries: { ...defaults.queries, persister: cache?.persister.persisterFn },
+  });
+}
+
+// The persister stores fetched data only; this also stores the result of setQueryData.
+queryClient.getQueryCache().subscribe(({ action, query }) => {
+  if (action?.type === "success" && action.manual && isPersistent(query)) {
+    userCache?.persister.persistQuery(query);
+  }
+});
+
+export function openQueryCache(userId) {
+  const storage = createUserStorage(userId, "queries");
+  const persister = createQueryPersister({
+    storage,
+    serialize: (entry) => entry,
+    deserialize: (entry) => entry,
+    maxAge: CACHE_MAX_AGE_MS,
+    // An invalidation does not reach entries that are only in storage.
+    refetchOnRestore: "always",
+    filters: { predicate: isPersistent },
+  });
+  setUserCache({ storage, persister });
+}
+
+export async function deleteExpiredQueries() {
+  await userCache?.persister.persisterGc();
+}
+
+export async function deleteQueryCache() {
+  const { storage } = userCache;
+  setUserCache(null);
+  await storage.clear();
+}
