@@ -3,6 +3,7 @@
 from sqlalchemy import text
 
 from bellnote.adapters import Adapters
+from bellnote.auth.service import delete_expired_credentials
 from bellnote.database import SessionFactory
 from bellnote.idempotency import delete_expired_records
 from bellnote.rate_limits import delete_expired_counters
@@ -13,6 +14,7 @@ async def run_maintenance(adapters: Adapters, session_factory: SessionFactory) -
     async with session_factory.begin() as session:
         await delete_expired_records(session, now)
         await delete_expired_counters(session, now)
+        await delete_expired_credentials(session, now)
         # Celery's PostgreSQL broker hides consumed messages but never deletes them.
         if await session.scalar(text("SELECT to_regclass('kombu_message')")):
             await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, case, delete
+from sqlalchemy import ForeignKey, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -63,6 +63,15 @@ async def consume_rate_limit(
     count, expires_at = result.one()
     if count > limit.max_count:
         raise limit.error_class(math.ceil((expires_at - now).total_seconds()))
+
+
+async def refund_rate_limit(session: AsyncSession, limit: RateLimit, subject: UUID | str) -> None:
+    """Undo one committed `consume_rate_limit` for an action that did not take place."""
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key == _build_key(limit, subject), RateLimitCounter.count > 0)
+        .values(count=RateLimitCounter.count - 1)
+    )
 
 
 async def reset_rate_limit(session: AsyncSession, limit: RateLimit, subject: UUID | str) -> None:
