@@ -1,3 +1,5 @@
+const { withGradleProperties } = require("expo/config-plugins");
+
 const { version } = require("./package.json");
 const { ios: permissionTexts } = require("./src/i18n/native/en.json");
 
@@ -7,6 +9,16 @@ const BRAND_COLOR = "#2563EB";
 // Shared-note links are https addresses on the API server.
 const apiUrl = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? "");
 const linkHosts = apiUrl?.protocol === "https:" ? [apiUrl.hostname] : [];
+
+// AsyncStorage holds the offline notes and the write queue, and Android's default limit is 6 MB.
+function withAsyncStorageLimit(config) {
+  const key = "AsyncStorage_db_size_in_MB";
+  return withGradleProperties(config, (gradleConfig) => {
+    const otherProperties = gradleConfig.modResults.filter((property) => property.key !== key);
+    gradleConfig.modResults = [...otherProperties, { type: "property", key, value: "200" }];
+    return gradleConfig;
+  });
+}
 
 module.exports = {
   name: "Bellnote",
@@ -46,9 +58,13 @@ module.exports = {
     })),
   },
   plugins: [
+    withAsyncStorageLimit,
     "expo-router",
     "@react-native-community/datetimepicker",
-    ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: BRAND_COLOR }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: BRAND_COLOR },
+    ],
     ["expo-localization", { supportedLocales: ["ko", "en"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],

@@ -44,16 +44,10 @@ function NextPageFooter({ query }) {
  * A virtualised list of `items` with the states, pull to refresh and next-page loading of `query`.
  * It is the only child of a Screen with `isScrollable={false}`. `header` and `empty` are elements.
  */
-export function PagedList({ query, items, header, empty, skeleton, ...props }) {
+export function PagedList({ query, items = query.data, header, empty, skeleton, ...props }) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
   const isLoaded = query.data !== undefined;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
 
   return (
     <FlashList
@@ -64,7 +58,7 @@ export function PagedList({ query, items, header, empty, skeleton, ...props }) {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={query.loadMore}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={isLoaded ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}

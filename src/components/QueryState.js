@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useIsOnline } from "../hooks/useIsOnline";
 import { getErrorMessage } from "../i18n/errors";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
@@ -34,9 +35,10 @@ function LoadingState({ skeleton, onRetry }) {
 /** The loading, offline or error state of a TanStack `query` that has no data. */
 export function QueryPlaceholder({ query, skeleton = <Skeleton /> }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const retryQuery = () => query.refetch();
 
-  if (query.isPaused) {
+  if (query.error?.isNetworkError && !isOnline) {
     return (
       <EmptyState
         icon="cloud-offline"

@@ -1,4 +1,3 @@
-import { onlineManager } from "@tanstack/react-query";
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 
@@ -10,8 +9,7 @@ export function useRefreshControl(onRefresh) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {
-    // An offline refetch stays pending until the connection returns, so it shows no spinner.
-    setIsRefreshing(onlineManager.isOnline());
+    setIsRefreshing(true);
     try {
       await onRefresh();
     } finally {

@@ -1,0 +1,7 @@
+import { ThemedStack } from "../../src/components/ThemedStack";
+
+export { ErrorScreen as ErrorBoundary } from "../../src/components/ErrorScreen";
+
+export default function StudentLayout() {
+  return <ThemedStack />;
+}
