@@ -142,6 +142,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/focus-sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Focus Sessions */
+        get: operations["list_focus_sessions_focus_sessions_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/focus-sessions/{focus_session_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Focus Session */
+        put: operations["save_focus_session_focus_sessions__focus_session_id__put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -171,6 +205,44 @@ export interface components {
                 [key: string]: unknown;
             } | null;
         };
+        /**
+         * FocusSessionInput
+         * @description The phone's clock supplies both times, because a session also runs offline.
+         */
+        FocusSessionInput: {
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /** Plannedmin */
+            plannedMin: number;
+            /** Endedat */
+            endedAt?: string | null;
+        };
+        /** FocusSessionResponse */
+        FocusSessionResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Start
+             * Format: date-time
+             */
+            start: string;
+            /** Plannedmin */
+            plannedMin: number;
+            /** Endedat */
+            endedAt: string | null;
+            state: components["schemas"]["FocusState"];
+        };
+        /**
+         * FocusState
+         * @enum {string}
+         */
+        FocusState: "running" | "completed" | "abandoned";
         /** HealthResponse */
         HealthResponse: {
             /**
@@ -185,6 +257,13 @@ export interface components {
          * @enum {string}
          */
         Language: "ko" | "en";
+        /** Page[FocusSessionResponse] */
+        Page_FocusSessionResponse_: {
+            /** Items */
+            items: components["schemas"]["FocusSessionResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** PasswordChangeRequest */
         PasswordChangeRequest: {
             /** Currentpassword */
@@ -614,6 +693,91 @@ export interface operations {
                 };
                 content: {
                     "text/event-stream": string;
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_focus_sessions_focus_sessions_get: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_FocusSessionResponse_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_focus_session_focus_sessions__focus_session_id__put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                focus_session_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FocusSessionInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FocusSessionResponse"];
                 };
             };
             /** @description The request was refused; `code` says why. */
