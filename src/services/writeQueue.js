@@ -124,6 +124,14 @@ export async function retryWrite(id) {
   resumeWriteQueue();
 }
 
+/** Retries a failed write without the file that the server refused. */
+export async function retryWriteWithoutFile(id, fileIndex) {
+  const { files } = findWrite(id);
+  await saveWrite(id, { files: files.filter((_, index) => index !== fileIndex) });
+  await deleteWriteFiles({ files: [files[fileIndex]] });
+  await retryWrite(id);
+}
+
 /** Removes a write and its files, aborting its request if one is in flight. */
 export async function discardWrite(id) {
   const write = findWrite(id);

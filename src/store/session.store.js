@@ -9,6 +9,8 @@ const SIGNED_OUT_STATE = {
   token: null,
   user: null,
   mustChangePassword: false,
+  /** Kept in memory only, so that the forced password change need not ask for it again. */
+  temporaryPassword: null,
 };
 
 const sessionStorage = createStorage("session");

@@ -1,0 +1,1 @@
+export { SchoolSignInScreen as default } from "../../src/components/auth/SchoolSignInScreen";

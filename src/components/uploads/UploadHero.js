@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../theme";
+import { AppText } from "../AppText";
+import { Column } from "../Layout";
+import { PagesIllustration } from "./PagesIllustration";
+
+export function UploadHero({ title, message, icon, tone }) {
+  return (
+    <Column gap="xs" style={styles.hero}>
+      <PagesIllustration icon={icon} tone={tone} />
+      <AppText
+        isTabular
+        role="heading"
+        aria-level={2}
+        variant="title"
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <AppText aria-live="polite" color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  title: { marginTop: SPACING.sm },
+});
