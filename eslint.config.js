@@ -12,6 +12,10 @@ module.exports = defineConfig([
     files: ["index.js", "app/**", "src/**", "modules/**"],
     ignores: TEST_FILES,
     rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "date-fns", message: "Import date-fns/<function>: Metro does not tree-shake." },
+      ],
       "import/no-restricted-paths": [
         "error",
         { zones: [{ target: ".", from: ["./dev", "./testing", "./e2e"] }] },

@@ -1,4 +1,6 @@
-import { isWeekend, nextMonday, parse } from "date-fns";
+import { isWeekend } from "date-fns/isWeekend";
+import { nextMonday } from "date-fns/nextMonday";
+import { parse } from "date-fns/parse";
 
 /** Today at `time` ("HH:mm"), or the next Monday at that time during a weekend. */
 export function getSchoolDayTime(time) {

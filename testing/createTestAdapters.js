@@ -1,6 +1,8 @@
 import { useImperativeHandle, useEffect } from "react";
 import { View } from "react-native";
 
+import { createTestFocusLock, createTestNotifications } from "./focusAdapters";
+
 export const TEST_PHOTO = {
   uri: "file:///cache/photo.jpg",
   name: "photo.jpg",
@@ -54,6 +56,7 @@ export function createTestAdapters({ now, isOnline = true, isScreenReaderEnabled
   return {
     camera: { Viewfinder, usePermission: jest.fn(() => [{ granted: true }, jest.fn()]) },
     clock: createClock(now),
+    crashReports: { reportError: jest.fn() },
     dateTimePicker: {
       Picker: ({ label, onChange }) => <View aria-label={label} onChange={onChange} />,
     },
@@ -69,12 +72,14 @@ export function createTestAdapters({ now, isOnline = true, isScreenReaderEnabled
       shareContent: jest.fn(),
       deleteTemporaryFiles: jest.fn(),
     },
+    focusLock: createTestFocusLock(),
     images: {
       downscaleImage: jest.fn(async (image) => image),
       ApiImage: ({ path, ...props }) => <View accessible role="img" testID={path} {...props} />,
       clearCache: jest.fn(),
     },
     network: createConstantSource(isOnline),
+    notifications: createTestNotifications(),
     photoLibrary: { pickImages: jest.fn(async () => []) },
     printer: { printHtml: jest.fn() },
     screenReader: createConstantSource(isScreenReaderEnabled),

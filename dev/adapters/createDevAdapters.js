@@ -4,8 +4,10 @@ import { fakeCamera } from "./fakeCamera";
 import { fakeClock } from "./fakeClock";
 import { fakeDateTimePicker } from "./fakeDateTimePicker";
 import { fakeFiles } from "./fakeFiles";
+import { fakeFocusLock } from "./fakeFocusLock";
 import { fakeImages } from "./fakeImages";
 import { createFakeNetwork } from "./fakeNetwork";
+import { fakeNotifications } from "./fakeNotifications";
 import { fakePrinter } from "./fakePrinter";
 import { fakeScreenReader } from "./fakeScreenReader";
 import { fakeShareSheet } from "./fakeShareSheet";
@@ -16,11 +18,14 @@ export function createDevAdapters() {
   return {
     camera: fakeCamera,
     clock: fakeClock,
+    crashReports: { reportError: console.error },
     dateTimePicker: fakeDateTimePicker,
     documentPicker,
     files: fakeFiles,
+    focusLock: fakeFocusLock,
     images: fakeImages,
     network: createFakeNetwork(),
+    notifications: fakeNotifications,
     photoLibrary,
     printer: fakePrinter,
     screenReader: fakeScreenReader,

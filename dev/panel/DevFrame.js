@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
 
 import { useDevSettingsStore } from "../devSettings.store";
 import { DeviceControls } from "./DeviceControls";
+import { FocusControls } from "./FocusControls";
 import { LoginControls } from "./LoginControls";
 
 /** Puts the app in a phone-wide column with the dev panel above it, so that it covers nothing. */
@@ -26,6 +27,7 @@ export function DevFrame({ children }) {
           <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
             <LoginControls onSignedIn={() => setIsExpanded(false)} />
             <DeviceControls />
+            <FocusControls />
           </ScrollView>
         )}
         <View style={styles.app}>{children}</View>

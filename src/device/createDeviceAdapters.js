@@ -1,10 +1,13 @@
 import { camera } from "./camera";
 import { clock } from "./clock";
+import { createCrashReports } from "./crashReports";
 import { dateTimePicker } from "./dateTimePicker";
 import { documentPicker } from "./documentPicker";
 import { files } from "./files";
+import { createFocusLock } from "./focusLock";
 import { images } from "./images";
 import { network } from "./network";
+import { createNotifications } from "./notifications";
 import { photoLibrary } from "./photoLibrary";
 import { printer } from "./printer";
 import { screenReader } from "./screenReader";
@@ -15,11 +18,14 @@ export function createDeviceAdapters() {
   return {
     camera,
     clock,
+    crashReports: createCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN),
     dateTimePicker,
     documentPicker,
     files,
+    focusLock: createFocusLock(),
     images,
     network,
+    notifications: createNotifications(),
     photoLibrary,
     printer,
     screenReader,

@@ -1,5 +1,6 @@
 import { getAdapters } from "../device/adapterRegistry";
 import { readStoredSession, useSessionStore } from "../store/session.store";
+import { removeSubjectHues } from "../store/subjectHues.store";
 import { deleteUserValues, loadUserValues } from "../store/userValues.store";
 import { revokeToken } from "./auth.service";
 import { deleteQueryCache, openQueryCache } from "./queryClient";
@@ -36,7 +37,7 @@ export async function restoreSession() {
 
 /** Removes the user's data from the phone, except unsent writes of an account that still exists. */
 export async function endSession({ isAccountDeleted = false } = {}) {
-  const { token, clear } = useSessionStore.getState();
+  const { token, user, clear } = useSessionStore.getState();
   const { files, images } = getAdapters();
   await Promise.all([...signOutListeners].map((listener) => listener({ isAccountDeleted })));
   await clear();
@@ -47,7 +48,10 @@ export async function endSession({ isAccountDeleted = false } = {}) {
     files.deleteTemporaryFiles(),
     images.clearCache(),
   ]);
-  if (isAccountDeleted) return;
+  if (isAccountDeleted) {
+    removeSubjectHues(user.id);
+    return;
+  }
   try {
     await revokeToken(token);
   } catch (error) {

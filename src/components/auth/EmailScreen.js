@@ -36,7 +36,7 @@ export function EmailScreen() {
         autoFocus
         control={control}
         name="email"
-        rules={getFieldRules("EmailCodeRequest", "email", { pattern: t("personal.invalidEmail") })}
+        rules={getFieldRules("EmailCodeRequest", "email")}
         label={t("personal.email")}
         placeholder="name@example.com"
         inputMode="email"
