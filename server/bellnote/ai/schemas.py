@@ -5,6 +5,8 @@ from typing import Annotated
 
 from pydantic import AfterValidator
 
+LANGUAGE_NAMES = {"ko": "Korean", "en": "English"}
+
 
 def clean_text(text: str) -> str:
     """Remove NUL, which PostgreSQL rejects, and surrounding whitespace."""

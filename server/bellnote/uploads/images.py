@@ -1,36 +1,30 @@
-"""Validation of uploaded photos and their conversion to page images."""
+"""Conversion of photos to page images."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from io import BytesIO
+from math import ceil
 from pathlib import Path
-from typing import BinaryIO
 
 from pi_heif import register_heif_opener
 from PIL import Image, ImageOps
 
-from bellnote.uploads.limits import MAX_IMAGE_PIXELS, MAX_PAGE_SIDE
+MAX_IMAGE_PIXELS = 250_000_000
+# The largest side that providers accept in a request with many images.
+MAX_PAGE_SIDE = 2000
+# The JPEG plugin also opens MPO, which some phone cameras write.
+IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+JPEG_QUALITY = 82
 
 register_heif_opener()
 # Pillow's default of 89 megapixels would refuse photos from 200-megapixel phone cameras.
 Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
 
-# The JPEG plugin also opens MPO, which some phone cameras write.
-IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
-JPEG_QUALITY = 82
 
-
-@contextmanager
-def open_image(source: Path | BinaryIO) -> Iterator[Image.Image]:
-    with Image.open(source, formats=IMAGE_FORMATS) as image:
-        yield image
-
-
-def convert_photo(source: Path | BinaryIO) -> bytes:
+def convert_photo(path: Path) -> bytes:
     """Return an upright RGB JPEG of at most `MAX_PAGE_SIDE` pixels a side, without metadata."""
-    with open_image(source) as photo:
+    with Image.open(path, formats=IMAGE_FORMATS) as photo:
         # A JPEG is then decoded at a fraction of its size: 60 MB, not 1.5 GB, for 200 megapixels.
-        photo.draft("RGB", (MAX_PAGE_SIDE, MAX_PAGE_SIDE))
+        scale = min(MAX_PAGE_SIDE / max(photo.size), 1)
+        photo.draft("RGB", (ceil(photo.width * scale), ceil(photo.height * scale)))
         photo.thumbnail((MAX_PAGE_SIDE, MAX_PAGE_SIDE))
         return encode_jpeg(ImageOps.exif_transpose(photo))
 

@@ -1,36 +1,49 @@
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, ForeignKey, Integer, Text
+from sqlalchemy import ForeignKey, Integer
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from bellnote.database import Base
+from bellnote.jobs.models import JobEntity
+from bellnote.uploads.schemas import UploadFailure, UploadKind, UploadStage, UploadStatus
 
 
-class Upload(Base):
+class Upload(JobEntity):
     __tablename__ = "uploads"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    kind: Mapped[UploadKind]
+    file_name: Mapped[str | None]
+    # The subject that the student chose, if any.
+    subject: Mapped[str | None]
     page_count: Mapped[int]
-    created_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    status: Mapped[UploadStatus] = mapped_column(default=UploadStatus.QUEUED)
+    stage: Mapped[UploadStage] = mapped_column(default=UploadStage.READING)
+    read_page_count: Mapped[int] = mapped_column(default=0)
+    written_page_count: Mapped[int] = mapped_column(default=0)
+    skipped_pages: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    error: Mapped[UploadFailure | None]
+    outline: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    is_dismissed: Mapped[bool] = mapped_column(default=False)
 
 
 class UploadPage(Base):
+    """A page of an unfinished upload."""
+
     __tablename__ = "upload_pages"
 
     upload_id: Mapped[UUID] = mapped_column(
         ForeignKey("uploads.id", ondelete="CASCADE"), primary_key=True
     )
     number: Mapped[int] = mapped_column(primary_key=True)
-    # The position of the page's PDF among the uploaded files, and of the page in that PDF.
-    # Both are null for a photo, which is converted when it is received.
-    pdf_file_index: Mapped[int | None]
-    pdf_page_index: Mapped[int | None]
-    # Null until the page image is stored.
-    text: Mapped[str | None] = mapped_column(Text)
+    # The position of the page's file among the uploaded files.
+    file_index: Mapped[int]
+    # The position of the page in its PDF; 0 for a photo.
+    page_index: Mapped[int]
+    # Null until the page image is stored, which for a photo is when it is received.
+    text: Mapped[str | None]
 
 
 class UploadBatch(Base):
@@ -43,4 +56,4 @@ class UploadBatch(Base):
     )
     first_page: Mapped[int] = mapped_column(primary_key=True)
     page_numbers: Mapped[list[int]] = mapped_column(ARRAY(Integer))
-    output: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    output: Mapped[dict[str, Any]]

@@ -1,12 +1,11 @@
-"""Rendering and text extraction with PDFium, which is not thread-safe: see `rendering`."""
+"""Rendering and text extraction with PDFium, which is not thread-safe: see `conversion`."""
 
 import unicodedata
 from pathlib import Path
 
 import pypdfium2
 
-from bellnote.uploads.images import encode_jpeg
-from bellnote.uploads.limits import MAX_PAGE_SIDE
+from bellnote.uploads.images import MAX_PAGE_SIDE, encode_jpeg
 
 # A gap wider than this many line heights separates table cells, not words.
 CELL_GAP_RATIO = 0.9
@@ -17,6 +16,8 @@ MAX_PAGE_CHARACTER_COUNT = 20_000
 def convert_pdf_page(path: Path, page_index: int) -> tuple[bytes, str]:
     """Return the page as a JPEG, and its text layer."""
     with pypdfium2.PdfDocument(path) as document:
+        # Draws the answers that were typed into a worksheet's form fields.
+        document.init_forms()
         page = document[page_index]
         # PDFium rounds the pixel size up.
         scale = (MAX_PAGE_SIDE - 1) / max(page.get_size())

@@ -60,6 +60,7 @@ class UploadResponse(ApiModel):
     written_page_count: int
     skipped_pages: list[SkippedPageResponse]
     error: UploadFailure | None
+    is_preparing_questions: bool
     note_ids: list[UUID]
     notes: list[UploadNoteResponse]
     created_at: datetime

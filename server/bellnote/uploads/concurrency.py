@@ -1,0 +1,12 @@
+import asyncio
+from collections.abc import Awaitable, Iterable
+
+
+async def run_to_completion(steps: Iterable[Awaitable[None]]) -> None:
+    """Run `steps` concurrently and raise the first error only after all of them have ended.
+
+    A task group would cancel the other steps and lose work that is already paid for.
+    """
+    for result in await asyncio.gather(*steps, return_exceptions=True):
+        if isinstance(result, BaseException):
+            raise result

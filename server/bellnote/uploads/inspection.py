@@ -1,0 +1,92 @@
+"""Checks of an uploaded file that need only its headers. The content decides, not the name."""
+
+import logging
+import os
+import unicodedata
+from dataclasses import dataclass
+from typing import BinaryIO
+from urllib.parse import unquote
+
+from PIL import Image, UnidentifiedImageError
+from pypdf import PasswordType, PdfReader
+
+from bellnote.uploads.errors import (
+    FileDamagedError,
+    FileTypeUnsupportedError,
+    HwpUnsupportedError,
+    ImageTooLargeError,
+    ImageTooManyPixelsError,
+    PdfPasswordProtectedError,
+)
+from bellnote.uploads.images import IMAGE_FORMATS, MAX_IMAGE_PIXELS
+from bellnote.uploads.limits import MAX_FILE_NAME_LENGTH, MAX_IMAGE_BYTES
+from bellnote.uploads.schemas import UploadKind
+
+logger = logging.getLogger(__name__)
+
+# PDF readers accept a signature anywhere in the first kilobyte.
+HEADER_SIZE = 1024
+PDF_SIGNATURE = b"%PDF-"
+IMAGE_SIGNATURES = (b"\xff\xd8\xff", b"\x89PNG")
+HWP_SIGNATURES = (b"HWP Document File", b"application/hwp+zip")
+HWP_SUFFIXES = (".hwp", ".hwpx")
+
+
+@dataclass(frozen=True)
+class FileInfo:
+    kind: UploadKind
+    page_count: int
+
+
+def decode_file_name(file_name: str | None) -> str:
+    """Phones send names percent-encoded, and iOS decomposes Hangul."""
+    name = unicodedata.normalize("NFC", unquote(file_name or ""))
+    return "".join(filter(str.isprintable, name))[-MAX_FILE_NAME_LENGTH:]
+
+
+def inspect_file(stream: BinaryIO, file_name: str) -> FileInfo:
+    header = stream.read(HEADER_SIZE)
+    stream.seek(0)
+    if not header:
+        raise FileDamagedError
+    if PDF_SIGNATURE in header and not header.startswith(IMAGE_SIGNATURES):
+        return FileInfo(UploadKind.PDF, count_pdf_pages(stream))
+    if file_name.lower().endswith(HWP_SUFFIXES) or any(item in header for item in HWP_SIGNATURES):
+        raise HwpUnsupportedError
+    check_image(stream, has_image_signature=header.startswith(IMAGE_SIGNATURES))
+    return FileInfo(UploadKind.IMAGE, 1)
+
+
+def count_pdf_pages(stream: BinaryIO) -> int:
+    try:
+        reader = PdfReader(stream)
+        # A PDF with only an owner password opens with the empty user password.
+        is_locked = reader.is_encrypted and reader.decrypt("") == PasswordType.NOT_DECRYPTED
+        page_count = 0 if is_locked else len(reader.pages)
+    except Exception as error:
+        # pypdf raises arbitrary built-in exceptions for malformed input.
+        logger.info("Refused a PDF after %s", type(error).__name__)
+        raise FileDamagedError from error
+    if is_locked:
+        raise PdfPasswordProtectedError
+    if page_count < 1:
+        raise FileDamagedError
+    return page_count
+
+
+def check_image(stream: BinaryIO, *, has_image_signature: bool) -> None:
+    byte_count = stream.seek(0, os.SEEK_END)
+    stream.seek(0)
+    try:
+        with Image.open(stream, formats=IMAGE_FORMATS) as image:
+            pixel_count = image.width * image.height
+    except Image.DecompressionBombError as error:
+        raise ImageTooManyPixelsError from error
+    except UnidentifiedImageError as error:
+        raise (FileDamagedError if has_image_signature else FileTypeUnsupportedError) from error
+    except (OSError, ValueError) as error:
+        raise FileDamagedError from error
+    if byte_count > MAX_IMAGE_BYTES:
+        raise ImageTooLargeError
+    if pixel_count > MAX_IMAGE_PIXELS:
+        raise ImageTooManyPixelsError
