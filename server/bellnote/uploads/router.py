@@ -67,7 +67,9 @@ async def retry_upload(
 
 
 @router.post("/{upload_id}/dismiss", status_code=204)
-async def dismiss_upload(upload_id: UUID, student: CurrentStudent, session: DatabaseSession) -> None:
+async def dismiss_upload(
+    upload_id: UUID, student: CurrentStudent, session: DatabaseSession
+) -> None:
     await service.dismiss_upload(session, student.id, upload_id)
 
 

@@ -172,12 +172,16 @@ async def build_responses(session: AsyncSession, uploads: Sequence[Upload]) -> l
     )
     notes = result.all()
     return [
-        await build_response(session, upload, [note for note in notes if note.upload_id == upload.id])
+        await build_response(
+            session, upload, [note for note in notes if note.upload_id == upload.id]
+        )
         for upload in uploads
     ]
 
 
-async def build_response(session: AsyncSession, upload: Upload, notes: list[Note]) -> UploadResponse:
+async def build_response(
+    session: AsyncSession, upload: Upload, notes: list[Note]
+) -> UploadResponse:
     note_ids = [note.id for note in notes]
     return UploadResponse(
         id=upload.id,

@@ -185,14 +185,67 @@ def upgrade() -> None:
     op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("page_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "pdf", name="uploadkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "processing",
+                "done",
+                "failed",
+                name="uploadstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "reading", "writing", "finished", name="uploadstage", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("read_page_count", sa.Integer(), nullable=False),
+        sa.Column("written_page_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_pages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "ai_unavailable",
+                "ai_invalid_output",
+                "ai_refused",
+                "file_damaged",
+                "no_readable_pages",
+                "processing_failed",
+                name="uploadfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "outline", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("job_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("job_lease_id", sa.Uuid(), nullable=True),
+        sa.Column("job_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_uploads_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
     )
+    op.create_index(op.f("ix_uploads_job_due_at"), "uploads", ["job_due_at"], unique=False)
     op.create_index(op.f("ix_uploads_user_id"), "uploads", ["user_id"], unique=False)
     op.create_table(
         "notes",
@@ -235,8 +288,8 @@ def upgrade() -> None:
         "upload_pages",
         sa.Column("upload_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
-        sa.Column("pdf_file_index", sa.Integer(), nullable=True),
-        sa.Column("pdf_page_index", sa.Integer(), nullable=True),
+        sa.Column("file_index", sa.Integer(), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=False),
         sa.Column("text", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["upload_id"],
@@ -274,6 +327,7 @@ def downgrade() -> None:
     op.drop_index("ix_notes_library", table_name="notes")
     op.drop_table("notes")
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
+    op.drop_index(op.f("ix_uploads_job_due_at"), table_name="uploads")
     op.drop_table("uploads")
     op.drop_index(op.f("ix_standards_user_id"), table_name="standards")
     op.drop_table("standards")

@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def create_seed_data(context: SeedContext) -> None:
+    pass
