@@ -44,6 +44,7 @@ export function createPlan(fields) {
     cancellations: [],
     hasClassTimetable: true,
     needsElectiveReview: false,
+    needsDepartment: false,
     ...fields,
   };
 }

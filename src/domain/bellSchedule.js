@@ -132,3 +132,13 @@ export function validateBellSchedule(periods) {
     return [];
   });
 }
+
+export function areBellSchedulesEqual(firstPeriods, secondPeriods) {
+  const serialize = (periods) => periods.map(({ no, start, end }) => [no, start, end]).join();
+  return serialize(firstPeriods) === serialize(secondPeriods);
+}
+
+/** True when one pattern describes all of `periods`. */
+export function isRegularBellSchedule(periods) {
+  return areBellSchedulesEqual(periods, buildBellSchedule(inferBellPattern(periods)));
+}

@@ -1,12 +1,4 @@
-import {
-  addDays,
-  addWeeks,
-  getMonth,
-  getYear,
-  isWeekend,
-  lightFormat,
-  startOfISOWeek,
-} from "date-fns";
+import { addDays, getMonth, getYear, isWeekend, lightFormat, parseISO, startOfISOWeek } from "date-fns";
 
 const MARCH_MONTH_INDEX = 2;
 
@@ -18,17 +10,31 @@ export function toDateKey(date) {
   return lightFormat(date, "yyyy-MM-dd");
 }
 
-/** Returns the Monday of the week to show first: on a weekend, the coming one. */
-export function getSchoolWeekStart(date) {
-  const weekStart = startOfISOWeek(date);
-  return isWeekend(date) ? addWeeks(weekStart, 1) : weekStart;
+export function shiftDate(dateKey, dayCount) {
+  return toDateKey(addDays(parseISO(dateKey), dayCount));
 }
 
-export function getWeekdayDate(weekStart, weekday) {
-  return addDays(weekStart, weekday - 1);
+export function getWeekStart(dateKey) {
+  return toDateKey(startOfISOWeek(parseISO(dateKey)));
+}
+
+/** Returns the Monday of the week to show first: on a weekend, the coming one. */
+export function getSchoolWeekStart(dateKey) {
+  return shiftDate(getWeekStart(dateKey), isWeekend(parseISO(dateKey)) ? 7 : 0);
 }
 
 /** The Korean academic year runs from 1 March to the end of February. */
 export function getAcademicYear(date) {
   return getMonth(date) < MARCH_MONTH_INDEX ? getYear(date) - 1 : getYear(date);
+}
+
+/**
+ * True when a personal account's class is from an earlier academic year or lacks its department.
+ * Staff choose the class of a school account.
+ */
+export function needsClassSelection(user, plan, dateKey) {
+  if (user.accountType !== "personal" || user.schoolId === null) {
+    return false;
+  }
+  return user.academicYear < getAcademicYear(parseISO(dateKey)) || Boolean(plan?.needsDepartment);
 }

@@ -1,5 +1,6 @@
 import { getISODay, isWeekend, parseISO } from "date-fns";
 
+import { SCHOOL_WEEKDAYS } from "./schoolCalendar";
 import { findOverride } from "./timetablePlan";
 
 /**
@@ -18,6 +19,7 @@ import { findOverride } from "./timetablePlan";
  * @property {string | null} examSubject The class's subject, where an override hides an exam.
  * @property {string | null} electiveId
  * @property {boolean} isOverridden
+ * @property {boolean} isElective Overridden within a class timetable, as opposed to a manual one.
  * @property {boolean} isMakeUp
  * @property {"school" | "student" | null} cancelledBy
  *
@@ -102,6 +104,7 @@ function mergeSlot({ day, plan, weekday, period, bells, isExamDay }) {
     examSubject: isExamDay && subject !== classSubject ? classSubject : null,
     electiveId: elective?.id ?? null,
     isOverridden,
+    isElective: isOverridden && plan.hasClassTimetable,
     isMakeUp: !isOverridden && Boolean(lesson?.isMakeUp),
     cancelledBy,
   };
@@ -153,4 +156,25 @@ export function listScheduledSlots(schoolDay) {
 
 export function listLessonSlots(schoolDay) {
   return schoolDay.slots.filter((slot) => slot.kind === "lesson");
+}
+
+/**
+ * Returns Monday to Friday of an ordinary week, for editing what repeats. Each weekday takes its
+ * lessons from the first of `days` that is published and neither a holiday nor an exam day.
+ * @returns {SchoolDay[]}
+ */
+export function buildTypicalWeek(days, plan) {
+  const { periods } = plan.schoolBellSchedule;
+  const weeklyPlan = { ...plan, dayStatuses: [], cancellations: [] };
+  const status = { kind: "normal", label: null, cancelled: [] };
+
+  return SCHOOL_WEEKDAYS.map((weekday) => {
+    const candidates = days.filter((day) => getISODay(parseISO(day.date)) === weekday);
+    const ordinaryDay = candidates.find(
+      (day) => day.isPublished && !["holiday", "exam"].includes(day.status.kind),
+    );
+    const lessons = ordinaryDay?.lessons.map((lesson) => ({ ...lesson, isMakeUp: false })) ?? [];
+    const day = { ...candidates[0], status, periods, bellSource: "staff", isPublished: true, lessons };
+    return mergeSchoolDay(day, weeklyPlan);
+  });
 }

@@ -107,3 +107,27 @@ export function withElectiveReview(plan, keepElectives) {
   const clearedFields = keepElectives ? {} : { electives: [], overrides: [] };
   return { ...plan, ...clearedFields, needsElectiveReview: false };
 }
+
+/** Returns the text of the cell sheet's fields. A blank subject follows the class's lesson. */
+export function getCellFields(plan, cell) {
+  const override = findOverride(plan, cell);
+  const elective = plan.electives.find(({ id }) => id === override?.electiveId);
+  return {
+    subject: override?.subject ?? elective?.name ?? "",
+    room: override?.room ?? elective?.room ?? "",
+    memo: override?.memo ?? "",
+  };
+}
+
+/** The inverse of `getCellFields`. An elective's name links the cell to that elective. */
+export function buildCellOverride(plan, cell, fields) {
+  const subject = fields.subject.trim() || null;
+  const room = fields.room.trim() || null;
+  const elective = plan.electives.find(({ name }) => name === subject);
+  return createOverride(cell, {
+    electiveId: elective?.id ?? null,
+    subject: elective ? null : subject,
+    room: room === elective?.room ? null : room,
+    memo: fields.memo.trim() || null,
+  });
+}

@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "../../src/components/EmptyState";
+import { MealWeek } from "../../src/components/meals/MealWeek";
+import { QueryState } from "../../src/components/QueryState";
+import { Screen } from "../../src/components/Screen";
+import { UpdatedLabel } from "../../src/components/timetable/UpdatedLabel";
+import { CurrentWeekButton, WeekButtons } from "../../src/components/timetable/WeekButtons";
+import { combineQueries } from "../../src/hooks/combineQueries";
+import { useAllergenCodes } from "../../src/hooks/meals/useAllergies";
+import { useSchoolWeek } from "../../src/hooks/timetable/useSchoolDays";
+import { useSelectedWeek } from "../../src/hooks/timetable/useSelectedWeek";
+import { formatDateRange } from "../../src/i18n/format";
+import { useCurrentUser } from "../../src/store/session.store";
+
+export default function LunchScreen() {
+  const { t } = useTranslation("meals");
+  const hasSchool = Boolean(useCurrentUser()?.schoolId);
+  const week = useSelectedWeek();
+  const weekQuery = useSchoolWeek(week.weekStart);
+  const allergiesQuery = useAllergenCodes();
+  // A menu shown before the allergies are known would look as if nothing matched.
+  const menuQuery = combineQueries([weekQuery, allergiesQuery], allergiesQuery.data && weekQuery.data);
+
+  if (!hasSchool) {
+    return (
+      <Screen title={t("title")}>
+        <EmptyState
+          icon="restaurant"
+          tone="success"
+          title={t("noSchool")}
+          actionLabel={t("timetable:setup.findSchool")}
+          actionIcon="search"
+          onAction={() => router.push("/settings/class")}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t("title")}
+      subtitle={formatDateRange(week.weekStart, week.weekEnd)}
+      actions={<WeekButtons week={week} />}
+      floatingButton={!week.isCurrentWeek && <CurrentWeekButton week={week} tone="success" />}
+      onRefresh={menuQuery.refetch}
+    >
+      <UpdatedLabel query={menuQuery} />
+      <QueryState query={menuQuery}>
+        {({ schoolDays }) => <MealWeek schoolDays={schoolDays} today={week.today} allergenCodes={allergiesQuery.data} />}
+      </QueryState>
+    </Screen>
+  );
+}

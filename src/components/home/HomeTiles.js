@@ -1,0 +1,3 @@
+export function HomeTiles() {
+  return null;
+}

@@ -1,0 +1,85 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { selectPreviewDishes } from "../../domain/allergyMatch";
+import { formatDate } from "../../i18n/format";
+import { SPACING } from "../../theme";
+import { AppText } from "../AppText";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { IconSquare } from "../IconSquare";
+import { Row } from "../Layout";
+import { DishList } from "../meals/DishRow";
+import { KcalText } from "../meals/MealDayCard";
+import { SkeletonBlock } from "../Skeleton";
+import { joinParts } from "../timetable/slotText";
+
+const PREVIEW_DISH_COUNT = 7;
+
+function LunchMenu({ lunch, otherMeals, allergiesQuery }) {
+  const { t } = useTranslation("home");
+  const allergenCodes = allergiesQuery.data ?? [];
+  const dishes = selectPreviewDishes(lunch.items, allergenCodes, PREVIEW_DISH_COUNT);
+  const omittedCount = lunch.items.length - dishes.length;
+  const otherMealNames = otherMeals.map(({ type }) => t(`meals:types.${type}`)).join(", ");
+  const footnote = joinParts([
+    omittedCount > 0 && t("lunch.moreDishes", { count: omittedCount }),
+    otherMealNames && t("lunch.otherMeals", { meals: otherMealNames }),
+  ]);
+
+  // A menu shown before the allergies are known would look as if nothing matched.
+  if (allergiesQuery.isPending) {
+    return <SkeletonBlock height={120} />;
+  }
+  return (
+    <>
+      {!allergiesQuery.data && <Banner tone="exam" icon="warning" message={t("lunch.allergiesUnavailable")} />}
+      <DishList dishes={dishes} allergenCodes={allergenCodes} />
+      {footnote !== "" && (
+        <AppText variant="caption" color="textSecondary">
+          {footnote}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function findLunch(schoolDay) {
+  return schoolDay.meals.find((meal) => meal.type === "lunch");
+}
+
+export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
+  const { t } = useTranslation("home");
+  const lunch = findLunch(schoolDay);
+  const title = isToday ? t("lunch.today") : t("lunch.onDay", { day: formatDate(schoolDay.date, "dayWeekday") });
+
+  return (
+    <Card style={styles.card}>
+      <Row wrap justify="space-between">
+        <Row style={styles.title}>
+          <IconSquare icon="restaurant" tone="success" size={32} />
+          <Row wrap align="baseline" style={styles.title}>
+            <AppText role="heading" aria-level={2} variant="heading">
+              {title}
+            </AppText>
+            {lunch && <KcalText meal={lunch} />}
+          </Row>
+        </Row>
+        <Button isCompact variant="plain" label={t("lunch.week")} onPress={() => router.push("/student/lunch")} style={styles.link} />
+      </Row>
+      {lunch ? (
+        <LunchMenu allergiesQuery={allergiesQuery} lunch={lunch} otherMeals={schoolDay.meals.filter((meal) => meal !== lunch)} />
+      ) : (
+        <AppText color="textSecondary">{t("lunch.none")}</AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md },
+  title: { flexShrink: 1, rowGap: 0 },
+  link: { marginVertical: -6, marginRight: -SPACING.xs },
+});

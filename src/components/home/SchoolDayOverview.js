@@ -1,0 +1,46 @@
+import { findNextSchoolDay, getDayProgress, listFinishedLessons } from "../../domain/dayProgress";
+import { getRegularBells, hasTimetable } from "../../domain/timetablePlan";
+import { useLastBellMinute } from "../../hooks/timetable/useLastBellMinute";
+import { useCurrentUser } from "../../store/session.store";
+import { Card } from "../Card";
+import { BellEstimateNotice } from "../timetable/BellEstimateNotice";
+import { TimetableSetup } from "../timetable/TimetableSetup";
+import { CaptureCard } from "./CaptureCard";
+import { DayHero } from "./DayHero";
+import { HomeTiles } from "./HomeTiles";
+import { findLunch, LunchCard } from "./LunchCard";
+
+/** On a day off without a lunch, the next lunch is the one to plan for. */
+function selectLunchDay(schoolDays, schoolDay) {
+  const isDayOff = schoolDay.kind === "holiday" || schoolDay.kind === "weekend";
+  if (!isDayOff) {
+    return schoolDay;
+  }
+  return schoolDays.find((candidate) => candidate.date >= schoolDay.date && findLunch(candidate));
+}
+
+/** Home's content. It re-renders at a bell; only the countdown follows each minute. */
+export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
+  const hasSchool = Boolean(useCurrentUser()?.schoolId);
+  const schoolDay = schoolDays.find(({ date }) => date === today);
+  const lastBellMinute = useLastBellMinute(schoolDay);
+  const isSetUp = hasTimetable(plan);
+  const lunchDay = selectLunchDay(schoolDays, schoolDay);
+
+  return (
+    <>
+      {(isSetUp || schoolDay.kind === "holiday" || schoolDay.kind === "exam") && (
+        <DayHero schoolDay={schoolDay} progress={getDayProgress(schoolDay, lastBellMinute)} nextSchoolDay={findNextSchoolDay(schoolDays, today)} />
+      )}
+      {!isSetUp && (
+        <Card>
+          <TimetableSetup />
+        </Card>
+      )}
+      {hasSchool && lunchDay && <LunchCard schoolDay={lunchDay} isToday={lunchDay === schoolDay} allergiesQuery={allergiesQuery} />}
+      <HomeTiles />
+      <CaptureCard lessons={listFinishedLessons(schoolDay, lastBellMinute)} />
+      {isSetUp && getRegularBells(plan).source === "estimate" && <BellEstimateNotice />}
+    </>
+  );
+}

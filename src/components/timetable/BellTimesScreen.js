@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { areBellSchedulesEqual, validateBellSchedule } from "../../domain/bellSchedule";
+import { getRegularBells } from "../../domain/timetablePlan";
+import { useTimetablePlan } from "../../hooks/timetable/useTimetablePlan";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { deleteBellSchedule, saveBellSchedule } from "../../services/timetable.service";
+import { showToast } from "../../store/overlay.store";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { QueryState } from "../QueryState";
+import { Screen } from "../Screen";
+import { BellScheduleEditor } from "./BellScheduleEditor";
+
+function BellSourceBanner({ plan, onUseSchoolBells }) {
+  const { t } = useTranslation("timetable");
+  const { source } = getRegularBells(plan);
+
+  if (source === "estimate") {
+    return <Banner icon="time" tone="exam" title={t("bells.estimate")} message={t("bells.estimateMessage")} />;
+  }
+  if (source === "staff") {
+    return <Banner icon="checkmark-circle" tone="timetable" message={t("bells.staffMessage")} />;
+  }
+  if (plan.schoolBellSchedule.source === "staff") {
+    return (
+      <Banner icon="school" tone="timetable" message={t("bells.ownMessage")}>
+        <Button isCompact variant="outline" tone="timetable" label={t("bells.useSchoolBells")} onPress={onUseSchoolBells} />
+      </Banner>
+    );
+  }
+  return null;
+}
+
+/** Edits the student's own bell times, in Settings and in onboarding. */
+export function BellTimesScreen({ screenProps, intro, submitLabel, onSaved }) {
+  const { t } = useTranslation("timetable");
+  const planQuery = useTimetablePlan();
+  const [draftPeriods, setDraftPeriods] = useState(null);
+  const savedBells = planQuery.data && getRegularBells(planQuery.data);
+  const periods = draftPeriods ?? savedBells?.periods;
+  const isDirty = draftPeriods !== null && !areBellSchedulesEqual(draftPeriods, savedBells.periods);
+  const allowLeave = useDiscardGuard(isDirty);
+
+  function finishEditing() {
+    allowLeave();
+    onSaved();
+  }
+
+  async function savePeriods() {
+    const [error] = validateBellSchedule(periods);
+    if (error) {
+      showToast(t("bells.invalid", { period: error.no }), "error");
+      return;
+    }
+    // Saving an unchanged estimate confirms it.
+    if (isDirty || savedBells.source === "estimate") {
+      await saveBellSchedule(periods);
+    }
+    finishEditing();
+  }
+
+  async function restoreSchoolBells() {
+    await deleteBellSchedule();
+    finishEditing();
+  }
+
+  return (
+    <Screen {...screenProps} footer={periods && <Button label={submitLabel} onPress={savePeriods} />}>
+      {intro}
+      <QueryState query={planQuery}>
+        {(plan) => (
+          <>
+            <BellSourceBanner plan={plan} onUseSchoolBells={restoreSchoolBells} />
+            <BellScheduleEditor periods={periods} onChange={setDraftPeriods} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

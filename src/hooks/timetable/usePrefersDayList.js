@@ -1,0 +1,7 @@
+import { useTheme } from "../../theme";
+import { useIsScreenReaderEnabled } from "../useIsScreenReaderEnabled";
+
+export function usePrefersDayList() {
+  const { isLargeText } = useTheme();
+  return useIsScreenReaderEnabled() || isLargeText;
+}
