@@ -13,7 +13,9 @@ export default function ClassStep() {
     <ClassScreen
       screenProps={screenProps}
       intro={<StepIntro title={t("class.title")} message={t("class.message")} />}
-      searchFooter={<Button variant="tinted" icon="create" label={t("class.manual")} onPress={goToNextStep} />}
+      searchFooter={
+        <Button variant="tinted" icon="create" label={t("class.manual")} onPress={goToNextStep} />
+      }
       submitLabel={submitLabel}
       onSaved={goToNextStep}
     />

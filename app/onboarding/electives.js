@@ -17,7 +17,11 @@ export default function ElectivesStep() {
   const variant = plan?.electives.length > 0 ? "solid" : "tinted";
 
   return (
-    <Screen {...screenProps} title={title} footer={<Button variant={variant} label={submitLabel} onPress={goToNextStep} />}>
+    <Screen
+      {...screenProps}
+      title={title}
+      footer={<Button variant={variant} label={submitLabel} onPress={goToNextStep} />}
+    >
       <QueryState query={daysQuery} skeleton={<WeekGridSkeleton />}>
         {({ days }) => <ElectiveEditor plan={plan} days={days} />}
       </QueryState>

@@ -28,7 +28,15 @@ export default function NewYearScreen() {
   const screenProps = {
     title: t("newYear.header"),
     icon: "sparkles",
-    actions: <Button isCompact variant="plain" tone="neutral" label={t("newYear.later")} onPress={openHome} />,
+    actions: (
+      <Button
+        isCompact
+        variant="plain"
+        tone="neutral"
+        label={t("newYear.later")}
+        onPress={openHome}
+      />
+    ),
   };
 
   if (!asksForClass) {

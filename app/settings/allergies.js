@@ -6,5 +6,11 @@ import { closeWithSavedToast } from "../../src/components/timetable/closeWithSav
 export default function AllergySettingsScreen() {
   const { t } = useTranslation("meals");
 
-  return <AllergiesScreen screenProps={{ title: t("allergies.title") }} submitLabel={t("common:save")} onSaved={closeWithSavedToast} />;
+  return (
+    <AllergiesScreen
+      screenProps={{ title: t("allergies.title") }}
+      submitLabel={t("common:save")}
+      onSaved={closeWithSavedToast}
+    />
+  );
 }

@@ -6,5 +6,11 @@ import { closeWithSavedToast } from "../../src/components/timetable/closeWithSav
 export default function BellTimeSettingsScreen() {
   const { t } = useTranslation("timetable");
 
-  return <BellTimesScreen screenProps={{ title: t("bells.title") }} submitLabel={t("common:save")} onSaved={closeWithSavedToast} />;
+  return (
+    <BellTimesScreen
+      screenProps={{ title: t("bells.title") }}
+      submitLabel={t("common:save")}
+      onSaved={closeWithSavedToast}
+    />
+  );
 }

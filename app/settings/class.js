@@ -19,14 +19,23 @@ export default function ClassSettingsScreen() {
     return (
       <Screen {...screenProps}>
         <ListGroup>
-          <ListRow icon="school" tone="school" title={user.schoolName} subtitle={user.className && formatClass(user)} />
+          <ListRow
+            icon="school"
+            tone="school"
+            title={user.schoolName}
+            subtitle={user.className && formatClass(user)}
+          />
         </ListGroup>
         <Banner tone="school" message={t("class.managedBySchool")} />
       </Screen>
     );
   }
   return (
-    <ClassScreen screenProps={screenProps} submitLabel={t("common:save")} onSaved={closeWithSavedToast}>
+    <ClassScreen
+      screenProps={screenProps}
+      submitLabel={t("common:save")}
+      onSaved={closeWithSavedToast}
+    >
       {user.schoolId && <LeaveSchoolButton onLeft={closeWithSavedToast} />}
     </ClassScreen>
   );

@@ -18,8 +18,18 @@ export default function ElectivesScreen() {
   return (
     <Screen
       title={t(plan?.hasClassTimetable === false ? "manual.title" : "electives.title")}
-      actions={<IconButton icon="time-outline" label={t("bells.title")} onPress={() => router.push("/settings/bell-times")} />}
-      footer={plan?.electives.length > 0 && <Button tone="timetable" label={t("common:done")} onPress={navigateBack} />}
+      actions={
+        <IconButton
+          icon="time-outline"
+          label={t("bells.title")}
+          onPress={() => router.push("/settings/bell-times")}
+        />
+      }
+      footer={
+        plan?.electives.length > 0 && (
+          <Button tone="timetable" label={t("common:done")} onPress={navigateBack} />
+        )
+      }
     >
       <QueryState query={daysQuery} skeleton={<WeekGridSkeleton />}>
         {({ days }) => <ElectiveEditor plan={plan} days={days} />}

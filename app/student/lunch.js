@@ -21,7 +21,10 @@ export default function LunchScreen() {
   const weekQuery = useSchoolWeek(week.weekStart);
   const allergiesQuery = useAllergenCodes();
   // A menu shown before the allergies are known would look as if nothing matched.
-  const menuQuery = combineQueries([weekQuery, allergiesQuery], allergiesQuery.data && weekQuery.data);
+  const menuQuery = combineQueries(
+    [weekQuery, allergiesQuery],
+    allergiesQuery.data && weekQuery.data,
+  );
 
   if (!hasSchool) {
     return (
@@ -47,7 +50,13 @@ export default function LunchScreen() {
     >
       <UpdatedLabel query={menuQuery} />
       <QueryState query={menuQuery}>
-        {({ schoolDays }) => <MealWeek schoolDays={schoolDays} today={week.today} allergenCodes={allergiesQuery.data} />}
+        {({ schoolDays }) => (
+          <MealWeek
+            schoolDays={schoolDays}
+            today={week.today}
+            allergenCodes={allergiesQuery.data}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -70,6 +70,8 @@ export function findNextSchoolDay(schoolDays, date) {
 
 /** Returns the latest start or end of `slots` that is not after `minuteOfDay`, or -1. */
 export function getLastBellMinute(slots, minuteOfDay) {
-  const bellMinutes = slots.filter(hasBells).flatMap(({ start, end }) => [start, end].map(parseTime));
+  const bellMinutes = slots
+    .filter(hasBells)
+    .flatMap(({ start, end }) => [start, end].map(parseTime));
   return Math.max(-1, ...bellMinutes.filter((bellMinute) => bellMinute <= minuteOfDay));
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { getPeriodState } from "./periodState";
 import { MINUTES_PER_DAY, parseTime, toTimeString } from "./timeOfDay";

@@ -1,4 +1,10 @@
-import { addDays, getMonth, getYear, isWeekend, lightFormat, parseISO, startOfISOWeek } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { getMonth } from "date-fns/getMonth";
+import { getYear } from "date-fns/getYear";
+import { isWeekend } from "date-fns/isWeekend";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
 const MARCH_MONTH_INDEX = 2;
 

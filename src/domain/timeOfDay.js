@@ -1,4 +1,7 @@
-import { getHours, getMinutes, set, startOfDay } from "date-fns";
+import { getHours } from "date-fns/getHours";
+import { getMinutes } from "date-fns/getMinutes";
+import { set } from "date-fns/set";
+import { startOfDay } from "date-fns/startOfDay";
 
 export const MINUTES_PER_DAY = 24 * 60;
 

@@ -1,4 +1,6 @@
-import { getISODay, isWeekend, parseISO } from "date-fns";
+import { getISODay } from "date-fns/getISODay";
+import { isWeekend } from "date-fns/isWeekend";
+import { parseISO } from "date-fns/parseISO";
 
 import { SCHOOL_WEEKDAYS } from "./schoolCalendar";
 import { findOverride } from "./timetablePlan";
@@ -174,7 +176,14 @@ export function buildTypicalWeek(days, plan) {
       (day) => day.isPublished && !["holiday", "exam"].includes(day.status.kind),
     );
     const lessons = ordinaryDay?.lessons.map((lesson) => ({ ...lesson, isMakeUp: false })) ?? [];
-    const day = { ...candidates[0], status, periods, bellSource: "staff", isPublished: true, lessons };
+    const day = {
+      ...candidates[0],
+      status,
+      periods,
+      bellSource: "staff",
+      isPublished: true,
+      lessons,
+    };
     return mergeSchoolDay(day, weeklyPlan);
   });
 }

@@ -28,12 +28,25 @@ export default function HomeScreen() {
       icon="notifications"
       title={formatDate(today, "longDate")}
       subtitle={formatSchoolAndClass(user)}
-      actions={<IconButton icon="settings-outline" label={t("settings")} onPress={() => router.push("/settings")} />}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t("settings")}
+          onPress={() => router.push("/settings")}
+        />
+      }
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <UpdatedLabel query={daysQuery} />
       <QueryState query={daysQuery} skeleton={<HomeSkeleton />}>
-        {({ plan, schoolDays }) => <SchoolDayOverview plan={plan} schoolDays={schoolDays} today={today} allergiesQuery={allergiesQuery} />}
+        {({ plan, schoolDays }) => (
+          <SchoolDayOverview
+            plan={plan}
+            schoolDays={schoolDays}
+            today={today}
+            allergiesQuery={allergiesQuery}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -50,7 +50,12 @@ export default function TimetableScreen() {
       <Row>
         <Column grow>
           {plan?.hasClassTimetable ? (
-            <SegmentedControl label={t("views.label")} options={viewOptions} value={view} onChange={setView} />
+            <SegmentedControl
+              label={t("views.label")}
+              options={viewOptions}
+              value={view}
+              onChange={setView}
+            />
           ) : (
             <AppText variant="heading">{t("views.mine")}</AppText>
           )}
@@ -63,7 +68,12 @@ export default function TimetableScreen() {
       </Row>
       <QueryState query={weekQuery} skeleton={<WeekGridSkeleton />}>
         {(data) => (
-          <TimetableWeek week={data} today={week.today} isClassView={plan.hasClassTimetable && view === "class"} isDayList={isDayList} />
+          <TimetableWeek
+            week={data}
+            today={week.today}
+            isClassView={plan.hasClassTimetable && view === "class"}
+            isDayList={isDayList}
+          />
         )}
       </QueryState>
     </Screen>

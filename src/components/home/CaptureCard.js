@@ -17,18 +17,32 @@ function openCamera(slot) {
 export function CaptureCard({ lessons }) {
   const { t } = useTranslation("home");
   const [latestLesson, ...earlierLessons] = lessons;
-  const getTitle = (slot) => t("capture.title", { period: formatPeriod(slot.period), subject: slot.subject });
+  const getTitle = (slot) =>
+    t("capture.title", { period: formatPeriod(slot.period), subject: slot.subject });
 
   if (!latestLesson) {
     return null;
   }
   return (
     <ListGroup>
-      <ListRow icon="camera" tone="tutor" title={getTitle(latestLesson)} subtitle={t("capture.message")} onPress={() => openCamera(latestLesson)} />
+      <ListRow
+        icon="camera"
+        tone="tutor"
+        title={getTitle(latestLesson)}
+        subtitle={t("capture.message")}
+        onPress={() => openCamera(latestLesson)}
+      />
       {earlierLessons.length > 0 && (
         <Row wrap style={styles.earlierLessons}>
           {earlierLessons.map((slot) => (
-            <Chip key={slot.period} role="button" icon="camera-outline" label={slot.subject} aria-label={getTitle(slot)} onPress={() => openCamera(slot)} />
+            <Chip
+              key={slot.period}
+              role="button"
+              icon="camera-outline"
+              label={slot.subject}
+              aria-label={getTitle(slot)}
+              onPress={() => openCamera(slot)}
+            />
           ))}
         </Row>
       )}

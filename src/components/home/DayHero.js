@@ -21,7 +21,12 @@ export function DayHero({ schoolDay, progress, nextSchoolDay }) {
   const isExamDay = schoolDay.kind === "exam";
   const dayBadges = (isExamDay || schoolDay.events.length > 0) && (
     <Row wrap gap="xs">
-      {isExamDay && <HeroBadge icon={DAY_KIND_ICONS.exam} label={joinParts([getDayKindText(schoolDay), schoolDay.label])} />}
+      {isExamDay && (
+        <HeroBadge
+          icon={DAY_KIND_ICONS.exam}
+          label={joinParts([getDayKindText(schoolDay), schoolDay.label])}
+        />
+      )}
       {schoolDay.events.map((event) => (
         <HeroBadge key={event} icon="megaphone" label={event} />
       ))}

@@ -12,8 +12,15 @@ export function HeroCard({ gradient, watermarkIcon, children }) {
   const { colors } = useTheme();
 
   return (
-    <LinearGradient colors={gradient ?? colors.heroGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
-      {watermarkIcon && <Icon name={watermarkIcon} size={112} color="onSolid" style={styles.watermark} />}
+    <LinearGradient
+      colors={gradient ?? colors.heroGradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      {watermarkIcon && (
+        <Icon name={watermarkIcon} size={112} color="onSolid" style={styles.watermark} />
+      )}
       {children}
     </LinearGradient>
   );
@@ -48,7 +55,13 @@ export function HeroFooter({ children }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: { overflow: "hidden", gap: SPACING.md, padding: 18, borderRadius: 20 },
-  watermark: { position: "absolute", top: -4, right: 4, opacity: 0.14, transform: [{ rotate: "12deg" }] },
+  watermark: {
+    position: "absolute",
+    top: -4,
+    right: 4,
+    opacity: 0.14,
+    transform: [{ rotate: "12deg" }],
+  },
   badge: {
     maxWidth: "100%",
     flexDirection: "row",
@@ -59,5 +72,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.badge,
     backgroundColor: colors.onSolidShade,
   },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.onSolidTrack },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.onSolidTrack,
+  },
 }));

@@ -35,7 +35,9 @@ function LunchMenu({ lunch, otherMeals, allergiesQuery }) {
   }
   return (
     <>
-      {!allergiesQuery.data && <Banner tone="exam" icon="warning" message={t("lunch.allergiesUnavailable")} />}
+      {!allergiesQuery.data && (
+        <Banner tone="exam" icon="warning" message={t("lunch.allergiesUnavailable")} />
+      )}
       <DishList dishes={dishes} allergenCodes={allergenCodes} />
       {footnote !== "" && (
         <AppText variant="caption" color="textSecondary">
@@ -53,7 +55,9 @@ export function findLunch(schoolDay) {
 export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
   const { t } = useTranslation("home");
   const lunch = findLunch(schoolDay);
-  const title = isToday ? t("lunch.today") : t("lunch.onDay", { day: formatDate(schoolDay.date, "dayWeekday") });
+  const title = isToday
+    ? t("lunch.today")
+    : t("lunch.onDay", { day: formatDate(schoolDay.date, "dayWeekday") });
 
   return (
     <Card style={styles.card}>
@@ -67,10 +71,20 @@ export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
             {lunch && <KcalText meal={lunch} />}
           </Row>
         </Row>
-        <Button isCompact variant="plain" label={t("lunch.week")} onPress={() => router.push("/student/lunch")} style={styles.link} />
+        <Button
+          isCompact
+          variant="plain"
+          label={t("lunch.week")}
+          onPress={() => router.push("/student/lunch")}
+          style={styles.link}
+        />
       </Row>
       {lunch ? (
-        <LunchMenu allergiesQuery={allergiesQuery} lunch={lunch} otherMeals={schoolDay.meals.filter((meal) => meal !== lunch)} />
+        <LunchMenu
+          allergiesQuery={allergiesQuery}
+          lunch={lunch}
+          otherMeals={schoolDay.meals.filter((meal) => meal !== lunch)}
+        />
       ) : (
         <AppText color="textSecondary">{t("lunch.none")}</AppText>
       )}

@@ -23,12 +23,18 @@ function NextDayPreview({ today, schoolDay }) {
           {t(isTomorrow ? "preview.tomorrow" : "preview.nextDay", { day: dayText })}
         </AppText>
         <AppText variant="caption" color="onSolidMuted">
-          {joinParts([getDayKindText(schoolDay), lessons[0]?.start && t("preview.startsAt", { time: lessons[0].start })])}
+          {joinParts([
+            getDayKindText(schoolDay),
+            lessons[0]?.start && t("preview.startsAt", { time: lessons[0].start }),
+          ])}
         </AppText>
       </Row>
       <Row wrap gap="xs">
         {lessons.map((slot) => (
-          <HeroBadge key={slot.period} label={`${slot.period} ${slot.examSubject ?? slot.subject}`} />
+          <HeroBadge
+            key={slot.period}
+            label={`${slot.period} ${slot.examSubject ?? slot.subject}`}
+          />
         ))}
       </Row>
       {schoolDay.isUnpublished && <HeroDetail icon="hourglass" text={t("timetable:unpublished")} />}

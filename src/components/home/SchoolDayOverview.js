@@ -7,7 +7,6 @@ import { BellEstimateNotice } from "../timetable/BellEstimateNotice";
 import { TimetableSetup } from "../timetable/TimetableSetup";
 import { CaptureCard } from "./CaptureCard";
 import { DayHero } from "./DayHero";
-import { HomeTiles } from "./HomeTiles";
 import { findLunch, LunchCard } from "./LunchCard";
 
 /** On a day off without a lunch, the next lunch is the one to plan for. */
@@ -30,15 +29,24 @@ export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
   return (
     <>
       {(isSetUp || schoolDay.kind === "holiday" || schoolDay.kind === "exam") && (
-        <DayHero schoolDay={schoolDay} progress={getDayProgress(schoolDay, lastBellMinute)} nextSchoolDay={findNextSchoolDay(schoolDays, today)} />
+        <DayHero
+          schoolDay={schoolDay}
+          progress={getDayProgress(schoolDay, lastBellMinute)}
+          nextSchoolDay={findNextSchoolDay(schoolDays, today)}
+        />
       )}
       {!isSetUp && (
         <Card>
           <TimetableSetup />
         </Card>
       )}
-      {hasSchool && lunchDay && <LunchCard schoolDay={lunchDay} isToday={lunchDay === schoolDay} allergiesQuery={allergiesQuery} />}
-      <HomeTiles />
+      {hasSchool && lunchDay && (
+        <LunchCard
+          schoolDay={lunchDay}
+          isToday={lunchDay === schoolDay}
+          allergiesQuery={allergiesQuery}
+        />
+      )}
       <CaptureCard lessons={listFinishedLessons(schoolDay, lastBellMinute)} />
       {isSetUp && getRegularBells(plan).source === "estimate" && <BellEstimateNotice />}
     </>

@@ -33,7 +33,9 @@ function SlotDetails({ slot }) {
 
   return (
     <>
-      {slot.examSubject && <HeroDetail icon="flag" text={t("examSubject", { subject: slot.examSubject })} />}
+      {slot.examSubject && (
+        <HeroDetail icon="flag" text={t("examSubject", { subject: slot.examSubject })} />
+      )}
       {slot.room && <HeroDetail icon="location" text={slot.room} />}
       {slot.memo && <HeroDetail icon="chatbox-ellipses" text={slot.memo} />}
     </>
@@ -81,18 +83,30 @@ export function SessionHero({ schoolDay, progress, gradient, dayBadges }) {
       </Row>
       <View style={isLargeText ? styles.stackedBody : styles.body}>
         <Column gap="xs" grow={!isLargeText}>
-          <AppText role="heading" aria-level={2} variant={title.length > LONG_TITLE_LENGTH ? "title" : "figure"} color="onSolid">
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant={title.length > LONG_TITLE_LENGTH ? "title" : "figure"}
+            color="onSolid"
+          >
             {title}
           </AppText>
           {currentSlot?.kind === "lesson" && <SlotDetails slot={currentSlot} />}
         </Column>
-        <BellCountdown end={end} caption={t(kind === "beforeSchool" ? "untilFirstBell" : "untilBell")} />
+        <BellCountdown
+          end={end}
+          caption={t(kind === "beforeSchool" ? "untilFirstBell" : "untilBell")}
+        />
       </View>
       {start && <BellProgressBar start={start} end={end} />}
       {dayBadges}
       {!schoolDay.isUnpublished && (
         <HeroFooter>
-          {nextSlot ? <NextLesson slot={nextSlot} /> : <HeroDetail icon="checkmark-done" text={t("noMoreClasses")} />}
+          {nextSlot ? (
+            <NextLesson slot={nextSlot} />
+          ) : (
+            <HeroDetail icon="checkmark-done" text={t("noMoreClasses")} />
+          )}
         </HeroFooter>
       )}
     </HeroCard>

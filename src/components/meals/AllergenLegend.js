@@ -42,8 +42,18 @@ export function AllergenLegend({ allergenCodes }) {
       {allergenCodes.length > 0 && (
         <>
           <Divider style={styles.divider} />
-          <BadgeExplanation icon="warning" tone="danger" label={t("legend.matched")} text={t("legend.matchedText")} />
-          <BadgeExplanation icon="help-circle" tone="exam" label={t("legend.possible")} text={t("legend.possibleText")} />
+          <BadgeExplanation
+            icon="warning"
+            tone="danger"
+            label={t("legend.matched")}
+            text={t("legend.matchedText")}
+          />
+          <BadgeExplanation
+            icon="help-circle"
+            tone="exam"
+            label={t("legend.possible")}
+            text={t("legend.possibleText")}
+          />
         </>
       )}
     </Card>

@@ -41,14 +41,22 @@ export function AllergenPicker({ codes, onChange }) {
 
   function toggleCode(toggledCode) {
     playSelectionHaptic();
-    onChange(ALLERGEN_CODES.filter((code) => (code === toggledCode ? !codes.includes(code) : codes.includes(code))));
+    onChange(
+      ALLERGEN_CODES.filter((code) =>
+        code === toggledCode ? !codes.includes(code) : codes.includes(code),
+      ),
+    );
   }
 
   return (
     <View role="group" aria-label={t("allergies.title")} style={styles.grid}>
       {ALLERGEN_CODES.map((code) => (
         <View key={code} style={styles.gridItem}>
-          <AllergenOption code={code} isSelected={codes.includes(code)} onPress={() => toggleCode(code)} />
+          <AllergenOption
+            code={code}
+            isSelected={codes.includes(code)}
+            onPress={() => toggleCode(code)}
+          />
         </View>
       ))}
     </View>

@@ -31,7 +31,9 @@ export function AllergiesScreen({ screenProps, intro, submitLabel, onSaved }) {
     <Screen {...screenProps} footer={codes && <Button label={submitLabel} onPress={saveCodes} />}>
       {intro}
       <Banner icon="lock-closed" message={t("allergies.privacy")} />
-      <QueryState query={allergiesQuery}>{() => <AllergenPicker codes={codes} onChange={setDraftCodes} />}</QueryState>
+      <QueryState query={allergiesQuery}>
+        {() => <AllergenPicker codes={codes} onChange={setDraftCodes} />}
+      </QueryState>
     </Screen>
   );
 }

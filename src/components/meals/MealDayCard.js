@@ -49,7 +49,9 @@ function NoMealStatus({ schoolDay }) {
   const { t } = useTranslation("meals");
 
   if (schoolDay.kind === "holiday") {
-    return <Badge icon={DAY_KIND_ICONS.holiday} label={schoolDay.label ?? getDayKindText(schoolDay)} />;
+    return (
+      <Badge icon={DAY_KIND_ICONS.holiday} label={schoolDay.label ?? getDayKindText(schoolDay)} />
+    );
   }
   return <Badge icon="remove-circle-outline" label={t("noMenu")} />;
 }
@@ -64,7 +66,12 @@ export function MealDayCard({ schoolDay, isToday, allergenCodes }) {
     <Card style={[styles.card, meals.length === 0 && styles.empty, isToday && styles.today]}>
       <Row wrap justify="space-between">
         <Row wrap style={styles.title}>
-          <AppText role="heading" aria-level={2} variant="heading" color={meals.length === 0 ? "textSecondary" : "text"}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            color={meals.length === 0 ? "textSecondary" : "text"}
+          >
             {formatDate(schoolDay.date, "dayWeekday")}
           </AppText>
           {isToday && <Badge tone="brand" label={t("common:today")} />}

@@ -19,21 +19,36 @@ export function MyAllergies({ allergenCodes }) {
   if (allergenCodes.length === 0) {
     return (
       <ListGroup>
-        <ListRow icon="medkit" tone="success" title={t("allergies.inviteTitle")} subtitle={t("allergies.inviteMessage")} onPress={openAllergySettings} />
+        <ListRow
+          icon="medkit"
+          tone="success"
+          title={t("allergies.inviteTitle")}
+          subtitle={t("allergies.inviteMessage")}
+          onPress={openAllergySettings}
+        />
       </ListGroup>
     );
   }
   return (
     <Row>
-    <Row wrap grow>
-      <AppText variant="caption" color="textSecondary">
-        {t("allergies.mine")}
-      </AppText>
-      {allergenCodes.map((code) => (
-        <Badge key={code} icon="warning" tone="danger" label={`${code} ${t(`allergens.${code}`)}`} />
-      ))}
-    </Row>
-    <IconButton icon="options-outline" label={t("allergies.edit")} onPress={openAllergySettings} />
+      <Row wrap grow>
+        <AppText variant="caption" color="textSecondary">
+          {t("allergies.mine")}
+        </AppText>
+        {allergenCodes.map((code) => (
+          <Badge
+            key={code}
+            icon="warning"
+            tone="danger"
+            label={`${code} ${t(`allergens.${code}`)}`}
+          />
+        ))}
+      </Row>
+      <IconButton
+        icon="options-outline"
+        label={t("allergies.edit")}
+        onPress={openAllergySettings}
+      />
     </Row>
   );
 }

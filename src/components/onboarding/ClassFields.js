@@ -28,7 +28,11 @@ function listDistinct(values) {
 export function ClassFields({ control, classList }) {
   const { t } = useTranslation("onboarding");
   const [isTypingClass, setIsTypingClass] = useState(false);
-  const grade = useController({ control, name: "grade", rules: { required: t("class.gradeRequired") } });
+  const grade = useController({
+    control,
+    name: "grade",
+    rules: { required: t("class.gradeRequired") },
+  });
   const className = useController({
     control,
     name: "className",
@@ -37,12 +41,17 @@ export function ClassFields({ control, classList }) {
   const gradeClasses = classList.items.filter((item) => item.grade === grade.field.value);
   const classNames = listDistinct(gradeClasses.map((item) => item.className));
   const departments = listDistinct(
-    gradeClasses.filter((item) => item.className === className.field.value).map((item) => item.department),
+    gradeClasses
+      .filter((item) => item.className === className.field.value)
+      .map((item) => item.department),
   );
   const department = useController({
     control,
     name: "department",
-    rules: { validate: (value) => departments.length === 0 || departments.includes(value) || t("class.departmentRequired") },
+    rules: {
+      validate: (value) =>
+        departments.length === 0 || departments.includes(value) || t("class.departmentRequired"),
+    },
   });
   const gradeOptions = Array.from({ length: classList.gradeCount }, (_, index) => ({
     value: index + 1,
@@ -52,7 +61,8 @@ export function ClassFields({ control, classList }) {
     ...classNames.map((name) => ({ value: name, label: t("class.name", { className: name }) })),
     { value: OTHER_CLASS, label: t("class.other") },
   ];
-  const isUnlistedClass = className.field.value !== "" && !classNames.includes(className.field.value);
+  const isUnlistedClass =
+    className.field.value !== "" && !classNames.includes(className.field.value);
   const showsTextField = isTypingClass || isUnlistedClass || classNames.length === 0;
 
   function changeClassName(value) {
@@ -72,7 +82,13 @@ export function ClassFields({ control, classList }) {
 
   return (
     <Column gap="lg">
-      <ChipField label={t("class.gradeLabel")} options={gradeOptions} value={grade.field.value} error={grade.fieldState.error} onChange={selectGrade} />
+      <ChipField
+        label={t("class.gradeLabel")}
+        options={gradeOptions}
+        value={grade.field.value}
+        error={grade.fieldState.error}
+        onChange={selectGrade}
+      />
       {classNames.length > 0 && (
         <ChipField
           label={t("class.classLabel")}

@@ -36,14 +36,22 @@ function SchoolClassForm({ school, control, onChangeSchool }) {
           tone="school"
           title={school.name}
           subtitle={school.address}
-          trailing={<Button isCompact variant="plain" label={t("school.change")} onPress={onChangeSchool} />}
+          trailing={
+            <Button isCompact variant="plain" label={t("school.change")} onPress={onChangeSchool} />
+          }
         />
       </ListGroup>
       <QueryState query={classesQuery}>
         {(classList) => (
           <>
             <ClassFields control={control} classList={classList} />
-            {hasOwnEntries && <KeepElectivesOptions plan={plan} keepElectives={keepField.value} onChange={keepField.onChange} />}
+            {hasOwnEntries && (
+              <KeepElectivesOptions
+                plan={plan}
+                keepElectives={keepField.value}
+                onChange={keepField.onChange}
+              />
+            )}
           </>
         )}
       </QueryState>
@@ -55,15 +63,28 @@ function SchoolClassForm({ school, control, onChangeSchool }) {
  * Chooses a personal account's school and class, in onboarding, in Settings and at a new academic
  * year. `startsBlank` leaves last year's grade and class unselected. `children` follow the form.
  */
-export function ClassScreen({ screenProps, intro, submitLabel, searchFooter, startsBlank = false, onSaved, children }) {
+export function ClassScreen({
+  screenProps,
+  intro,
+  submitLabel,
+  searchFooter,
+  startsBlank = false,
+  onSaved,
+  children,
+}) {
   const { t } = useTranslation("onboarding");
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const joinClass = useJoinClass();
-  const [school, setSchool] = useState(user.schoolId && { id: user.schoolId, name: user.schoolName });
+  const [school, setSchool] = useState(
+    user.schoolId && { id: user.schoolId, name: user.schoolName },
+  );
   const { grade, className, department } = user;
   const { control, handleSubmit, reset, formState } = useForm({
-    defaultValues: user.schoolId && !startsBlank ? { ...BLANK_VALUES, grade, className, department } : BLANK_VALUES,
+    defaultValues:
+      user.schoolId && !startsBlank
+        ? { ...BLANK_VALUES, grade, className, department }
+        : BLANK_VALUES,
   });
   const allowLeave = useDiscardGuard(formState.isDirty);
 
@@ -86,14 +107,26 @@ export function ClassScreen({ screenProps, intro, submitLabel, searchFooter, sta
     );
   }
 
-  const submitButton = <Button label={submitLabel} isLoading={joinClass.isPending} disabled={!isOnline} onPress={handleSubmit(saveClass)} />;
+  const submitButton = (
+    <Button
+      label={submitLabel}
+      isLoading={joinClass.isPending}
+      disabled={!isOnline}
+      onPress={handleSubmit(saveClass)}
+    />
+  );
 
   return (
     <Screen {...screenProps} footer={school ? submitButton : searchFooter}>
       {intro}
       {!isOnline && <Banner icon="cloud-offline" tone="neutral" message={t("class.offline")} />}
       {school ? (
-        <SchoolClassForm key={school.id} school={school} control={control} onChangeSchool={() => selectSchool(null)} />
+        <SchoolClassForm
+          key={school.id}
+          school={school}
+          control={control}
+          onChangeSchool={() => selectSchool(null)}
+        />
       ) : (
         <SchoolSearch onSelect={selectSchool} />
       )}

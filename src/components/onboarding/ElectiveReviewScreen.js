@@ -27,10 +27,20 @@ export function ElectiveReviewScreen({ screenProps, onSaved }) {
     <Screen {...screenProps} footer={<Button label={t("common:done")} onPress={saveAnswer} />}>
       <StepIntro
         title={t("newYear.reviewTitle")}
-        message={schoolAndClass ? t("newYear.currentClass", { schoolAndClass }) : t("newYear.reviewMessage")}
+        message={
+          schoolAndClass
+            ? t("newYear.currentClass", { schoolAndClass })
+            : t("newYear.reviewMessage")
+        }
       />
       <QueryState query={planQuery}>
-        {(plan) => <KeepElectivesOptions plan={plan} keepElectives={keepElectives} onChange={setKeepElectives} />}
+        {(plan) => (
+          <KeepElectivesOptions
+            plan={plan}
+            keepElectives={keepElectives}
+            onChange={setKeepElectives}
+          />
+        )}
       </QueryState>
     </Screen>
   );

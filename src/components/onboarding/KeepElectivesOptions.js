@@ -18,7 +18,12 @@ export function KeepElectivesOptions({ plan, keepElectives, onChange }) {
           isSelected={keepElectives}
           onPress={() => onChange(true)}
         />
-        <OptionRow title={t("keep.no")} subtitle={t("keep.noMessage")} isSelected={!keepElectives} onPress={() => onChange(false)} />
+        <OptionRow
+          title={t("keep.no")}
+          subtitle={t("keep.noMessage")}
+          isSelected={!keepElectives}
+          onPress={() => onChange(false)}
+        />
       </ListGroup>
     </Column>
   );

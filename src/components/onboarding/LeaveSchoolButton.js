@@ -10,7 +10,12 @@ export function LeaveSchoolButton({ onLeft }) {
   const leaveSchool = useLeaveSchool();
 
   async function confirmLeaving() {
-    const dialog = { title: t("leave.title"), message: t("leave.message"), confirmLabel: t("leave.confirm"), isDestructive: true };
+    const dialog = {
+      title: t("leave.title"),
+      message: t("leave.message"),
+      confirmLabel: t("leave.confirm"),
+      isDestructive: true,
+    };
     if (await confirmAction(dialog)) {
       leaveSchool.mutate(undefined, {
         onSuccess: onLeft,
@@ -19,5 +24,13 @@ export function LeaveSchoolButton({ onLeft }) {
     }
   }
 
-  return <Button variant="plain" tone="neutral" label={t("leave.action")} isLoading={leaveSchool.isPending} onPress={confirmLeaving} />;
+  return (
+    <Button
+      variant="plain"
+      tone="neutral"
+      label={t("leave.action")}
+      isLoading={leaveSchool.isPending}
+      onPress={confirmLeaving}
+    />
+  );
 }

@@ -18,7 +18,14 @@ function SchoolResults({ searchText, onSelect }) {
 
   function renderSchools(schools) {
     if (schools.length === 0) {
-      return <EmptyState icon="search" tone="neutral" title={t("school.noResults")} message={t("school.noResultsMessage")} />;
+      return (
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={t("school.noResults")}
+          message={t("school.noResultsMessage")}
+        />
+      );
     }
     return (
       <ListGroup>
@@ -45,9 +52,19 @@ export function SchoolSearch({ onSelect }) {
 
   return (
     <>
-      <SearchField label={t("school.searchLabel")} value={inputText} maxLength={MAX_SEARCH_LENGTH} onChangeText={setInputText} />
+      <SearchField
+        label={t("school.searchLabel")}
+        value={inputText}
+        maxLength={MAX_SEARCH_LENGTH}
+        onChangeText={setInputText}
+      />
       {searchText === "" ? (
-        <EmptyState icon="school" tone="school" title={t("school.promptTitle")} message={t("school.promptMessage")} />
+        <EmptyState
+          icon="school"
+          tone="school"
+          title={t("school.promptTitle")}
+          message={t("school.promptMessage")}
+        />
       ) : (
         <SchoolResults searchText={searchText} onSelect={onSelect} />
       )}

@@ -23,7 +23,8 @@ export function useOnboardingStep(step) {
   const steps = listOnboardingSteps(useCurrentUser());
   const stepNumber = steps.indexOf(step) + 1;
   const nextStep = steps[stepNumber];
-  const goToNextStep = () => (nextStep ? router.push(`/onboarding/${nextStep}`) : finishOnboarding());
+  const goToNextStep = () =>
+    nextStep ? router.push(`/onboarding/${nextStep}`) : finishOnboarding();
 
   return {
     goToNextStep,
@@ -33,7 +34,15 @@ export function useOnboardingStep(step) {
       subtitle: t("stepCount", { stepNumber, stepCount: steps.length }),
       progress: stepNumber / steps.length,
       backKind: stepNumber === 1 ? "none" : "back",
-      actions: <Button isCompact variant="plain" tone="neutral" label={t("common:skip")} onPress={goToNextStep} />,
+      actions: (
+        <Button
+          isCompact
+          variant="plain"
+          tone="neutral"
+          label={t("common:skip")}
+          onPress={goToNextStep}
+        />
+      ),
     },
   };
 }

@@ -9,7 +9,13 @@ export function BellEstimateNotice() {
 
   return (
     <ListGroup>
-      <ListRow icon="time" tone="exam" title={t("bells.estimate")} subtitle={t("bells.estimateAction")} onPress={() => router.push("/settings/bell-times")} />
+      <ListRow
+        icon="time"
+        tone="exam"
+        title={t("bells.estimate")}
+        subtitle={t("bells.estimateAction")}
+        onPress={() => router.push("/settings/bell-times")}
+      />
     </ListGroup>
   );
 }

@@ -2,7 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { buildBellSchedule, inferBellPattern, MAX_PERIOD_COUNT, MIN_LUNCH_MINUTES } from "../../domain/bellSchedule";
+import {
+  buildBellSchedule,
+  inferBellPattern,
+  MAX_PERIOD_COUNT,
+  MIN_LUNCH_MINUTES,
+} from "../../domain/bellSchedule";
 import { SPACING } from "../../theme";
 import { AppText } from "../AppText";
 import { Row } from "../Layout";
@@ -17,7 +22,14 @@ const PATTERN_STEPPERS = [
   { field: "periodMinutes", unit: "minutes", min: 20, max: 120, step: 5 },
   { field: "breakMinutes", unit: "minutes", min: 0, max: 35, step: 5 },
   { field: "lunchAfterPeriod", unit: "periods", min: 2, max: 6, step: 1, isLunch: true },
-  { field: "lunchMinutes", unit: "minutes", min: MIN_LUNCH_MINUTES, max: 120, step: 5, isLunch: true },
+  {
+    field: "lunchMinutes",
+    unit: "minutes",
+    min: MIN_LUNCH_MINUTES,
+    max: 120,
+    step: 5,
+    isLunch: true,
+  },
 ];
 
 /** Rebuilds all `periods` from the first bell and the lengths. */
@@ -35,20 +47,26 @@ export function BellPatternFields({ periods, onChange }) {
 
   return (
     <>
-      <TimeField label={t("bells.firstBell")} value={pattern.firstBell} onChange={(time) => changePattern("firstBell", time)} />
+      <TimeField
+        label={t("bells.firstBell")}
+        value={pattern.firstBell}
+        onChange={(time) => changePattern("firstBell", time)}
+      />
       <ListGroup>
-        {PATTERN_STEPPERS.filter(({ isLunch }) => hasLunch || !isLunch).map(({ field, unit, isLunch, ...limits }) => (
-          <Row key={field} wrap justify="space-between" style={styles.row}>
-            <AppText weight="semibold">{t(`bells.${field}`)}</AppText>
-            <Stepper
-              label={t(`bells.${field}`)}
-              value={pattern[field]}
-              valueText={t(`bells.units.${unit}`, { value: pattern[field] })}
-              onChange={(value) => changePattern(field, value)}
-              {...limits}
-            />
-          </Row>
-        ))}
+        {PATTERN_STEPPERS.filter(({ isLunch }) => hasLunch || !isLunch).map(
+          ({ field, unit, isLunch, ...limits }) => (
+            <Row key={field} wrap justify="space-between" style={styles.row}>
+              <AppText weight="semibold">{t(`bells.${field}`)}</AppText>
+              <Stepper
+                label={t(`bells.${field}`)}
+                value={pattern[field]}
+                valueText={t(`bells.units.${unit}`, { value: pattern[field] })}
+                onChange={(value) => changePattern(field, value)}
+                {...limits}
+              />
+            </Row>
+          ),
+        )}
       </ListGroup>
     </>
   );

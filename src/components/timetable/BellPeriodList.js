@@ -24,7 +24,9 @@ function PeriodRow({ period, error, isOpen, onToggle, onChange }) {
         title={title}
         value={formatTimeRange(period)}
         aria-expanded={isOpen}
-        trailing={<Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} color="textSecondary" />}
+        trailing={
+          <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} color="textSecondary" />
+        }
         onPress={onToggle}
         style={styles.row}
       />
@@ -32,11 +34,21 @@ function PeriodRow({ period, error, isOpen, onToggle, onChange }) {
         <Column gap="md" style={styles.details}>
           {isOpen && (
             <>
-              <TimeField label={t("bells.start")} value={period.start} onChange={(start) => onChange(movePeriod(period, start))} />
-              <TimeField label={t("bells.end")} value={period.end} onChange={(end) => onChange({ ...period, end })} />
+              <TimeField
+                label={t("bells.start")}
+                value={period.start}
+                onChange={(start) => onChange(movePeriod(period, start))}
+              />
+              <TimeField
+                label={t("bells.end")}
+                value={period.end}
+                onChange={(end) => onChange({ ...period, end })}
+              />
             </>
           )}
-          {error && <FieldMessage error={t(`bells.reasons.${error.reason}`, { ...error.previous })} />}
+          {error && (
+            <FieldMessage error={t(`bells.reasons.${error.reason}`, { ...error.previous })} />
+          )}
         </Column>
       )}
     </View>

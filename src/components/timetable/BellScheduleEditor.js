@@ -15,7 +15,10 @@ import { BellPeriodList } from "./BellPeriodList";
 export function BellScheduleEditor({ periods, onChange }) {
   const { t } = useTranslation("timetable");
   const [mode, setMode] = useState(() => (isRegularBellSchedule(periods) ? "pattern" : "periods"));
-  const modeOptions = ["pattern", "periods"].map((value) => ({ value, label: t(`bells.modes.${value}`) }));
+  const modeOptions = ["pattern", "periods"].map((value) => ({
+    value,
+    label: t(`bells.modes.${value}`),
+  }));
 
   // After a single period's edit, the pattern fields would no longer describe the schedule.
   function changePeriods(changedPeriods) {
@@ -25,7 +28,12 @@ export function BellScheduleEditor({ periods, onChange }) {
 
   return (
     <>
-      <SegmentedControl label={t("bells.mode")} options={modeOptions} value={mode} onChange={setMode} />
+      <SegmentedControl
+        label={t("bells.mode")}
+        options={modeOptions}
+        value={mode}
+        onChange={setMode}
+      />
       {mode === "pattern" && <BellPatternFields periods={periods} onChange={onChange} />}
       <BellPeriodList periods={periods} onChange={changePeriods} />
       {mode === "periods" && (

@@ -18,7 +18,14 @@ function BellSourceBanner({ plan, onUseSchoolBells }) {
   const { source } = getRegularBells(plan);
 
   if (source === "estimate") {
-    return <Banner icon="time" tone="exam" title={t("bells.estimate")} message={t("bells.estimateMessage")} />;
+    return (
+      <Banner
+        icon="time"
+        tone="exam"
+        title={t("bells.estimate")}
+        message={t("bells.estimateMessage")}
+      />
+    );
   }
   if (source === "staff") {
     return <Banner icon="checkmark-circle" tone="timetable" message={t("bells.staffMessage")} />;
@@ -26,7 +33,13 @@ function BellSourceBanner({ plan, onUseSchoolBells }) {
   if (plan.schoolBellSchedule.source === "staff") {
     return (
       <Banner icon="school" tone="timetable" message={t("bells.ownMessage")}>
-        <Button isCompact variant="outline" tone="timetable" label={t("bells.useSchoolBells")} onPress={onUseSchoolBells} />
+        <Button
+          isCompact
+          variant="outline"
+          tone="timetable"
+          label={t("bells.useSchoolBells")}
+          onPress={onUseSchoolBells}
+        />
       </Banner>
     );
   }
@@ -67,7 +80,10 @@ export function BellTimesScreen({ screenProps, intro, submitLabel, onSaved }) {
   }
 
   return (
-    <Screen {...screenProps} footer={periods && <Button label={submitLabel} onPress={savePeriods} />}>
+    <Screen
+      {...screenProps}
+      footer={periods && <Button label={submitLabel} onPress={savePeriods} />}
+    >
       {intro}
       <QueryState query={planQuery}>
         {(plan) => (

@@ -2,11 +2,20 @@ import { router } from "expo-router";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { buildCellOverride, createOverride, findOverride, getCellFields } from "../../domain/timetablePlan";
+import {
+  buildCellOverride,
+  createOverride,
+  findOverride,
+  getCellFields,
+} from "../../domain/timetablePlan";
 import { confirmDiscard } from "../../hooks/useDiscardGuard";
 import { formatDate } from "../../i18n/format";
 import { getFieldRules } from "../../services/fieldRules";
-import { deleteCancellation, saveCancellation, saveOverrides } from "../../services/timetable.service";
+import {
+  deleteCancellation,
+  saveCancellation,
+  saveOverrides,
+} from "../../services/timetable.service";
 import { confirmAction, showToast } from "../../store/overlay.store";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -53,8 +62,20 @@ function CellFields({ form, plan, schoolDay, slot }) {
           slot.classSubject && t("cell.classSubject", { subject: slot.classSubject }),
         ])}
       />
-      <FormTextField control={control} name="room" rules={getFieldRules("CellOverride", "room")} label={t("fields.room")} placeholder={t("fields.roomPlaceholder")} />
-      <FormTextField control={control} name="memo" rules={getFieldRules("CellOverride", "memo")} label={t("fields.memo")} placeholder={t("fields.memoPlaceholder")} />
+      <FormTextField
+        control={control}
+        name="room"
+        rules={getFieldRules("CellOverride", "room")}
+        label={t("fields.room")}
+        placeholder={t("fields.roomPlaceholder")}
+      />
+      <FormTextField
+        control={control}
+        name="memo"
+        rules={getFieldRules("CellOverride", "memo")}
+        label={t("fields.memo")}
+        placeholder={t("fields.memoPlaceholder")}
+      />
     </>
   );
 }
@@ -87,7 +108,11 @@ export function CellSheet({ plan, schoolDay, slot, onClose }) {
 
   async function restoreCell() {
     const hasMemo = form.getValues("memo") !== "";
-    const dialog = { title: t("cell.restoreTitle"), confirmLabel: t("common:delete"), isDestructive: true };
+    const dialog = {
+      title: t("cell.restoreTitle"),
+      confirmLabel: t("common:delete"),
+      isDestructive: true,
+    };
     if (!hasMemo || (await confirmAction(dialog))) {
       await saveOverrides([createOverride(cell)]);
       closeWithResult(t(slot.classSubject ? "cell.restored" : "cell.cleared"));
@@ -104,9 +129,20 @@ export function CellSheet({ plan, schoolDay, slot, onClose }) {
   const footer = (
     <Row wrap>
       {findOverride(plan, cell) && (
-        <Button grow variant="tinted" tone="neutral" label={t(slot.classSubject ? "cell.restore" : "cell.clear")} onPress={restoreCell} />
+        <Button
+          grow
+          variant="tinted"
+          tone="neutral"
+          label={t(slot.classSubject ? "cell.restore" : "cell.clear")}
+          onPress={restoreCell}
+        />
       )}
-      <Button grow={2} tone="timetable" label={t("common:save")} onPress={form.handleSubmit(saveCell)} />
+      <Button
+        grow={2}
+        tone="timetable"
+        label={t("common:save")}
+        onPress={form.handleSubmit(saveCell)}
+      />
     </Row>
   );
 
@@ -118,7 +154,9 @@ export function CellSheet({ plan, schoolDay, slot, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      {slot.cancelledBy === "school" && <Banner icon="close-circle" tone="neutral" message={t("cell.cancelledBySchool")} />}
+      {slot.cancelledBy === "school" && (
+        <Banner icon="close-circle" tone="neutral" message={t("cell.cancelledBySchool")} />
+      )}
       <CellFields form={form} plan={plan} schoolDay={schoolDay} slot={slot} />
       {(slot.subject || slot.cancelledBy !== "school") && (
         <ListGroup>
@@ -131,7 +169,14 @@ export function CellSheet({ plan, schoolDay, slot, onClose }) {
               onChange={cancelledField.onChange}
             />
           )}
-          {slot.subject && <ListRow icon="book" tone="notes" title={t("cell.openNotes", { subject: slot.subject })} onPress={openNotes} />}
+          {slot.subject && (
+            <ListRow
+              icon="book"
+              tone="notes"
+              title={t("cell.openNotes", { subject: slot.subject })}
+              onPress={openNotes}
+            />
+          )}
         </ListGroup>
       )}
     </Sheet>

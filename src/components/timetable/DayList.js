@@ -14,7 +14,14 @@ import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 import { SectionHeader } from "../SectionHeader";
 import { SegmentedControl } from "../SegmentedControl";
-import { DAY_KIND_ICONS, describeSlot, formatTimeRange, getDayKindText, getSlotTitle, joinParts } from "./slotText";
+import {
+  DAY_KIND_ICONS,
+  describeSlot,
+  formatTimeRange,
+  getDayKindText,
+  getSlotTitle,
+  joinParts,
+} from "./slotText";
 
 function SlotRow({ schoolDay, slot, isCurrent, isSelected, onPress }) {
   const { t } = useTranslation("timetable");
@@ -25,14 +32,24 @@ function SlotRow({ schoolDay, slot, isCurrent, isSelected, onPress }) {
     isCurrent && { icon: "time", tone: "brand", label: t("now") },
     isCancelled && { icon: "close-circle", tone: "danger", label: t("cancelled") },
     slot.isElective && { icon: "star", tone: hue, label: t("mySubject") },
-    slot.examSubject && { icon: "flag", tone: "exam", label: t("examSubject", { subject: slot.examSubject }) },
+    slot.examSubject && {
+      icon: "flag",
+      tone: "exam",
+      label: t("examSubject", { subject: slot.examSubject }),
+    },
     slot.isMakeUp && { icon: "repeat", label: t("makeUp") },
     slot.memo && { icon: "chatbox-ellipses", label: slot.memo },
   ].filter(Boolean);
   const checkboxProps = isSelected !== undefined && {
     role: "checkbox",
     "aria-checked": isSelected,
-    trailing: <Icon name={isSelected ? "checkbox" : "square-outline"} size={24} color={isSelected ? hue.accent : "outline"} />,
+    trailing: (
+      <Icon
+        name={isSelected ? "checkbox" : "square-outline"}
+        size={24}
+        color={isSelected ? hue.accent : "outline"}
+      />
+    ),
   };
 
   return (
@@ -63,16 +80,31 @@ function SlotRow({ schoolDay, slot, isCurrent, isSelected, onPress }) {
 }
 
 /** One day at a time, for screen readers and large text. It takes the props of WeekGrid. */
-export function DayList({ schoolDays, today, currentPeriod, isCellSelected, onPressCell, onPressDay }) {
+export function DayList({
+  schoolDays,
+  today,
+  currentPeriod,
+  isCellSelected,
+  onPressCell,
+  onPressDay,
+}) {
   const { t } = useTranslation("timetable");
   const [selectedDate, setSelectedDate] = useState(today);
   const schoolDay = schoolDays.find(({ date }) => date === selectedDate) ?? schoolDays[0];
   const isToday = schoolDay.date === today;
-  const options = schoolDays.map(({ date }) => ({ value: date, label: formatDate(date, "weekdayShort") }));
+  const options = schoolDays.map(({ date }) => ({
+    value: date,
+    label: formatDate(date, "weekdayShort"),
+  }));
 
   return (
     <>
-      <SegmentedControl label={t("weekday")} options={options} value={schoolDay.date} onChange={setSelectedDate} />
+      <SegmentedControl
+        label={t("weekday")}
+        options={options}
+        value={schoolDay.date}
+        onChange={setSelectedDate}
+      />
       {onPressDay && (
         <SectionHeader
           title={joinParts([formatDate(schoolDay.date, "longDate"), isToday && t("common:today")])}
@@ -88,7 +120,9 @@ export function DayList({ schoolDays, today, currentPeriod, isCellSelected, onPr
           message={schoolDay.label}
         />
       )}
-      {schoolDay.events.length > 0 && <Banner icon="megaphone" tone="school" message={joinParts(schoolDay.events)} />}
+      {schoolDay.events.length > 0 && (
+        <Banner icon="megaphone" tone="school" message={joinParts(schoolDay.events)} />
+      )}
       {schoolDay.slots.length > 0 && (
         <ListGroup>
           {schoolDay.slots.map((slot) => (

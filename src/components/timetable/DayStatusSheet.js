@@ -29,7 +29,9 @@ function SchoolCalendarBanners({ day }) {
           message={t("dayStatus.fromSchool")}
         />
       )}
-      {day.events.length > 0 && <Banner icon="megaphone" tone="school" message={joinParts(day.events)} />}
+      {day.events.length > 0 && (
+        <Banner icon="megaphone" tone="school" message={joinParts(day.events)} />
+      )}
     </>
   );
 }
@@ -37,7 +39,9 @@ function SchoolCalendarBanners({ day }) {
 function getDefaultValues(plan, day) {
   const personalStatus = plan.dayStatuses.find((status) => status.date === day.date);
   const examPeriods =
-    day.bellSource === "dayStatus" ? day.periods : buildExamBellSchedule(getRegularBells(plan).periods);
+    day.bellSource === "dayStatus"
+      ? day.periods
+      : buildExamBellSchedule(getRegularBells(plan).periods);
   return {
     kind: personalStatus?.kind ?? "none",
     label: personalStatus?.label ?? "",
@@ -48,10 +52,15 @@ function getDefaultValues(plan, day) {
 /** Marks the date of the class's `day` as the student's own holiday or exam day. */
 export function DayStatusSheet({ plan, day, onClose }) {
   const { t } = useTranslation("timetable");
-  const { control, handleSubmit, formState } = useForm({ defaultValues: getDefaultValues(plan, day) });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: getDefaultValues(plan, day),
+  });
   const kindField = useController({ control, name: "kind" }).field;
   const periodsField = useController({ control, name: "periods" }).field;
-  const kindOptions = ["none", "holiday", "exam"].map((value) => ({ value, label: t(`dayStatus.kinds.${value}`) }));
+  const kindOptions = ["none", "holiday", "exam"].map((value) => ({
+    value,
+    label: t(`dayStatus.kinds.${value}`),
+  }));
   const title = formatDate(day.date, "longDate");
 
   async function saveStatus({ kind, label, periods }) {
@@ -63,7 +72,12 @@ export function DayStatusSheet({ plan, day, onClose }) {
     if (kind === "none") {
       await deleteDayStatus(day.date);
     } else {
-      await saveDayStatus({ date: day.date, kind, label: label.trim() || null, periods: kind === "exam" ? periods : null });
+      await saveDayStatus({
+        date: day.date,
+        kind,
+        label: label.trim() || null,
+        periods: kind === "exam" ? periods : null,
+      });
     }
     showToast(t("common:saved"));
     onClose();
@@ -81,11 +95,18 @@ export function DayStatusSheet({ plan, day, onClose }) {
       title={title}
       subtitle={t("dayStatus.subtitle")}
       isDirty={formState.isDirty}
-      footer={<Button tone="timetable" label={t("common:save")} onPress={handleSubmit(saveStatus)} />}
+      footer={
+        <Button tone="timetable" label={t("common:save")} onPress={handleSubmit(saveStatus)} />
+      }
       onClose={onClose}
     >
       <SchoolCalendarBanners day={day} />
-      <SegmentedControl label={t("dayStatus.open")} options={kindOptions} value={kindField.value} onChange={kindField.onChange} />
+      <SegmentedControl
+        label={t("dayStatus.open")}
+        options={kindOptions}
+        value={kindField.value}
+        onChange={kindField.onChange}
+      />
       {kindField.value !== "none" && (
         <FormTextField
           control={control}
@@ -95,7 +116,9 @@ export function DayStatusSheet({ plan, day, onClose }) {
           placeholder={t(`dayStatus.placeholders.${kindField.value}`)}
         />
       )}
-      {kindField.value === "exam" && <BellScheduleEditor periods={periodsField.value} onChange={periodsField.onChange} />}
+      {kindField.value === "exam" && (
+        <BellScheduleEditor periods={periodsField.value} onChange={periodsField.onChange} />
+      )}
     </Sheet>
   );
 }

@@ -20,7 +20,9 @@ import { WeekGrid } from "./WeekGrid";
 
 function ElectiveChip({ elective, isSelected, onPress }) {
   const hue = useSubjectHue(elective.name);
-  return <Chip role="radio" label={elective.name} tone={hue} isSelected={isSelected} onPress={onPress} />;
+  return (
+    <Chip role="radio" label={elective.name} tone={hue} isSelected={isSelected} onPress={onPress} />
+  );
 }
 
 function SelectedElectiveCard({ elective, cellCount, onEdit }) {
@@ -34,7 +36,13 @@ function SelectedElectiveCard({ elective, cellCount, onEdit }) {
         tone={hue}
         title={t("electives.tapCells", { name: elective.name })}
         subtitle={joinParts([elective.room, t("electives.cellCount", { count: cellCount })])}
-        trailing={<IconButton icon="create-outline" label={t("electives.editNamed", { name: elective.name })} onPress={onEdit} />}
+        trailing={
+          <IconButton
+            icon="create-outline"
+            label={t("electives.editNamed", { name: elective.name })}
+            onPress={onEdit}
+          />
+        }
       />
     </ListGroup>
   );
@@ -72,7 +80,12 @@ export function ElectiveEditor({ plan, days }) {
                 onPress={() => setSelectedId(elective.id)}
               />
             ))}
-            <Chip role="button" icon="add" label={t("electives.add")} onPress={() => setSheetMode("add")} />
+            <Chip
+              role="button"
+              icon="add"
+              label={t("electives.add")}
+              onPress={() => setSheetMode("add")}
+            />
           </Row>
           <SelectedElectiveCard
             elective={selectedElective}

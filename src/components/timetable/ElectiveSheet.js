@@ -51,10 +51,14 @@ export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: elective?.name ?? "", room: elective?.room ?? "" },
   });
-  const nameRules = getFieldRules("ElectiveInput", "name", { required: t("electives.nameRequired") });
+  const nameRules = getFieldRules("ElectiveInput", "name", {
+    required: t("electives.nameRequired"),
+  });
 
   function validateUniqueName(name) {
-    const isTaken = plan.electives.some((other) => other.id !== elective?.id && other.name === name.trim());
+    const isTaken = plan.electives.some(
+      (other) => other.id !== elective?.id && other.name === name.trim(),
+    );
     return !isTaken || t("electives.nameTaken");
   }
 
@@ -68,7 +72,9 @@ export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
     const id = randomUUID();
     await saveElective({ id, name, room });
     await saveOverrides(
-      cells.map((cell) => createOverride(cell, { electiveId: id, memo: findOverride(plan, cell)?.memo ?? null })),
+      cells.map((cell) =>
+        createOverride(cell, { electiveId: id, memo: findOverride(plan, cell)?.memo ?? null }),
+      ),
     );
     onSaved(id);
   }
@@ -88,8 +94,22 @@ export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
 
   const footer = (
     <Row wrap>
-      {elective && <Button grow variant="tinted" tone="danger" label={t("common:delete")} onPress={confirmDeletion} />}
-      <Button grow={2} tone="timetable" label={t("common:save")} isLoading={formState.isSubmitting} onPress={handleSubmit(saveFields)} />
+      {elective && (
+        <Button
+          grow
+          variant="tinted"
+          tone="danger"
+          label={t("common:delete")}
+          onPress={confirmDeletion}
+        />
+      )}
+      <Button
+        grow={2}
+        tone="timetable"
+        label={t("common:save")}
+        isLoading={formState.isSubmitting}
+        onPress={handleSubmit(saveFields)}
+      />
     </Row>
   );
 
@@ -104,7 +124,10 @@ export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
       <FormTextField
         control={control}
         name="name"
-        rules={{ ...nameRules, validate: { blank: nameRules.validate, unique: validateUniqueName } }}
+        rules={{
+          ...nameRules,
+          validate: { blank: nameRules.validate, unique: validateUniqueName },
+        }}
         label={t("fields.subject")}
         placeholder={t("fields.subjectPlaceholder")}
       />

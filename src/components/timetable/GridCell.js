@@ -85,7 +85,12 @@ export function GridCell({ schoolDay, slot, height, isCurrent, isSelected, onPre
       aria-checked={isSelected}
       aria-label={describeSlot(schoolDay, slot, isCurrent)}
       onPress={onPress}
-      style={[styles.cell, styles[slot.kind], { height }, isFilled && { backgroundColor: hue.fill }]}
+      style={[
+        styles.cell,
+        styles[slot.kind],
+        { height },
+        isFilled && { backgroundColor: hue.fill },
+      ]}
     >
       {slot.kind === "cancelled" ? (
         <CancelledContent slot={slot} />

@@ -17,10 +17,19 @@ function DateHeader({ schoolDay, isToday, onPress }) {
   const examColor = isExamDay ? "exam" : "textSecondary";
   const color = isToday ? "onSolid" : examColor;
   const dateText = `${formatDate(schoolDay.date, "weekdayShort")} ${Number(schoolDay.date.slice(-2))}`;
-  const labelParts = [dateText, isToday && t("common:today"), getDayKindText(schoolDay), ...schoolDay.events];
+  const labelParts = [
+    dateText,
+    isToday && t("common:today"),
+    getDayKindText(schoolDay),
+    ...schoolDay.events,
+  ];
 
   return (
-    <Touchable aria-label={labelParts.filter(Boolean).join(", ")} onPress={onPress} style={styles.header}>
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.header}
+    >
       <View style={[styles.pill, isExamDay && styles.examPill, isToday && styles.todayPill]}>
         <GridText variant="caption" weight={isToday ? "bold" : "semibold"} color={color}>
           {dateText}
@@ -33,7 +42,9 @@ function DateHeader({ schoolDay, isToday, onPress }) {
             </GridText>
           </View>
         )}
-        {!isExamDay && schoolDay.events.length > 0 && <GridText color={color}>{schoolDay.events[0]}</GridText>}
+        {!isExamDay && schoolDay.events.length > 0 && (
+          <GridText color={color}>{schoolDay.events[0]}</GridText>
+        )}
       </View>
     </Touchable>
   );
@@ -70,7 +81,16 @@ function HolidayBody({ schoolDay, onPress }) {
 }
 
 /** One day of a WeekGrid. Without `onPressDay` the column stands for a weekday, not a date. */
-export function GridColumn({ schoolDay, periodNumbers, rowHeight, isToday, currentPeriod, isCellSelected, onPressCell, onPressDay }) {
+export function GridColumn({
+  schoolDay,
+  periodNumbers,
+  rowHeight,
+  isToday,
+  currentPeriod,
+  isCellSelected,
+  onPressCell,
+  onPressDay,
+}) {
   const styles = useStyles();
   const handlePressDay = () => onPressDay(schoolDay);
 
@@ -111,7 +131,12 @@ export function GridColumn({ schoolDay, periodNumbers, rowHeight, isToday, curre
 const useStyles = createStylesHook(({ tones }) => ({
   column: { flex: 1, minWidth: 0, gap: GRID_GAP },
   header: { height: GRID_HEADER_HEIGHT, justifyContent: "center" },
-  pill: { minHeight: 30, justifyContent: "center", paddingVertical: 2, borderRadius: RADIUS.iconSquare },
+  pill: {
+    minHeight: 30,
+    justifyContent: "center",
+    paddingVertical: 2,
+    borderRadius: RADIUS.iconSquare,
+  },
   examPill: { backgroundColor: tones.exam.tint },
   todayPill: { backgroundColor: tones.brand.solid },
   examLabel: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 2 },

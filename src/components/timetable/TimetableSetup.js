@@ -13,10 +13,28 @@ export function TimetableSetup() {
 
   return (
     <>
-      <EmptyState icon="calendar" tone="timetable" title={t("setup.title")} message={t(hasSchool ? "setup.noSchoolTimetable" : "setup.message")} />
+      <EmptyState
+        icon="calendar"
+        tone="timetable"
+        title={t("setup.title")}
+        message={t(hasSchool ? "setup.noSchoolTimetable" : "setup.message")}
+      />
       <Column gap="sm">
-        {!hasSchool && <Button tone="timetable" icon="search" label={t("setup.findSchool")} onPress={() => router.push("/settings/class")} />}
-        <Button tone="timetable" variant={hasSchool ? "solid" : "tinted"} icon="create" label={t("setup.manual")} onPress={() => router.push("/student/electives")} />
+        {!hasSchool && (
+          <Button
+            tone="timetable"
+            icon="search"
+            label={t("setup.findSchool")}
+            onPress={() => router.push("/settings/class")}
+          />
+        )}
+        <Button
+          tone="timetable"
+          variant={hasSchool ? "solid" : "tinted"}
+          icon="create"
+          label={t("setup.manual")}
+          onPress={() => router.push("/student/electives")}
+        />
       </Column>
     </>
   );

@@ -27,7 +27,14 @@ function UnpublishedBanner({ schoolDays }) {
   if (unpublishedDays.length === 0) {
     return null;
   }
-  return <Banner icon="hourglass" tone="neutral" title={t("unpublished")} message={t("unpublishedMessage", { weekdays })} />;
+  return (
+    <Banner
+      icon="hourglass"
+      tone="neutral"
+      title={t("unpublished")}
+      message={t("unpublishedMessage", { weekdays })}
+    />
+  );
 }
 
 function WeekFooter({ plan, isDayList }) {
@@ -43,7 +50,12 @@ function WeekFooter({ plan, isDayList }) {
             {t(`${variant}.legend`)}
           </AppText>
         </Row>
-        <Button isCompact variant="plain" label={t(`${variant}.manage`)} onPress={() => router.push("/student/electives")} />
+        <Button
+          isCompact
+          variant="plain"
+          label={t(`${variant}.manage`)}
+          onPress={() => router.push("/student/electives")}
+        />
       </Row>
       {getRegularBells(plan).source === "estimate" && <BellEstimateNotice />}
       {!isDayList && (
@@ -83,7 +95,9 @@ export function TimetableWeek({ week, today, isClassView, isDayList }) {
         today={today}
         currentPeriod={currentSlot?.period}
         onPressCell={selectCell}
-        onPressDay={(viewDay) => setSelection({ day: days.find(({ date }) => date === viewDay.date) })}
+        onPressDay={(viewDay) =>
+          setSelection({ day: days.find(({ date }) => date === viewDay.date) })
+        }
       />
       <WeekFooter plan={plan} isDayList={isDayList} />
       {selection?.slot && <CellSheet plan={plan} {...selection} onClose={closeSheet} />}

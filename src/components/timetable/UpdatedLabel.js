@@ -22,7 +22,9 @@ export function UpdatedLabel({ query }) {
     <Row gap="xs" justify="center">
       <Icon name="cloud-offline-outline" size={15} color="textSecondary" />
       <AppText variant="caption" color="textSecondary">
-        {t("updatedAt", { time: formatDate(query.dataUpdatedAt, isFromToday ? "time" : "dateTime") })}
+        {t("updatedAt", {
+          time: formatDate(query.dataUpdatedAt, isFromToday ? "time" : "dateTime"),
+        })}
       </AppText>
     </Row>
   );

@@ -18,5 +18,7 @@ export function WeekButtons({ week }) {
 /** A floating button back to the current week. */
 export function CurrentWeekButton({ week, tone }) {
   const { t } = useTranslation("timetable");
-  return <FloatingButton icon="today" tone={tone} label={t("thisWeek")} onPress={week.showCurrentWeek} />;
+  return (
+    <FloatingButton icon="today" tone={tone} label={t("thisWeek")} onPress={week.showCurrentWeek} />
+  );
 }

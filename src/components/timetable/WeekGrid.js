@@ -36,7 +36,9 @@ export function WeekGrid({ schoolDays, periods, today, ...columnProps }) {
             <GridText variant="body" weight="bold">
               {period}
             </GridText>
-            <GridText color="textSecondary">{periods.find(({ no }) => no === period)?.start}</GridText>
+            <GridText color="textSecondary">
+              {periods.find(({ no }) => no === period)?.start}
+            </GridText>
           </View>
         ))}
       </View>
@@ -55,7 +57,12 @@ export function WeekGrid({ schoolDays, periods, today, ...columnProps }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", gap: GRID_GAP, marginHorizontal: -SPACING.sm, marginTop: -SPACING.xs },
+  grid: {
+    flexDirection: "row",
+    gap: GRID_GAP,
+    marginHorizontal: -SPACING.sm,
+    marginTop: -SPACING.xs,
+  },
   axis: { gap: GRID_GAP, paddingTop: GRID_HEADER_HEIGHT + GRID_GAP },
   axisLabel: { minWidth: 34, justifyContent: "center" },
 });

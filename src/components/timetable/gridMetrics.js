@@ -12,5 +12,7 @@ const BASE_ROW_HEIGHT = 66;
 export function useGridRowHeight() {
   const { textScale } = useTheme();
   const { fontScale } = useWindowDimensions();
-  return Math.ceil(BASE_ROW_HEIGHT * Math.min(Math.max(textScale * fontScale, 1), GRID_MAX_TEXT_SCALE));
+  return Math.ceil(
+    BASE_ROW_HEIGHT * Math.min(Math.max(textScale * fontScale, 1), GRID_MAX_TEXT_SCALE),
+  );
 }
