@@ -1,4 +1,4 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 
@@ -21,9 +21,10 @@ export function confirmDiscard() {
  */
 export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isLeaveAllowedRef = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
+  usePreventRemove(isDirty && isFocused, async ({ data }) => {
     if (isLeaveAllowedRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
