@@ -1,7 +1,21 @@
+import { Redirect } from "expo-router";
+
+import { FocusSessionMonitor } from "../../src/components/focus/FocusSessionMonitor";
 import { ThemedStack } from "../../src/components/ThemedStack";
+import { useDueSetupRoute } from "../../src/hooks/onboarding/useDueSetupRoute";
 
 export { ErrorScreen as ErrorBoundary } from "../../src/components/ErrorScreen";
 
 export default function StudentLayout() {
-  return <ThemedStack />;
+  const setupRoute = useDueSetupRoute();
+
+  if (setupRoute) {
+    return <Redirect href={setupRoute} />;
+  }
+  return (
+    <>
+      <ThemedStack />
+      <FocusSessionMonitor />
+    </>
+  );
 }

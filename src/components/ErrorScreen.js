@@ -1,13 +1,19 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { getAdapters } from "../device/adapterRegistry";
 import { createStylesHook } from "../theme";
 import { EmptyState } from "./EmptyState";
 
 /** The route error boundary's screen. It needs no provider, since a provider may be what failed. */
-export function ErrorScreen({ retry }) {
+export function ErrorScreen({ error, retry }) {
   const styles = useStyles();
   const { t } = useTranslation();
+
+  useEffect(() => {
+    getAdapters().crashReports.reportError(error);
+  }, [error]);
 
   return (
     <View style={styles.screen}>

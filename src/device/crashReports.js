@@ -12,7 +12,7 @@ function keepStackTrace({ type, stacktrace, mechanism }) {
  * Keeps only the listed fields of a Sentry event. Messages, breadcrumbs, request data and the user
  * are left out, since any of them can quote notes, chats, allergies, addresses or tokens.
  */
-export function removePrivateData(event) {
+function removePrivateData(event) {
   const { event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } =
     event;
   return {
