@@ -30,9 +30,9 @@ export function FocusControls() {
         {shieldEndsAt > 0 && <PanelText>Shielded: {selectedAppIds.join(", ")}</PanelText>}
       </PanelSection>
       <PanelSection title={`Scheduled reminders: ${reminders.length}`}>
-        {reminders.slice(0, LISTED_REMINDER_COUNT).map(({ id, date, title, path }) => (
+        {reminders.slice(0, LISTED_REMINDER_COUNT).map(({ date, title, path }, index) => (
           <PanelButton
-            key={id}
+            key={index}
             label={`${formatDate(date, "dateTime")} ${title}`}
             onPress={() => openReminder(path)}
           />

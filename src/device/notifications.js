@@ -7,7 +7,6 @@ const CHANNEL_ID = "reminders";
 
 /**
  * @typedef {object} Reminder
- * @property {string} id
  * @property {Date} date
  * @property {string} title
  * @property {string} body
@@ -27,9 +26,8 @@ async function createAndroidChannel() {
 /** @param {Reminder[]} reminders */
 async function replaceReminders(reminders) {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const { id, date, title, body, path } of reminders) {
+  for (const { date, title, body, path } of reminders) {
     await Notifications.scheduleNotificationAsync({
-      identifier: id,
       content: { title, body, data: { path } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
