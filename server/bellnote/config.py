@@ -55,6 +55,11 @@ class Settings(DatabaseSettings):
     ai_base_url: HttpUrlText | None = None
     ai_api_key: SecretStr | None = None
 
+    # The apps that may open share links. The SHA-256 fingerprints are separated by commas.
+    ios_app_id: str | None = None
+    android_package_name: str | None = None
+    android_cert_fingerprints: str | None = None
+
     @field_validator("public_url")
     @classmethod
     def strip_trailing_slash(cls, value: str) -> str:

@@ -13,7 +13,6 @@ from bellnote.notices.router import router as notices_router
 from bellnote.quizzes.router import router as quizzes_router
 from bellnote.reviews.router import router as reviews_router
 from bellnote.schools.router import router as schools_router
-from bellnote.standards.router import router as standards_router
 from bellnote.timetable.router import router as timetable_router
 from bellnote.tutor.router import router as tutor_router
 from bellnote.uploads.router import router as uploads_router
@@ -29,7 +28,6 @@ FEATURE_ROUTERS: list[APIRouter] = [
     calendars_router,
     uploads_router,
     notes_router,
-    standards_router,
     quizzes_router,
     reviews_router,
     tutor_router,

@@ -16,7 +16,6 @@ from dev.seed import (
     standards,
     timetable,
     tutor,
-    uploads,
 )
 from dev.seed.context import SeedContext
 from dev.seed.people import SCHOOL_PROFILES, create_seed_school, get_seed_school_id
@@ -28,7 +27,6 @@ FEATURE_SEEDS = [
     meals,
     standards,
     notes,
-    uploads,
     quizzes,
     reviews,
     tutor,

@@ -1,5 +1,0 @@
-from dev.seed.context import SeedContext
-
-
-async def create_seed_data(context: SeedContext) -> None:
-    pass
