@@ -3,7 +3,6 @@
 import bellnote.accounts.models
 import bellnote.assessments.models
 import bellnote.auth.models
-import bellnote.calendars.models
 import bellnote.clubs.models
 import bellnote.focus.models
 import bellnote.idempotency

@@ -142,6 +142,393 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/schools": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search Schools */
+        get: operations["search_schools_schools_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schools/{school_id}/classes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List School Classes */
+        get: operations["list_school_classes_schools__school_id__classes_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/class": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Join Class */
+        put: operations["join_class_me_class_put"];
+        post?: never;
+        /** Leave School */
+        delete: operations["leave_school_me_class_delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/onboarding": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Complete Onboarding */
+        post: operations["complete_onboarding_me_onboarding_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/day": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Day */
+        get: operations["get_day_day_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/days": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Days */
+        get: operations["list_days_days_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/timetable-plan": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Timetable Plan */
+        get: operations["get_timetable_plan_timetable_plan_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/timetable-plan/review": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Review Electives */
+        post: operations["review_electives_timetable_plan_review_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/elective-suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Elective Suggestions */
+        get: operations["list_elective_suggestions_elective_suggestions_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/electives/{elective_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Elective */
+        put: operations["save_elective_electives__elective_id__put"];
+        post?: never;
+        /** Delete Elective */
+        delete: operations["delete_elective_electives__elective_id__delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/overrides": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Save Overrides
+         * @description Replaces the listed cells and leaves all others unchanged.
+         */
+        put: operations["save_overrides_overrides_put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/bell-schedule": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Own Bell Schedule */
+        put: operations["save_own_bell_schedule_bell_schedule_put"];
+        post?: never;
+        /** Delete Own Bell Schedule */
+        delete: operations["delete_own_bell_schedule_bell_schedule_delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/day-statuses/{date}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Personal Day Status */
+        put: operations["save_personal_day_status_day_statuses__date__put"];
+        post?: never;
+        /** Delete Personal Day Status */
+        delete: operations["delete_personal_day_status_day_statuses__date__delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/cancellations/{date}/{period}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Personal Cancellation */
+        put: operations["save_personal_cancellation_cancellations__date___period__put"];
+        post?: never;
+        /** Delete Personal Cancellation */
+        delete: operations["delete_personal_cancellation_cancellations__date___period__delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/allergies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Allergies */
+        get: operations["get_allergies_allergies_get"];
+        /** Save Allergies */
+        put: operations["save_allergies_allergies_put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/classes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Calendar Classes */
+        get: operations["list_calendar_classes_calendar_classes_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/days": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Calendar Range */
+        get: operations["get_calendar_range_calendar_days_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/bell-schedule": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Bell Schedule */
+        get: operations["get_bell_schedule_calendar_bell_schedule_get"];
+        /** Save Bell Schedule */
+        put: operations["save_bell_schedule_calendar_bell_schedule_put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/statuses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Day Status */
+        put: operations["save_day_status_calendar_statuses_put"];
+        post?: never;
+        /** Delete Day Status */
+        delete: operations["delete_day_status_calendar_statuses_delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/lessons": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Lesson */
+        put: operations["save_lesson_calendar_lessons_put"];
+        post?: never;
+        /** Delete Lesson */
+        delete: operations["delete_lesson_calendar_lessons_delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/meals/{date}/{meal_type}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save Meal */
+        put: operations["save_meal_calendar_meals__date___meal_type__put"];
+        post?: never;
+        /** Delete Meal */
+        delete: operations["delete_meal_calendar_meals__date___meal_type__delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calendar/imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Import School File */
+        post: operations["import_school_file_calendar_imports_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/uploads": {
         parameters: {
             query?: never;
@@ -275,6 +662,16 @@ export interface components {
          * @enum {string}
          */
         AccountType: "personal" | "school";
+        /** Allergies */
+        Allergies: {
+            /** Allergencodes */
+            allergenCodes: number[];
+        };
+        /** BellSchedule */
+        BellSchedule: {
+            /** Periods */
+            periods: components["schemas"]["Period"][];
+        };
         /** Body_create_upload_uploads_post */
         Body_create_upload_uploads_post: {
             /** Files */
@@ -286,6 +683,273 @@ export interface components {
              * @default
              */
             subject: string;
+        };
+        /** Body_import_school_file_calendar_imports_post */
+        Body_import_school_file_calendar_imports_post: {
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+        };
+        /** CalendarDay */
+        CalendarDay: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            status: components["schemas"]["ResolvedDayStatus"];
+            /**
+             * Periods
+             * @description Empty on a holiday.
+             */
+            periods: components["schemas"]["Period"][];
+            /**
+             * Bellsource
+             * @enum {string}
+             */
+            bellSource: "estimate" | "staff" | "dayStatus";
+            /** Ispublished */
+            isPublished: boolean;
+            /** Lessons */
+            lessons: components["schemas"]["DayLesson"][];
+            /** Events */
+            events: string[];
+            /** Meals */
+            meals: components["schemas"]["DayMeal"][];
+            /**
+             * Editedperiods
+             * @description Periods whose lesson staff entered.
+             */
+            editedPeriods: number[];
+            /** Editedmealtypes */
+            editedMealTypes: ("breakfast" | "lunch" | "dinner")[];
+        };
+        /** CalendarRange */
+        CalendarRange: {
+            /**
+             * Days
+             * @description As the requested scope sees them.
+             */
+            days: components["schemas"]["CalendarDay"][];
+            /**
+             * Statuses
+             * @description Entered by staff, for any scope.
+             */
+            statuses: components["schemas"]["DayStatusItem"][];
+        };
+        /** Cell */
+        Cell: {
+            /**
+             * Weekday
+             * @description 1 is Monday.
+             */
+            weekday: number;
+            /** Period */
+            period: number;
+        };
+        /**
+         * CellOverride
+         * @description The whole state of one cell. With four null fields it restores the class's lesson.
+         */
+        "CellOverride-Input": {
+            /**
+             * Weekday
+             * @description 1 is Monday.
+             */
+            weekday: number;
+            /** Period */
+            period: number;
+            /** Electiveid */
+            electiveId?: string | null;
+            /** Subject */
+            subject?: string | null;
+            /** Room */
+            room?: string | null;
+            /** Memo */
+            memo?: string | null;
+        };
+        /**
+         * CellOverride
+         * @description The whole state of one cell. With four null fields it restores the class's lesson.
+         */
+        "CellOverride-Output": {
+            /**
+             * Weekday
+             * @description 1 is Monday.
+             */
+            weekday: number;
+            /** Period */
+            period: number;
+            /** Electiveid */
+            electiveId: string | null;
+            /** Subject */
+            subject: string | null;
+            /** Room */
+            room: string | null;
+            /** Memo */
+            memo: string | null;
+        };
+        /** ClassSelection */
+        ClassSelection: {
+            /**
+             * Schoolid
+             * Format: uuid
+             */
+            schoolId: string;
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /** Department */
+            department?: string | null;
+            /**
+             * Keepelectives
+             * @default true
+             */
+            keepElectives: boolean;
+        };
+        /**
+         * Day
+         * @description One date of a class. The phone merges the student's TimetablePlan over it.
+         */
+        Day: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            status: components["schemas"]["ResolvedDayStatus"];
+            /**
+             * Periods
+             * @description Empty on a holiday.
+             */
+            periods: components["schemas"]["Period"][];
+            /**
+             * Bellsource
+             * @enum {string}
+             */
+            bellSource: "estimate" | "staff" | "dayStatus";
+            /** Ispublished */
+            isPublished: boolean;
+            /** Lessons */
+            lessons: components["schemas"]["DayLesson"][];
+            /** Events */
+            events: string[];
+            /** Meals */
+            meals: components["schemas"]["DayMeal"][];
+        };
+        /** DayLesson */
+        DayLesson: {
+            /** Period */
+            period: number;
+            /** Subject */
+            subject: string;
+            /** Room */
+            room: string | null;
+            /** Ismakeup */
+            isMakeUp: boolean;
+        };
+        /** DayMeal */
+        DayMeal: {
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "breakfast" | "lunch" | "dinner";
+            /** Kcal */
+            kcal: number | null;
+            /** Items */
+            items: components["schemas"]["MealItem"][];
+        };
+        /** DayStatusInput */
+        DayStatusInput: {
+            /** Grade */
+            grade?: number | null;
+            /** Classname */
+            className?: string | null;
+            /** Department */
+            department?: string | null;
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "normal" | "exam" | "holiday" | "cancelledPeriods";
+            /** Label */
+            label?: string | null;
+            /** Periods */
+            periods?: components["schemas"]["Period"][] | null;
+            /** Cancelled */
+            cancelled?: number[];
+        };
+        /** DayStatusItem */
+        DayStatusItem: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Grade */
+            grade: number | null;
+            /** Classname */
+            className: string | null;
+            /** Department */
+            department: string | null;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "normal" | "exam" | "holiday" | "cancelledPeriods";
+            /** Label */
+            label: string | null;
+            /** Periods */
+            periods: components["schemas"]["Period"][] | null;
+            /** Cancelled */
+            cancelled: number[];
+        };
+        /** ElectiveInput */
+        ElectiveInput: {
+            /** Name */
+            name: string;
+            /** Room */
+            room?: string | null;
+        };
+        /** ElectiveItem */
+        ElectiveItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Room */
+            room: string | null;
+        };
+        /** ElectiveReview */
+        ElectiveReview: {
+            /** Keepelectives */
+            keepElectives: boolean;
+        };
+        /** ElectiveSuggestion */
+        ElectiveSuggestion: {
+            /** Name */
+            name: string;
+            /** Room */
+            room: string | null;
+            /** Cells */
+            cells: components["schemas"]["Cell"][];
         };
         /** EmailCodeRequest */
         EmailCodeRequest: {
@@ -354,15 +1018,104 @@ export interface components {
              */
             status: "ok";
         };
+        /** ImportSummary */
+        ImportSummary: {
+            /** Kind */
+            kind: ("schools" | "timetable" | "meals" | "calendar") | null;
+            /** Rowcount */
+            rowCount: number;
+            /** Savedcount */
+            savedCount: number;
+            /** Removedcount */
+            removedCount: number;
+            /** Skippedcount */
+            skippedCount: number;
+            /**
+             * Expectedrowcount
+             * @description Set for an incomplete saved response.
+             */
+            expectedRowCount: number | null;
+        };
         /**
          * Language
          * @enum {string}
          */
         Language: "ko" | "en";
+        /** LessonInput */
+        LessonInput: {
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /** Department */
+            department?: string | null;
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /** Period */
+            period: number;
+            /**
+             * Subject
+             * @description Null makes the period free.
+             */
+            subject: string | null;
+            /** Room */
+            room?: string | null;
+        };
+        /** MealInput */
+        MealInput: {
+            /** Kcal */
+            kcal?: number | null;
+            /**
+             * Items
+             * @description Empty if the meal is not served.
+             */
+            items: components["schemas"]["MealItem"][];
+        };
+        /** MealItem */
+        MealItem: {
+            /** Name */
+            name: string;
+            /** Allergens */
+            allergens: number[];
+        };
+        /** OverrideBatch */
+        OverrideBatch: {
+            /** Overrides */
+            overrides: components["schemas"]["CellOverride-Input"][];
+        };
+        /** Page[Day] */
+        Page_Day_: {
+            /** Items */
+            items: components["schemas"]["Day"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[ElectiveSuggestion] */
+        Page_ElectiveSuggestion_: {
+            /** Items */
+            items: components["schemas"]["ElectiveSuggestion"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[FocusSessionResponse] */
         Page_FocusSessionResponse_: {
             /** Items */
             items: components["schemas"]["FocusSessionResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[SchoolSummary] */
+        Page_SchoolSummary_: {
+            /** Items */
+            items: components["schemas"]["SchoolSummary"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -380,23 +1133,143 @@ export interface components {
             /** Newpassword */
             newPassword: string;
         };
+        /** Period */
+        Period: {
+            /** No */
+            no: number;
+            /** Start */
+            start: string;
+            /** End */
+            end: string;
+        };
+        /** PersonalCancellationItem */
+        PersonalCancellationItem: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Period */
+            period: number;
+        };
+        /** PersonalDayStatusInput */
+        PersonalDayStatusInput: {
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "holiday" | "exam";
+            /** Label */
+            label?: string | null;
+            /** Periods */
+            periods?: components["schemas"]["Period"][] | null;
+        };
+        /** PersonalDayStatusItem */
+        PersonalDayStatusItem: {
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "holiday" | "exam";
+            /** Label */
+            label: string | null;
+            /** Periods */
+            periods: components["schemas"]["Period"][] | null;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+        };
         /** ProfileUpdate */
         ProfileUpdate: {
             /** Displayname */
             displayName?: string | null;
             language?: components["schemas"]["Language"] | null;
         };
+        /** ResolvedDayStatus */
+        ResolvedDayStatus: {
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "normal" | "exam" | "holiday" | "cancelledPeriods";
+            /** Label */
+            label: string | null;
+            /**
+             * Cancelled
+             * @description Can be non-empty on an exam day too.
+             */
+            cancelled: number[];
+        };
         /**
          * Role
          * @enum {string}
          */
         Role: "student" | "staff";
+        /** SchoolBellSchedule */
+        SchoolBellSchedule: {
+            /** Periods */
+            periods: components["schemas"]["Period"][];
+            /**
+             * Source
+             * @enum {string}
+             */
+            source: "estimate" | "staff";
+        };
+        /** SchoolClassItem */
+        SchoolClassItem: {
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /**
+             * Department
+             * @description Null unless it separates classes of one name.
+             */
+            department: string | null;
+        };
+        /** SchoolClassList */
+        SchoolClassList: {
+            /**
+             * Items
+             * @description Empty if the school has no timetable.
+             */
+            items: components["schemas"]["SchoolClassItem"][];
+            /** Nextcursor */
+            nextCursor: null;
+            /** Gradecount */
+            gradeCount: number;
+        };
         /** SchoolSignInRequest */
         SchoolSignInRequest: {
             /** Loginid */
             loginId: string;
             /** Password */
             password: string;
+        };
+        /** SchoolSummary */
+        SchoolSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Englishname */
+            englishName: string | null;
+            /** Address */
+            address: string | null;
+            /** Officecode */
+            officeCode: string;
+            /** Schoolcode */
+            schoolCode: string;
+            /**
+             * Level
+             * @enum {string}
+             */
+            level: "elementary" | "middle" | "high" | "other";
         };
         /** SignInResponse */
         SignInResponse: {
@@ -420,6 +1293,29 @@ export interface components {
              * @description An explanation in the student's language.
              */
             detail: string | null;
+        };
+        /** TimetablePlan */
+        TimetablePlan: {
+            /** Electives */
+            electives: components["schemas"]["ElectiveItem"][];
+            /** Overrides */
+            overrides: components["schemas"]["CellOverride-Output"][];
+            /**
+             * Bellschedule
+             * @description The student's own bell times.
+             */
+            bellSchedule: components["schemas"]["Period"][] | null;
+            schoolBellSchedule: components["schemas"]["SchoolBellSchedule"];
+            /** Daystatuses */
+            dayStatuses: components["schemas"]["PersonalDayStatusItem"][];
+            /** Cancellations */
+            cancellations: components["schemas"]["PersonalCancellationItem"][];
+            /** Hasclasstimetable */
+            hasClassTimetable: boolean;
+            /** Needsdepartment */
+            needsDepartment: boolean;
+            /** Needselectivereview */
+            needsElectiveReview: boolean;
         };
         /**
          * UploadFailure
@@ -890,6 +1786,1287 @@ export interface operations {
                 };
                 content: {
                     "text/event-stream": string;
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    search_schools_schools_get: {
+        parameters: {
+            query: {
+                q: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SchoolSummary_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_school_classes_schools__school_id__classes_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                school_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SchoolClassList"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    join_class_me_class_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClassSelection"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    leave_school_me_class_delete: {
+        parameters: {
+            query?: {
+                keepElectives?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    complete_onboarding_me_onboarding_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_day_day_get: {
+        parameters: {
+            query: {
+                date: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Day"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_days_days_get: {
+        parameters: {
+            query: {
+                from: string;
+                /** @description Inclusive. */
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Day_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_timetable_plan_timetable_plan_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TimetablePlan"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    review_electives_timetable_plan_review_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ElectiveReview"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_elective_suggestions_elective_suggestions_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ElectiveSuggestion_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_elective_electives__elective_id__put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                elective_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ElectiveInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_elective_electives__elective_id__delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                elective_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_overrides_overrides_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OverrideBatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_own_bell_schedule_bell_schedule_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BellSchedule"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_own_bell_schedule_bell_schedule_delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_personal_day_status_day_statuses__date__put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                date: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PersonalDayStatusInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_personal_day_status_day_statuses__date__delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                date: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_personal_cancellation_cancellations__date___period__put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                date: string;
+                period: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_personal_cancellation_cancellations__date___period__delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                date: string;
+                period: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_allergies_allergies_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Allergies"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_allergies_allergies_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["Allergies"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Allergies"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_calendar_classes_calendar_classes_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SchoolClassList"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_calendar_range_calendar_days_get: {
+        parameters: {
+            query: {
+                grade?: number | null;
+                className?: string | null;
+                department?: string | null;
+                from: string;
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CalendarRange"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_bell_schedule_calendar_bell_schedule_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SchoolBellSchedule"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_bell_schedule_calendar_bell_schedule_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BellSchedule"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_day_status_calendar_statuses_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DayStatusInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_day_status_calendar_statuses_delete: {
+        parameters: {
+            query: {
+                grade?: number | null;
+                className?: string | null;
+                department?: string | null;
+                from: string;
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_lesson_calendar_lessons_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LessonInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_lesson_calendar_lessons_delete: {
+        parameters: {
+            query: {
+                grade: number;
+                className: string;
+                department?: string | null;
+                from: string;
+                to: string;
+                period: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_meal_calendar_meals__date___meal_type__put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                date: string;
+                meal_type: "breakfast" | "lunch" | "dinner";
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MealInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_meal_calendar_meals__date___meal_type__delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                date: string;
+                meal_type: "breakfast" | "lunch" | "dinner";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    import_school_file_calendar_imports_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_import_school_file_calendar_imports_post"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportSummary"];
                 };
             };
             /** @description The request was refused; `code` says why. */

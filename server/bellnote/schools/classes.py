@@ -1,8 +1,7 @@
 import re
 import unicodedata
-from datetime import date
 
-ACADEMIC_YEAR_START_MONTH = 3
+MAX_GRADE = 6
 
 
 def normalize_class_name(class_name: str) -> str:
@@ -10,7 +9,3 @@ def normalize_class_name(class_name: str) -> str:
     name = unicodedata.normalize("NFKC", class_name).strip()
     match = re.fullmatch(r"0*([0-9]+|[가-힣A-Za-z])\s*반?", name)
     return match[1] if match else name
-
-
-def get_academic_year(day: date) -> int:
-    return day.year if day.month >= ACADEMIC_YEAR_START_MONTH else day.year - 1

@@ -55,7 +55,8 @@ def is_xlsx(stream: BinaryIO) -> bool:
 
 def format_cell(value: object) -> str:
     if isinstance(value, str):
-        return unicodedata.normalize("NFC", value.strip())
+        # The NEIS portal repeats the BOM after every 1,000 rows.
+        return unicodedata.normalize("NFC", value.removeprefix("\ufeff").strip())
     if value is None:
         return ""
     if isinstance(value, dt.datetime) and value.time() == dt.time.min:

@@ -25,10 +25,131 @@ def upgrade() -> None:
         sa.Column("office_code", sa.Text(), nullable=False),
         sa.Column("school_code", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("english_name", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("level", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "bell_schedule",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
         sa.UniqueConstraint(
             "office_code", "school_code", name=op.f("uq_schools_office_code_school_code")
+        ),
+    )
+    op.create_table(
+        "calendar_events",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("grade", sa.SmallInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_calendar_events_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "school_id", "date", "grade", "name", "kind", name=op.f("pk_calendar_events")
+        ),
+    )
+    op.create_table(
+        "class_lessons",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("grade", sa.SmallInteger(), nullable=False),
+        sa.Column("class_name", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("department", sa.Text(), nullable=False),
+        sa.Column("period", sa.SmallInteger(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("exam_name", sa.Text(), nullable=True),
+        sa.Column("is_make_up", sa.Boolean(), nullable=False),
+        sa.Column(
+            "academic_year",
+            sa.SmallInteger(),
+            sa.Computed("date_part('year', date - interval '2 months')", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_class_lessons_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "school_id",
+            "grade",
+            "class_name",
+            "date",
+            "department",
+            "period",
+            "source",
+            "subject",
+            name=op.f("pk_class_lessons"),
+        ),
+    )
+    op.create_table(
+        "day_statuses",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("grade", sa.SmallInteger(), nullable=False),
+        sa.Column("class_name", sa.Text(), nullable=False),
+        sa.Column("department", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column(
+            "periods", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("cancelled", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_day_statuses_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "school_id", "date", "grade", "class_name", "department", name=op.f("pk_day_statuses")
+        ),
+    )
+    op.create_table(
+        "meals",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("kcal", sa.Double(), nullable=True),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_meals_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("school_id", "date", "type", "source", name=op.f("pk_meals")),
+    )
+    op.create_table(
+        "school_classes",
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("academic_year", sa.SmallInteger(), nullable=False),
+        sa.Column("grade", sa.SmallInteger(), nullable=False),
+        sa.Column("class_name", sa.Text(), nullable=False),
+        sa.Column("department", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_school_classes_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "school_id",
+            "academic_year",
+            "grade",
+            "class_name",
+            "department",
+            name=op.f("pk_school_classes"),
         ),
     )
     op.create_table(
@@ -99,6 +220,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "electives",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_electives_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_electives")),
+    )
+    op.create_table(
         "focus_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -139,6 +271,38 @@ def upgrade() -> None:
         "idempotency_records",
         ["expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "personal_cancellations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("period", sa.SmallInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_personal_cancellations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "date", "period", name=op.f("pk_personal_cancellations")
+        ),
+    )
+    op.create_table(
+        "personal_day_statuses",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column(
+            "periods", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_personal_day_statuses_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_personal_day_statuses")),
     )
     op.create_table(
         "rate_limit_counters",
@@ -182,6 +346,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_standards")),
     )
     op.create_index(op.f("ix_standards_user_id"), "standards", ["user_id"], unique=False)
+    op.create_table(
+        "timetable_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "bell_schedule",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("enrollment_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_timetable_settings_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_timetable_settings")),
+    )
     op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -248,6 +429,15 @@ def upgrade() -> None:
     op.create_index(op.f("ix_uploads_job_due_at"), "uploads", ["job_due_at"], unique=False)
     op.create_index(op.f("ix_uploads_user_id"), "uploads", ["user_id"], unique=False)
     op.create_table(
+        "user_allergies",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("allergen_codes", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_allergies_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_user_allergies")),
+    )
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -270,6 +460,31 @@ def upgrade() -> None:
         "ix_notes_library", "notes", ["user_id", "subject", "unit", "created_at"], unique=False
     )
     op.create_index(op.f("ix_notes_upload_id"), "notes", ["upload_id"], unique=False)
+    op.create_table(
+        "timetable_overrides",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.SmallInteger(), nullable=False),
+        sa.Column("period", sa.SmallInteger(), nullable=False),
+        sa.Column("elective_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("room", sa.Text(), nullable=True),
+        sa.Column("memo", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id", "elective_id"],
+            ["electives.user_id", "electives.id"],
+            name="fk_timetable_overrides_elective",
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_timetable_overrides_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "weekday", "period", name=op.f("pk_timetable_overrides")
+        ),
+    )
     op.create_table(
         "upload_batches",
         sa.Column("upload_id", sa.Uuid(), nullable=False),
@@ -323,26 +538,37 @@ def downgrade() -> None:
     op.drop_table("sections")
     op.drop_table("upload_pages")
     op.drop_table("upload_batches")
+    op.drop_table("timetable_overrides")
     op.drop_index(op.f("ix_notes_upload_id"), table_name="notes")
     op.drop_index("ix_notes_library", table_name="notes")
     op.drop_table("notes")
+    op.drop_table("user_allergies")
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_job_due_at"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_table("timetable_settings")
     op.drop_index(op.f("ix_standards_user_id"), table_name="standards")
     op.drop_table("standards")
     op.drop_index(op.f("ix_rate_limit_counters_user_id"), table_name="rate_limit_counters")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
+    op.drop_table("personal_day_statuses")
+    op.drop_table("personal_cancellations")
     op.drop_index(op.f("ix_idempotency_records_expires_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_focus_sessions_user_id_start_id"), table_name="focus_sessions")
     op.drop_table("focus_sessions")
+    op.drop_table("electives")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_users_school_id_grade_class_name"), table_name="users")
     op.drop_table("users")
+    op.drop_table("school_classes")
+    op.drop_table("meals")
+    op.drop_table("day_statuses")
+    op.drop_table("class_lessons")
+    op.drop_table("calendar_events")
     op.drop_table("schools")
     op.drop_index(op.f("ix_email_codes_expires_at"), table_name="email_codes")
     op.drop_table("email_codes")
