@@ -9,6 +9,10 @@ export const PERSONAL_STUDENT = {
   schoolId: null,
   grade: null,
   className: null,
+  department: null,
+  schoolName: null,
+  academicYear: null,
+  onboardingCompleted: true,
 };
 
 export const SCHOOL_STUDENT = {
@@ -21,6 +25,8 @@ export const SCHOOL_STUDENT = {
   schoolId: "99999999-9999-4999-8999-999999999999",
   grade: 2,
   className: "3",
+  schoolName: "Hanbit High School",
+  academicYear: 2026,
 };
 
 export const STAFF_MEMBER = {

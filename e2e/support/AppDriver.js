@@ -39,10 +39,11 @@ export class AppDriver {
   async signIn(login) {
     const session = await this.createSession(login);
     await this.page.goto(BLANK_PATH);
-    await this.page.evaluate(({ token, user, mustChangePassword }) => {
-      localStorage.setItem("bellnote.dev.token", token);
-      localStorage.setItem("v1/session/profile", JSON.stringify({ user, mustChangePassword }));
-    }, session);
+    const { token, user, mustChangePassword } = session;
+    await this.page.evaluate((entries) => void Object.assign(localStorage, entries), {
+      "bellnote.dev.token": token,
+      "v1/session/profile": JSON.stringify({ user, mustChangePassword }),
+    });
     this.api = session.api;
     this.user = session.user;
     return session;
