@@ -1,0 +1,86 @@
+"""Reads the sentences, tables, flows and key terms back out of a section's Markdown."""
+
+import re
+from dataclasses import dataclass
+
+from dev.fake_ai.text import split_sentences
+
+FLOW_SEPARATOR = " → "
+MIN_FLOW_LENGTH = 3
+SENTENCE_LENGTHS = range(15, 240)
+MAX_TERM_LENGTH = 40
+LIST_MARKER = re.compile(r"^\s*(?:[-*>]|\d+\.)\s+")
+BOLD_TERM = re.compile(r"\*\*(.+?)\*\*")
+FORMULA = re.compile(r"(?<!\\)\$.+?(?<!\\)\$")
+QUANTITY = re.compile(r"(?<![\w.,-])[1-9]\d{0,3}(?=%|년|명|개|배|억|만|시간|주| [a-z]{3,}s\b)")
+# A word is taken for a noun when an object or possessive particle, or an article, marks it.
+KOREAN_NOUN = re.compile(r"(?<![가-힣])([가-힣]{2,6})(?:을|를|의)(?![가-힣])")
+ENGLISH_NOUN = re.compile(
+    r"\b(?:[Tt]he|[Aa]n?) (?:[a-z]+ )??([a-z]{5,})(?=[.,;:]| (?:of|is|are|and|in|to|with|that)\b)"
+)
+KOREAN_PARTICLE = r"(?:으로|에서|[을를의은는이가에와과로도])?"
+
+
+@dataclass(frozen=True)
+class Table:
+    headers: list[str]
+    rows: list[list[str]]
+
+
+@dataclass(frozen=True)
+class SectionFacts:
+    sentences: list[str]
+    tables: list[Table]
+    flows: list[list[str]]
+
+
+def remove_bold(text: str) -> str:
+    return text.replace("**", "")
+
+
+def parse_table(block: str) -> Table:
+    headers, _divider, *rows = [line[2:-2].split(" | ") for line in block.splitlines()]
+    return Table(headers, [row for row in rows if len(row) == len(headers) and all(row)])
+
+
+def parse_section(text: str) -> SectionFacts:
+    facts = SectionFacts([], [], [])
+    for block in text.split("\n\n"):
+        steps = block.split(FLOW_SEPARATOR)
+        if block.startswith("| ") and "\n| ---" in block:
+            facts.tables.append(parse_table(block))
+        elif len(steps) >= MIN_FLOW_LENGTH and not LIST_MARKER.match(block) and "\n" not in block:
+            facts.flows.append(steps)
+        # Exam points are advice about the body, or repeat its sentences.
+        elif not block.startswith(("# ", "> ", "$$")):
+            facts.sentences.extend(
+                sentence
+                for line in block.splitlines()
+                for sentence in split_sentences(LIST_MARKER.sub("", line))
+                if len(sentence) in SENTENCE_LENGTHS and is_complete(sentence)
+            )
+    return facts
+
+
+def is_complete(sentence: str) -> bool:
+    """False for a sentence that only introduces a list or a formula that the note lacks."""
+    return not sentence.endswith((":", ")*")) and sentence.count("**") % 2 == 0
+
+
+def find_bold_terms(sentence: str) -> list[str]:
+    terms = BOLD_TERM.findall(sentence)
+    return [term for term in terms if len(term) <= MAX_TERM_LENGTH and "$" not in term]
+
+
+def find_quantities(sentence: str) -> list[str]:
+    return QUANTITY.findall(FORMULA.sub(" ", sentence))
+
+
+def find_nouns(text: str) -> list[str]:
+    prose = FORMULA.sub(" ", remove_bold(text))
+    return KOREAN_NOUN.findall(prose) + ENGLISH_NOUN.findall(prose)
+
+
+def contains_noun(sentence: str, noun: str) -> bool:
+    pattern = rf"(?<!\w){re.escape(noun)}{KOREAN_PARTICLE}(?!\w)"
+    return re.search(pattern, FORMULA.sub(" ", remove_bold(sentence))) is not None
