@@ -619,6 +619,366 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/quizzes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Quiz */
+        post: operations["create_quiz_quizzes_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quizzes/unfinished": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Unfinished Quizzes */
+        get: operations["list_unfinished_quizzes_quizzes_unfinished_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quizzes/{quiz_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Quiz */
+        get: operations["get_quiz_quizzes__quiz_id__get"];
+        put?: never;
+        post?: never;
+        /**
+         * Delete Quiz
+         * @description Discard a quiz. Its questions and any recorded attempts remain.
+         */
+        delete: operations["delete_quiz_quizzes__quiz_id__delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quizzes/{quiz_id}/retry": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Retry Quiz Preparation */
+        post: operations["retry_quiz_preparation_quizzes__quiz_id__retry_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/quizzes/{quiz_id}/results": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Quiz Results */
+        get: operations["get_quiz_results_quizzes__quiz_id__results_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Attempts
+         * @description Without quizId and reviewDate, an answer to a notebook question is a notebook retry.
+         */
+        post: operations["create_attempts_attempts_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attempts/{attempt_id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Decide Attempt
+         * @description Decide a pending attempt. An attempt that is already decided is returned unchanged.
+         */
+        put: operations["decide_attempt_attempts__attempt_id__decision_put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/questions/{question_id}/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Report Question */
+        put: operations["report_question_questions__question_id__report_put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/wrong-items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Wrong Items */
+        get: operations["list_wrong_items_wrong_items_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/wrong-items/subjects": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Wrong Item Subjects */
+        get: operations["list_wrong_item_subjects_wrong_items_subjects_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/wrong-items/quizzes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Retry Quiz */
+        post: operations["create_retry_quiz_wrong_items_quizzes_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/wrong-items/{question_id}/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set Wrong Item Status */
+        put: operations["set_wrong_item_status_wrong_items__question_id__status_put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/standard-stats": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Standard Stats
+         * @description List standards by ascending accuracy, those without enough data last.
+         */
+        get: operations["list_standard_stats_standard_stats_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/progress": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Progress Summary */
+        get: operations["get_progress_summary_progress_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/today": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Daily Review
+         * @description The phone sends tomorrow's subjects with electives; the default is the class timetable.
+         */
+        get: operations["get_daily_review_reviews_today_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/results": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Review Results */
+        get: operations["get_review_results_reviews_results_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exams": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Exams */
+        get: operations["list_exams_exams_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exams/{exam_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Save Exam
+         * @description Add or replace an exam. Under the ID of a calendar exam, this saves its plan.
+         */
+        put: operations["save_exam_exams__exam_id__put"];
+        post?: never;
+        /** Delete Exam */
+        delete: operations["delete_exam_exams__exam_id__delete"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exams/{exam_id}/units": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Unit Readiness */
+        get: operations["list_unit_readiness_exams__exam_id__units_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exams/{exam_id}/quizzes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Exam Quiz */
+        post: operations["create_exam_quiz_exams__exam_id__quizzes_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/focus-sessions": {
         parameters: {
             query?: never;
@@ -666,6 +1026,66 @@ export interface components {
         Allergies: {
             /** Allergencodes */
             allergenCodes: number[];
+        };
+        /** AnswerInput */
+        AnswerInput: {
+            /**
+             * Questionid
+             * Format: uuid
+             */
+            questionId: string;
+            /**
+             * Response
+             * @description The choice's text; empty when skipped.
+             */
+            response: string;
+        };
+        /** AttemptItem */
+        AttemptItem: {
+            /**
+             * Questionid
+             * Format: uuid
+             */
+            questionId: string;
+            type: components["schemas"]["QuestionType"];
+            /** Stem */
+            stem: string;
+            /** Choices */
+            choices: string[] | null;
+            /** Standardcode */
+            standardCode: string;
+            /** Answer */
+            answer: string;
+            /** Explanation */
+            explanation: string;
+            source: components["schemas"]["QuestionSource"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Response */
+            response: string;
+            result: components["schemas"]["AttemptResult"];
+            /** @description Null if never missed. */
+            notebookStatus: components["schemas"]["WrongItemStatus"] | null;
+        };
+        /**
+         * AttemptResult
+         * @enum {string}
+         */
+        AttemptResult: "correct" | "wrong" | "pending";
+        /** AttemptsInput */
+        AttemptsInput: {
+            /** Quizid */
+            quizId?: string | null;
+            /**
+             * Reviewdate
+             * @description Set for the answers of a review.
+             */
+            reviewDate?: string | null;
+            /** Answers */
+            answers: components["schemas"]["AnswerInput"][];
         };
         /** BellSchedule */
         BellSchedule: {
@@ -810,6 +1230,28 @@ export interface components {
              */
             keepElectives: boolean;
         };
+        /** DailyReview */
+        DailyReview: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Items
+             * @description The questions that are still to be answered.
+             */
+            items: components["schemas"]["ReviewQuestion"][];
+            /** Nextcursor */
+            nextCursor: null;
+            /** Answeredcount */
+            answeredCount: number;
+            /**
+             * Nextduedate
+             * @description The next later day with a question due.
+             */
+            nextDueDate: string | null;
+        };
         /**
          * Day
          * @description One date of a class. The phone merges the student's TimetablePlan over it.
@@ -918,6 +1360,11 @@ export interface components {
             /** Cancelled */
             cancelled: number[];
         };
+        /** DecisionInput */
+        DecisionInput: {
+            /** Iscorrect */
+            isCorrect: boolean;
+        };
         /** ElectiveInput */
         ElectiveInput: {
             /** Name */
@@ -971,6 +1418,75 @@ export interface components {
                 [key: string]: unknown;
             } | null;
         };
+        /** ExamInput */
+        ExamInput: {
+            /** Name */
+            name: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Subjects
+             * @default []
+             */
+            subjects: components["schemas"]["ExamSubjectPlan"][];
+        };
+        /** ExamItem */
+        ExamItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Name
+             * @description Null for a calendar exam without a label.
+             */
+            name: string | null;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /** Isfromcalendar */
+            isFromCalendar: boolean;
+            /** Subjects */
+            subjects: components["schemas"]["ExamSubjectPlan"][];
+        };
+        /**
+         * ExamQuizInput
+         * @description Without `subject` and `unit`, the quiz mixes the subjects that are still to be sat.
+         */
+        ExamQuizInput: {
+            /** Subject */
+            subject?: string | null;
+            /** Unit */
+            unit?: string | null;
+            /**
+             * Questioncount
+             * @default 10
+             */
+            questionCount: number;
+        };
+        /** ExamSubjectPlan */
+        ExamSubjectPlan: {
+            /** Subject */
+            subject: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Units */
+            units: string[];
+        };
         /**
          * FocusSessionInput
          * @description The phone's clock supplies both times, because a session also runs offline.
@@ -1009,6 +1525,18 @@ export interface components {
          * @enum {string}
          */
         FocusState: "running" | "completed" | "abandoned";
+        /** GradedAttempts */
+        GradedAttempts: {
+            /** Items */
+            items: components["schemas"]["AttemptItem"][];
+            /** Nextcursor */
+            nextCursor: null;
+            /**
+             * Skippedquestionids
+             * @description Questions that were reported, retired or deleted before the answer arrived.
+             */
+            skippedQuestionIds: string[];
+        };
         /** HealthResponse */
         HealthResponse: {
             /**
@@ -1086,6 +1614,11 @@ export interface components {
             /** Allergens */
             allergens: number[];
         };
+        /**
+         * NextAction
+         * @enum {string}
+         */
+        NextAction: "quiz" | "retry" | "read";
         /** OverrideBatch */
         OverrideBatch: {
             /** Overrides */
@@ -1105,10 +1638,24 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Page[ExamItem] */
+        Page_ExamItem_: {
+            /** Items */
+            items: components["schemas"]["ExamItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[FocusSessionResponse] */
         Page_FocusSessionResponse_: {
             /** Items */
             items: components["schemas"]["FocusSessionResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[QuizSummary] */
+        Page_QuizSummary_: {
+            /** Items */
+            items: components["schemas"]["QuizSummary"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -1119,10 +1666,38 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Page[StandardStatItem] */
+        Page_StandardStatItem_: {
+            /** Items */
+            items: components["schemas"]["StandardStatItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[SubjectWrongCounts] */
+        Page_SubjectWrongCounts_: {
+            /** Items */
+            items: components["schemas"]["SubjectWrongCounts"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[UnitReadiness] */
+        Page_UnitReadiness_: {
+            /** Items */
+            items: components["schemas"]["UnitReadiness"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[UploadResponse] */
         Page_UploadResponse_: {
             /** Items */
             items: components["schemas"]["UploadResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[WrongItemDetail] */
+        Page_WrongItemDetail_: {
+            /** Items */
+            items: components["schemas"]["WrongItemDetail"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -1187,6 +1762,143 @@ export interface components {
             displayName?: string | null;
             language?: components["schemas"]["Language"] | null;
         };
+        /** ProgressSummary */
+        ProgressSummary: {
+            /** Openwrongitemcount */
+            openWrongItemCount: number;
+            /** Weakstandardcount */
+            weakStandardCount: number;
+            /** Weakaccuracythreshold */
+            weakAccuracyThreshold: number;
+            /** Minattemptcount */
+            minAttemptCount: number;
+            /** Masterystreak */
+            masteryStreak: number;
+        };
+        /**
+         * QuestionItem
+         * @description A question as it is asked, without its key.
+         */
+        QuestionItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            type: components["schemas"]["QuestionType"];
+            /** Stem */
+            stem: string;
+            /** Choices */
+            choices: string[] | null;
+            /** Standardcode */
+            standardCode: string;
+        };
+        /** QuestionSource */
+        QuestionSource: {
+            /**
+             * Noteid
+             * Format: uuid
+             */
+            noteId: string;
+            /** Notetitle */
+            noteTitle: string;
+            /** Subject */
+            subject: string;
+            /**
+             * Sectionid
+             * Format: uuid
+             */
+            sectionId: string;
+            /** Sectionheading */
+            sectionHeading: string;
+            /** Sourcepages */
+            sourcePages: number[];
+        };
+        /**
+         * QuestionType
+         * @enum {string}
+         */
+        QuestionType: "mcq" | "short";
+        /** QuizDetail */
+        QuizDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["QuizKind"];
+            /** Title */
+            title: string | null;
+            /** Noteid */
+            noteId: string | null;
+            status: components["schemas"]["QuizStatus"];
+            /** @description Why the quiz failed, or why it has fewer questions than requestedCount. */
+            error: components["schemas"]["QuizError"] | null;
+            /** Requestedcount */
+            requestedCount: number;
+            /** Iscompleted */
+            isCompleted: boolean;
+            /** Questions */
+            questions: components["schemas"]["QuestionItem"][];
+        };
+        /**
+         * QuizError
+         * @enum {string}
+         */
+        QuizError: "note_too_short" | "ai_unavailable";
+        /** QuizInput */
+        QuizInput: {
+            /** Noteid */
+            noteId?: string | null;
+            /**
+             * Weakonly
+             * @default false
+             */
+            weakOnly: boolean;
+            /**
+             * Questioncount
+             * @default 10
+             */
+            questionCount: number;
+        };
+        /**
+         * QuizKind
+         * @enum {string}
+         */
+        QuizKind: "note" | "weak" | "retry" | "exam";
+        /**
+         * QuizStatus
+         * @enum {string}
+         */
+        QuizStatus: "preparing" | "ready" | "failed";
+        /** QuizSummary */
+        QuizSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["QuizKind"];
+            /** Title */
+            title: string | null;
+            /** Noteid */
+            noteId: string | null;
+            status: components["schemas"]["QuizStatus"];
+        };
+        /**
+         * Readiness
+         * @enum {string}
+         */
+        Readiness: "untested" | "weak" | "solid";
+        /** ReportInput */
+        ReportInput: {
+            reason: components["schemas"]["ReportReason"];
+        };
+        /**
+         * ReportReason
+         * @enum {string}
+         */
+        ReportReason: "wrongKey" | "unclear" | "notInNote";
         /** ResolvedDayStatus */
         ResolvedDayStatus: {
             /**
@@ -1202,6 +1914,36 @@ export interface components {
              */
             cancelled: number[];
         };
+        /** Results */
+        Results: {
+            /** Items */
+            items: components["schemas"]["AttemptItem"][];
+            /** Standards */
+            standards: components["schemas"]["StandardBreakdown"][];
+        };
+        /** ReviewQuestion */
+        ReviewQuestion: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            type: components["schemas"]["QuestionType"];
+            /** Stem */
+            stem: string;
+            /** Choices */
+            choices: string[] | null;
+            /** Standardcode */
+            standardCode: string;
+            /** Subject */
+            subject: string;
+            reason: components["schemas"]["ReviewReason"];
+        };
+        /**
+         * ReviewReason
+         * @enum {string}
+         */
+        ReviewReason: "exam" | "tomorrow" | "weak" | "due";
         /**
          * Role
          * @enum {string}
@@ -1294,6 +2036,50 @@ export interface components {
              */
             detail: string | null;
         };
+        /** StandardBreakdown */
+        StandardBreakdown: {
+            /** Standardcode */
+            standardCode: string;
+            /** Statement */
+            statement: string;
+            /** Correct */
+            correct: number;
+            /** Total */
+            total: number;
+            /**
+             * Isweak
+             * @description By all of the student's attempts, not only these.
+             */
+            isWeak: boolean;
+        };
+        /** StandardStatItem */
+        StandardStatItem: {
+            /** Standardcode */
+            standardCode: string;
+            /** Statement */
+            statement: string;
+            /** Subject */
+            subject: string;
+            /** Correct */
+            correct: number;
+            /** Total */
+            total: number;
+            /** Accuracy */
+            accuracy: number;
+            /** Isweak */
+            isWeak: boolean;
+            /** Hasenoughdata */
+            hasEnoughData: boolean;
+        };
+        /** SubjectWrongCounts */
+        SubjectWrongCounts: {
+            /** Subject */
+            subject: string;
+            /** Opencount */
+            openCount: number;
+            /** Masteredcount */
+            masteredCount: number;
+        };
         /** TimetablePlan */
         TimetablePlan: {
             /** Electives */
@@ -1316,6 +2102,23 @@ export interface components {
             needsDepartment: boolean;
             /** Needselectivereview */
             needsElectiveReview: boolean;
+        };
+        /** UnitReadiness */
+        UnitReadiness: {
+            /** Subject */
+            subject: string;
+            /** Unit */
+            unit: string;
+            readiness: components["schemas"]["Readiness"];
+            nextAction: components["schemas"]["NextAction"];
+            /** Notecount */
+            noteCount: number;
+            /** Correct */
+            correct: number;
+            /** Total */
+            total: number;
+            /** Openwrongcount */
+            openWrongCount: number;
         };
         /**
          * UploadFailure
@@ -1440,6 +2243,58 @@ export interface components {
             language?: components["schemas"]["Language"] | null;
             /** Code */
             code: string;
+        };
+        /** WrongItemDetail */
+        WrongItemDetail: {
+            /**
+             * Questionid
+             * Format: uuid
+             */
+            questionId: string;
+            type: components["schemas"]["QuestionType"];
+            /** Stem */
+            stem: string;
+            /** Choices */
+            choices: string[] | null;
+            /** Standardcode */
+            standardCode: string;
+            /** Answer */
+            answer: string;
+            /** Explanation */
+            explanation: string;
+            source: components["schemas"]["QuestionSource"];
+            status: components["schemas"]["WrongItemStatus"];
+            /** Misscount */
+            missCount: number;
+            /** Correctstreak */
+            correctStreak: number;
+            /**
+             * Response
+             * @description The response of the latest miss.
+             */
+            response: string;
+            /**
+             * Lastmissedat
+             * Format: date-time
+             */
+            lastMissedAt: string;
+        };
+        /** WrongItemFilter */
+        WrongItemFilter: {
+            /** Subject */
+            subject?: string | null;
+            /** Unit */
+            unit?: string | null;
+            status?: components["schemas"]["WrongItemStatus"] | null;
+        };
+        /**
+         * WrongItemStatus
+         * @enum {string}
+         */
+        WrongItemStatus: "open" | "mastered";
+        /** WrongItemStatusInput */
+        WrongItemStatusInput: {
+            status: components["schemas"]["WrongItemStatus"];
         };
     };
     responses: never;
@@ -3347,6 +4202,903 @@ export interface operations {
                 };
                 content: {
                     "image/jpeg": unknown;
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_quiz_quizzes_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuizInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuizDetail"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_unfinished_quizzes_quizzes_unfinished_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_QuizSummary_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_quiz_quizzes__quiz_id__get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                quiz_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuizDetail"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_quiz_quizzes__quiz_id__delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                quiz_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    retry_quiz_preparation_quizzes__quiz_id__retry_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                quiz_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuizDetail"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_quiz_results_quizzes__quiz_id__results_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                quiz_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Results"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_attempts_attempts_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AttemptsInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GradedAttempts"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    decide_attempt_attempts__attempt_id__decision_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                attempt_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DecisionInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AttemptItem"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    report_question_questions__question_id__report_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                question_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReportInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_wrong_items_wrong_items_get: {
+        parameters: {
+            query?: {
+                subject?: string | null;
+                status?: components["schemas"]["WrongItemStatus"] | null;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_WrongItemDetail_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_wrong_item_subjects_wrong_items_subjects_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SubjectWrongCounts_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_retry_quiz_wrong_items_quizzes_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WrongItemFilter"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuizDetail"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_wrong_item_status_wrong_items__question_id__status_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                question_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["WrongItemStatusInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_standard_stats_standard_stats_get: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_StandardStatItem_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_progress_summary_progress_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProgressSummary"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_daily_review_reviews_today_get: {
+        parameters: {
+            query?: {
+                tomorrowSubject?: string[] | null;
+                date?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DailyReview"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_review_results_reviews_results_get: {
+        parameters: {
+            query?: {
+                date?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Results"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_exams_exams_get: {
+        parameters: {
+            query?: {
+                date?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ExamItem_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    save_exam_exams__exam_id__put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                exam_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ExamInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_exam_exams__exam_id__delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                exam_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_unit_readiness_exams__exam_id__units_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                exam_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_UnitReadiness_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_exam_quiz_exams__exam_id__quizzes_post: {
+        parameters: {
+            query?: {
+                date?: string | null;
+            };
+            header?: never;
+            path: {
+                exam_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ExamQuizInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["QuizDetail"];
                 };
             };
             /** @description The request was refused; `code` says why. */

@@ -4,12 +4,14 @@ from dataclasses import dataclass
 
 from bellnote.ai.notes import NoteWriter, ProviderNoteWriter
 from bellnote.ai.provider import AiProvider
+from bellnote.ai.questions import ProviderQuestionWriter, QuestionWriter
 from bellnote.config import Settings
 
 
 @dataclass(frozen=True)
 class AiClient:
     notes: NoteWriter
+    questions: QuestionWriter
 
 
 def create_ai_client(settings: Settings) -> AiClient:
@@ -28,4 +30,4 @@ def create_ai_client(settings: Settings) -> AiClient:
 
 
 def create_provider_client(provider: AiProvider) -> AiClient:
-    return AiClient(notes=ProviderNoteWriter(provider))
+    return AiClient(notes=ProviderNoteWriter(provider), questions=ProviderQuestionWriter(provider))

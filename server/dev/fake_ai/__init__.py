@@ -2,7 +2,8 @@
 
 from bellnote.ai.client import AiClient
 from dev.fake_ai.notes import FakeNoteWriter
+from dev.fake_ai.questions import FakeQuestionWriter
 
 
 def create_fake_ai_client() -> AiClient:
-    return AiClient(notes=FakeNoteWriter())
+    return AiClient(notes=FakeNoteWriter(), questions=FakeQuestionWriter())

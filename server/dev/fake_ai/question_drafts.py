@@ -142,7 +142,9 @@ def draft_sentence_questions(
     sentence: str, vocabulary: Vocabulary, section_text: str
 ) -> Iterator[Draft]:
     """Blank the sentence's bold terms and quantities, or failing those its most used noun."""
-    bold_terms = [term for term in note_facts.find_bold_terms(sentence) if can_blank(sentence, term)]
+    bold_terms = [
+        term for term in note_facts.find_bold_terms(sentence) if can_blank(sentence, term)
+    ]
     for term in bold_terms:
         terms = list(vocabulary.sentences_by_bold_term)
         distractors = rank_distractors(term, terms, sentence, section_text)

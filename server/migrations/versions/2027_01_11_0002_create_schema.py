@@ -231,6 +231,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_electives")),
     )
     op.create_table(
+        "exams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_exams_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exams")),
+    )
+    op.create_index(
+        op.f("ix_exams_user_id_end_date"), "exams", ["user_id", "end_date"], unique=False
+    )
+    op.create_table(
         "focus_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -326,6 +342,32 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_rate_limit_counters_user_id"), "rate_limit_counters", ["user_id"], unique=False
+    )
+    op.create_table(
+        "standard_stats",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("standard_code", sa.Text(), nullable=False),
+        sa.Column("correct", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("is_weak", sa.Boolean(), nullable=False),
+        sa.Column("sort_rank", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_standard_stats_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "standard_code", name=op.f("pk_standard_stats")),
+    )
+    op.create_index(
+        op.f("ix_standard_stats_user_id_sort_rank_standard_code"),
+        "standard_stats",
+        ["user_id", "sort_rank", "standard_code"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_standard_stats_weak",
+        "standard_stats",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_weak"),
     )
     op.create_table(
         "standards",
@@ -438,6 +480,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_user_allergies")),
     )
     op.create_table(
+        "exam_subjects",
+        sa.Column("exam_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("units", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["exam_id"], ["exams.id"], name=op.f("fk_exam_subjects_exam_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("exam_id", "subject", name=op.f("pk_exam_subjects")),
+    )
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -515,6 +568,53 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("upload_id", "number", name=op.f("pk_upload_pages")),
     )
     op.create_table(
+        "quizzes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("note", "weak", "retry", "exam", name="quizkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("note_id", sa.Uuid(), nullable=True),
+        sa.Column("exam_note_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("standard_codes", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("requested_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preparing", "ready", "failed", name="quizstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "note_too_short", "ai_unavailable", name="quizerror", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("job_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("job_lease_id", sa.Uuid(), nullable=True),
+        sa.Column("job_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_quizzes_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_quizzes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quizzes")),
+    )
+    op.create_index(op.f("ix_quizzes_job_due_at"), "quizzes", ["job_due_at"], unique=False)
+    op.create_index(op.f("ix_quizzes_note_id"), "quizzes", ["note_id"], unique=False)
+    op.create_index(
+        op.f("ix_quizzes_user_id_started_at"), "quizzes", ["user_id", "started_at"], unique=False
+    )
+    op.create_table(
         "sections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("note_id", sa.Uuid(), nullable=False),
@@ -532,16 +632,247 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sections")),
         sa.UniqueConstraint("note_id", "position", name=op.f("uq_sections_note_id_position")),
     )
+    op.create_table(
+        "questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=False),
+        sa.Column("standard_code", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("mcq", "short", name="questiontype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("stem", sa.Text(), nullable=False),
+        sa.Column("choices", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("answer", sa.Text(), nullable=False),
+        sa.Column("explanation", sa.Text(), nullable=False),
+        sa.Column("quote", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "retired", "voided", name="questionstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "report_reason",
+            sa.Enum(
+                "wrongKey",
+                "unclear",
+                "notInNote",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_questions_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["section_id"],
+            ["sections.id"],
+            name=op.f("fk_questions_section_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_questions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+    )
+    op.create_index(op.f("ix_questions_note_id"), "questions", ["note_id"], unique=False)
+    op.create_index(op.f("ix_questions_section_id"), "questions", ["section_id"], unique=False)
+    op.create_index(
+        op.f("ix_questions_user_id_standard_code"),
+        "questions",
+        ["user_id", "standard_code"],
+        unique=False,
+    )
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("quiz_id", sa.Uuid(), nullable=True),
+        sa.Column("review_date", sa.Date(), nullable=True),
+        sa.Column("is_notebook_retry", sa.Boolean(), nullable=False),
+        sa.Column("response", sa.Text(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "correct", "wrong", "pending", name="attemptresult", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("job_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("job_lease_id", sa.Uuid(), nullable=True),
+        sa.Column("job_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["questions.id"],
+            name=op.f("fk_attempts_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["quiz_id"], ["quizzes.id"], name=op.f("fk_attempts_quiz_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+        sa.UniqueConstraint("quiz_id", "question_id", name=op.f("uq_attempts_quiz_id_question_id")),
+        sa.UniqueConstraint(
+            "user_id",
+            "review_date",
+            "question_id",
+            name=op.f("uq_attempts_user_id_review_date_question_id"),
+        ),
+    )
+    op.create_index(op.f("ix_attempts_job_due_at"), "attempts", ["job_due_at"], unique=False)
+    op.create_index(op.f("ix_attempts_question_id"), "attempts", ["question_id"], unique=False)
+    op.create_table(
+        "quiz_questions",
+        sa.Column("quiz_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["questions.id"],
+            name=op.f("fk_quiz_questions_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["quiz_id"], ["quizzes.id"], name=op.f("fk_quiz_questions_quiz_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("quiz_id", "question_id", name=op.f("pk_quiz_questions")),
+    )
+    op.create_index(
+        op.f("ix_quiz_questions_question_id"), "quiz_questions", ["question_id"], unique=False
+    )
+    op.create_table(
+        "review_cards",
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("standard_code", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("last_answer_date", sa.Date(), nullable=False),
+        sa.Column("last_review_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_review_cards_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["questions.id"],
+            name=op.f("fk_review_cards_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_review_cards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("question_id", name=op.f("pk_review_cards")),
+    )
+    op.create_index(op.f("ix_review_cards_note_id"), "review_cards", ["note_id"], unique=False)
+    op.create_index(
+        op.f("ix_review_cards_user_id_due_date_question_id"),
+        "review_cards",
+        ["user_id", "due_date", "question_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_review_cards_user_id_standard_code_due_date"),
+        "review_cards",
+        ["user_id", "standard_code", "due_date"],
+        unique=False,
+    )
+    op.create_table(
+        "wrong_items",
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "mastered", name="wrongitemstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("miss_count", sa.Integer(), nullable=False),
+        sa.Column("correct_streak", sa.Integer(), nullable=False),
+        sa.Column("last_response", sa.Text(), nullable=False),
+        sa.Column("last_missed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "marked_status",
+            sa.Enum("open", "mastered", name="wrongitemstatus", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("marked_after_sequence_number", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_wrong_items_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["questions.id"],
+            name=op.f("fk_wrong_items_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wrong_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("question_id", name=op.f("pk_wrong_items")),
+    )
+    op.create_index(op.f("ix_wrong_items_note_id"), "wrong_items", ["note_id"], unique=False)
+    op.create_index(
+        op.f("ix_wrong_items_user_id_last_missed_at_question_id"),
+        "wrong_items",
+        ["user_id", "last_missed_at", "question_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wrong_items_user_id_status_note_id"),
+        "wrong_items",
+        ["user_id", "status", "note_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_wrong_items_user_id_status_note_id"), table_name="wrong_items")
+    op.drop_index(
+        op.f("ix_wrong_items_user_id_last_missed_at_question_id"), table_name="wrong_items"
+    )
+    op.drop_index(op.f("ix_wrong_items_note_id"), table_name="wrong_items")
+    op.drop_table("wrong_items")
+    op.drop_index(op.f("ix_review_cards_user_id_standard_code_due_date"), table_name="review_cards")
+    op.drop_index(op.f("ix_review_cards_user_id_due_date_question_id"), table_name="review_cards")
+    op.drop_index(op.f("ix_review_cards_note_id"), table_name="review_cards")
+    op.drop_table("review_cards")
+    op.drop_index(op.f("ix_quiz_questions_question_id"), table_name="quiz_questions")
+    op.drop_table("quiz_questions")
+    op.drop_index(op.f("ix_attempts_question_id"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_job_due_at"), table_name="attempts")
+    op.drop_table("attempts")
+    op.drop_index(op.f("ix_questions_user_id_standard_code"), table_name="questions")
+    op.drop_index(op.f("ix_questions_section_id"), table_name="questions")
+    op.drop_index(op.f("ix_questions_note_id"), table_name="questions")
+    op.drop_table("questions")
     op.drop_table("sections")
+    op.drop_index(op.f("ix_quizzes_user_id_started_at"), table_name="quizzes")
+    op.drop_index(op.f("ix_quizzes_note_id"), table_name="quizzes")
+    op.drop_index(op.f("ix_quizzes_job_due_at"), table_name="quizzes")
+    op.drop_table("quizzes")
     op.drop_table("upload_pages")
     op.drop_table("upload_batches")
     op.drop_table("timetable_overrides")
     op.drop_index(op.f("ix_notes_upload_id"), table_name="notes")
     op.drop_index("ix_notes_library", table_name="notes")
     op.drop_table("notes")
+    op.drop_table("exam_subjects")
     op.drop_table("user_allergies")
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_job_due_at"), table_name="uploads")
@@ -549,6 +880,13 @@ def downgrade() -> None:
     op.drop_table("timetable_settings")
     op.drop_index(op.f("ix_standards_user_id"), table_name="standards")
     op.drop_table("standards")
+    op.drop_index(
+        "ix_standard_stats_weak", table_name="standard_stats", postgresql_where=sa.text("is_weak")
+    )
+    op.drop_index(
+        op.f("ix_standard_stats_user_id_sort_rank_standard_code"), table_name="standard_stats"
+    )
+    op.drop_table("standard_stats")
     op.drop_index(op.f("ix_rate_limit_counters_user_id"), table_name="rate_limit_counters")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
@@ -558,6 +896,8 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_focus_sessions_user_id_start_id"), table_name="focus_sessions")
     op.drop_table("focus_sessions")
+    op.drop_index(op.f("ix_exams_user_id_end_date"), table_name="exams")
+    op.drop_table("exams")
     op.drop_table("electives")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
