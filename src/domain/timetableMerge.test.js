@@ -7,7 +7,8 @@ import {
   createPlan,
   WEDNESDAY,
 } from "../../testing/schoolDayFactories";
-import { mergeClassDay, mergeSchoolDay } from "./timetableMerge";
+import { SCHOOL_WEEKDAYS, shiftDate } from "./schoolCalendar";
+import { buildTypicalWeek, mergeClassDay, mergeSchoolDay } from "./timetableMerge";
 import { createOverride } from "./timetablePlan";
 
 const CHEMISTRY = { id: "chemistry", name: "Chemistry", room: "Lab 1" };
@@ -125,6 +126,17 @@ describe("day kinds", () => {
 
     expect(mergeClassDay(createDay(), plan).kind).toBe("normal");
   });
+});
+
+test("the typical week takes an exam day's lessons from the following week", () => {
+  const status = createDayStatus({ kind: "exam" });
+  const examWeek = SCHOOL_WEEKDAYS.map((weekday) =>
+    createDay({ date: shiftDate("2027-03-14", weekday), status, lessons: createLessons(["Exam"]) }),
+  );
+
+  const typicalWeek = buildTypicalWeek([...examWeek, createDay({ date: "2027-03-22" })], createPlan());
+
+  expect(typicalWeek[0].slots[0].subject).toBe("Literature");
 });
 
 describe("properties", () => {

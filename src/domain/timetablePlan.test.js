@@ -1,5 +1,6 @@
 import { createPlan } from "../../testing/schoolDayFactories";
 import {
+  buildCellOverride,
   createOverride,
   hasTimetable,
   toggleElectiveCell,
@@ -58,4 +59,13 @@ test("a memo alone is not a timetable", () => {
   const overrides = [createOverride(MONDAY_FIRST, { memo: "Quiz" })];
 
   expect(hasTimetable(createPlan({ hasClassTimetable: false, overrides }))).toBe(false);
+});
+
+test("typing an elective's name links the cell to the elective and its room", () => {
+  const plan = createPlan({ electives: [{ ...CHEMISTRY, room: "Lab 1" }] });
+  const fields = { subject: " Chemistry ", room: "Lab 1", memo: "" };
+
+  const override = buildCellOverride(plan, MONDAY_FIRST, fields);
+
+  expect(override).toEqual(createOverride(MONDAY_FIRST, { electiveId: CHEMISTRY.id }));
 });

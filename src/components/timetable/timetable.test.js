@@ -1,0 +1,212 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import BellTimeSettingsScreen from "../../../app/settings/bell-times";
+import TimetableScreen from "../../../app/student/(tabs)/timetable";
+import ElectivesScreen from "../../../app/student/electives";
+import { mockApi, renderScreen, SCHOOL_STUDENT, setOnline } from "../../../testing/render";
+import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
+import { createDayStatus, WEDNESDAY } from "../../../testing/schoolDayFactories";
+import { createOverride } from "../../domain/timetablePlan";
+
+const CHEMISTRY = { id: "chemistry", name: "Chemistry", room: "Lab 1" };
+const WEDNESDAY_FIFTH = { weekday: 3, period: 5 };
+const ELECTIVE_PLAN = {
+  electives: [CHEMISTRY],
+  overrides: [createOverride(WEDNESDAY_FIFTH, { electiveId: CHEMISTRY.id })],
+};
+
+function renderStudentScreen(element, options) {
+  return renderScreen(element, { user: SCHOOL_STUDENT, now: WEDNESDAY_MORNING, ...options });
+}
+
+function findButton(name) {
+  return screen.findByRole("button", { name });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await findButton(name));
+}
+
+describe("the week", () => {
+  test("marks the current period", async () => {
+    mockSchoolDays();
+
+    await renderStudentScreen(<TimetableScreen />);
+
+    expect(await findButton(/^Wednesday Period 2, Algebra.*Now$/)).toBeOnTheScreen();
+  });
+
+  test("labels a cancelled cell", async () => {
+    mockSchoolDays({ dayFields: { [WEDNESDAY]: { status: createDayStatus({ cancelled: [3] }) } } });
+
+    await renderStudentScreen(<TimetableScreen />);
+
+    expect(await findButton(/^Wednesday Period 3, Cancelled, English/)).toBeOnTheScreen();
+  });
+
+  test("says which days of the next week are not published", async () => {
+    mockSchoolDays({ dayFields: { "2027-03-23": { isPublished: false, lessons: [] } } });
+    await renderStudentScreen(<TimetableScreen />);
+
+    await pressButton("Next week");
+
+    expect(await screen.findByText("Your school hasn't posted these days: Tue.")).toBeOnTheScreen();
+  });
+
+  test("is a list of today's periods with a screen reader", async () => {
+    mockSchoolDays();
+
+    await renderStudentScreen(<TimetableScreen />, { isScreenReaderEnabled: true });
+
+    expect(await findButton(/^Wednesday Period 1/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Monday Period 1/ })).toBeNull();
+  });
+});
+
+describe("the cell sheet", () => {
+  async function openWednesdayFifth(plan) {
+    mockSchoolDays({ plan });
+    mockApi.onPut().reply(204);
+    const view = await renderStudentScreen(<TimetableScreen />);
+    await pressButton(/^Wednesday Period 5/);
+    return view;
+  }
+
+  test("sends only the edited cell, with no subject for a memo alone", async () => {
+    await openWednesdayFifth();
+
+    fireEvent.changeText(screen.getByLabelText("Memo"), "Bring a recorder");
+    await pressButton("Save");
+
+    const overrides = [createOverride(WEDNESDAY_FIFTH, { memo: "Bring a recorder" })];
+    await waitFor(() => expect(listPutRequests()).toEqual([{ url: "/overrides", data: { overrides } }]));
+  });
+
+  test("shows an edit made offline", async () => {
+    await openWednesdayFifth();
+    await setOnline(false);
+
+    fireEvent.changeText(screen.getByLabelText("Subject"), "Debate");
+    await pressButton("Save");
+
+    expect(await findButton(/^Wednesday Period 5, Debate/)).toBeOnTheScreen();
+    expect(listPutRequests()).toEqual([]);
+  });
+
+  test("refuses a memo over the server's limit", async () => {
+    await openWednesdayFifth();
+
+    fireEvent.changeText(screen.getByLabelText("Memo"), "a".repeat(201));
+    await pressButton("Save");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/200/);
+  });
+
+  test("restores the class's lesson", async () => {
+    await openWednesdayFifth(ELECTIVE_PLAN);
+    await setOnline(false);
+
+    await pressButton("Restore lesson");
+
+    expect(await findButton(/^Wednesday Period 5, Music/)).toBeOnTheScreen();
+  });
+
+  test("cancels one date's period without changing the weekly cell", async () => {
+    await openWednesdayFifth();
+
+    fireEvent(screen.getByLabelText("Cancelled on Mar 17"), "valueChange", true);
+    await pressButton("Save");
+
+    await waitFor(() => expect(listPutRequests()).toEqual([{ url: "/cancellations/2027-03-17/5" }]));
+  });
+
+  test("links to the notes of the student's subject", async () => {
+    const view = await openWednesdayFifth(ELECTIVE_PLAN);
+
+    await pressButton(/Chemistry notes/);
+
+    expect(view.getPathname()).toBe("/student/subjects/Chemistry");
+  });
+});
+
+test("a personal holiday replaces the day's cells", async () => {
+  mockSchoolDays();
+  await renderStudentScreen(<TimetableScreen />);
+  await pressButton("Thu 18");
+  await setOnline(false);
+
+  fireEvent.press(screen.getByRole("radio", { name: "Holiday" }));
+  await pressButton("Save");
+
+  expect(await findButton("Thu 18, Holiday")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Thursday Period/ })).toBeNull();
+});
+
+describe("electives", () => {
+  async function renderElectivesOffline() {
+    mockSchoolDays({ plan: ELECTIVE_PLAN });
+    await renderStudentScreen(<ElectivesScreen />);
+    await findButton("Edit Chemistry");
+    await setOnline(false);
+  }
+
+  test("tapping a cell places the selected elective", async () => {
+    await renderElectivesOffline();
+
+    fireEvent.press(screen.getByRole("checkbox", { name: /^Monday Period 1/ }));
+
+    expect(await screen.findByRole("checkbox", { name: /^Monday Period 1, Chemistry, Lab 1/ })).toBeChecked();
+  });
+
+  test("editing an elective changes its cells", async () => {
+    await renderElectivesOffline();
+
+    await pressButton("Edit Chemistry");
+    fireEvent.changeText(screen.getByLabelText("Room"), "Lab 3");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("checkbox", { name: /^Wednesday Period 5, Chemistry, Lab 3/ })).toBeChecked();
+  });
+
+  test("a second elective with the same name is refused", async () => {
+    await renderElectivesOffline();
+
+    await pressButton("Add subject");
+    fireEvent.changeText(screen.getByLabelText("Subject"), " Chemistry ");
+    await pressButton("Save");
+
+    expect(await screen.findByText("You already added this subject.")).toBeOnTheScreen();
+  });
+});
+
+describe("bell times", () => {
+  async function pickTime(label, hours, minutes) {
+    await pressButton(new RegExp(`^${label}, `));
+    fireEvent(screen.getByLabelText(label), "change", new Date(2000, 0, 12, hours, minutes));
+  }
+
+  beforeEach(() => {
+    mockSchoolDays();
+    mockApi.onPut().reply(204);
+  });
+
+  test("a new first bell moves every period", async () => {
+    await renderStudentScreen(<BellTimeSettingsScreen />);
+
+    await pickTime("First bell", 9, 0);
+
+    expect(screen.getByText("14:50–15:40")).toBeOnTheScreen();
+  });
+
+  test("overlapping periods are refused with the reason", async () => {
+    await renderStudentScreen(<BellTimeSettingsScreen />);
+
+    await pressButton(/Period 2/);
+    await pickTime("Start", 9, 20);
+    await pressButton("Save");
+
+    expect(screen.getByText("It starts before period 1 ends at 09:30.")).toBeOnTheScreen();
+    expect(await screen.findByText("Fix the times of period 2 to save.")).toBeOnTheScreen();
+    expect(listPutRequests()).toEqual([]);
+  });
+});
