@@ -21,7 +21,10 @@ function findSoybeanAndWheatDish(day) {
   return lunch?.items.find((dish) => dish.allergens.join() === "5,6");
 }
 
-test("acceptance 1: after onboarding, Home shows the period at 10:05 and the next subject", async ({ app, page }) => {
+test("acceptance 1: after onboarding, Home shows the period at 10:05 and the next subject", async ({
+  app,
+  page,
+}) => {
   const classmate = await app.createSession(CLASS_STUDENT);
   const day = await findSeededDay(classmate.api, isOrdinaryDay);
   await app.signIn(NEW_STUDENT);
@@ -43,7 +46,10 @@ test("acceptance 1: after onboarding, Home shows the period at 10:05 and the nex
   await expect(page.getByText(`Period 3 ${day.lessons[2].subject}`)).toBeVisible();
 });
 
-test("acceptance 2: an elective shows in my view and not in the class view", async ({ app, page }) => {
+test("acceptance 2: an elective shows in my view and not in the class view", async ({
+  app,
+  page,
+}) => {
   await app.signIn(CLASS_STUDENT);
   const day = await setClockToSeededDay(app, isOrdinaryWednesday, "10:05");
   await app.open("/student/timetable");

@@ -1,7 +1,17 @@
-import { CLASS_STUDENT, isOrdinaryDay, MANUAL_STUDENT, setClockToSeededDay } from "../support/schoolDaySteps";
+import {
+  CLASS_STUDENT,
+  isOrdinaryDay,
+  MANUAL_STUDENT,
+  setClockToSeededDay,
+} from "../support/schoolDaySteps";
 
 function createScreen(name, time, predicate = isOrdinaryDay, login = "student") {
-  return { name, login, path: "/student/home", arrange: (app) => setClockToSeededDay(app, predicate, time) };
+  return {
+    name,
+    login,
+    path: "/student/home",
+    arrange: (app) => setClockToSeededDay(app, predicate, time),
+  };
 }
 
 export const screens = [

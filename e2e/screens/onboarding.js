@@ -8,10 +8,14 @@ function searchSchool(app, text) {
 
 export const screens = [
   { name: "school", login: NEW_STUDENT },
-  { name: "school-results", login: NEW_STUDENT, steps: async (app, page) => {
-    await searchSchool(app, "별솔");
-    await page.getByRole("button", { name: "별솔중학교" }).first().waitFor();
-  } },
+  {
+    name: "school-results",
+    login: NEW_STUDENT,
+    steps: async (app, page) => {
+      await searchSchool(app, "별솔");
+      await page.getByRole("button", { name: "별솔중학교" }).first().waitFor();
+    },
+  },
   {
     name: "class-without-timetable",
     login: NEW_STUDENT,

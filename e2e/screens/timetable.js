@@ -32,7 +32,8 @@ export const screens = [
   {
     name: "unpublished",
     ...TIMETABLE,
-    steps: (app) => app.getButton("timetable:nextWeek").click({ clickCount: SEEDED_WEEK_COUNT + 1, delay: 50 }),
+    steps: (app) =>
+      app.getButton("timetable:nextWeek").click({ clickCount: SEEDED_WEEK_COUNT + 1, delay: 50 }),
   },
   { name: "cell-sheet", ...TIMETABLE, steps: (app) => getPeriodControl(app, 4).first().click() },
   {

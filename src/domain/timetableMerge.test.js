@@ -134,7 +134,10 @@ test("the typical week takes an exam day's lessons from the following week", () 
     createDay({ date: shiftDate("2027-03-14", weekday), status, lessons: createLessons(["Exam"]) }),
   );
 
-  const typicalWeek = buildTypicalWeek([...examWeek, createDay({ date: "2027-03-22" })], createPlan());
+  const typicalWeek = buildTypicalWeek(
+    [...examWeek, createDay({ date: "2027-03-22" })],
+    createPlan(),
+  );
 
   expect(typicalWeek[0].slots[0].subject).toBe("Literature");
 });

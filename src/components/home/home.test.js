@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import HomeScreen from "../../../app/student/(tabs)/home";
-import { mockApi, PERSONAL_STUDENT, renderScreen, SCHOOL_STUDENT, setOnline } from "../../../testing/render";
+import {
+  mockApi,
+  PERSONAL_STUDENT,
+  renderScreen,
+  SCHOOL_STUDENT,
+  setOnline,
+} from "../../../testing/render";
 import { mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
 import { createDayStatus, WEDNESDAY } from "../../../testing/schoolDayFactories";
 import * as dayProgress from "../../domain/dayProgress";
@@ -105,7 +111,9 @@ test("warns about a matching dish", async () => {
 
   await renderHome();
 
-  expect(await screen.findByLabelText(/^Soybean allergy warning. Fish cake soup/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Soybean allergy warning. Fish cake soup/),
+  ).toBeOnTheScreen();
 });
 
 test("says so when the menu is shown without the student's allergies", async () => {

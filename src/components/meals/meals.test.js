@@ -20,7 +20,9 @@ async function renderLunch(allergenCodes) {
 test("a match comes first in the dish's accessible name", async () => {
   await renderLunch([5]);
 
-  expect(screen.getByLabelText("Soybean allergy warning. Peanut stir-fry. Allergen numbers 5, 6")).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText("Soybean allergy warning. Peanut stir-fry. Allergen numbers 5, 6"),
+  ).toBeOnTheScreen();
 });
 
 test("an allergen that is only in the name gets a may-contain warning", async () => {
@@ -49,5 +51,7 @@ test("saving allergies sends the selected codes in order", async () => {
   fireEvent.press(await screen.findByRole("checkbox", { name: "2 Milk" }));
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
 
-  await waitFor(() => expect(listPutRequests()).toEqual([{ url: "/allergies", data: { allergenCodes: [2, 9] } }]));
+  await waitFor(() =>
+    expect(listPutRequests()).toEqual([{ url: "/allergies", data: { allergenCodes: [2, 9] } }]),
+  );
 });

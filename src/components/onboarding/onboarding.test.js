@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import ClassSettingsScreen from "../../../app/settings/class";
-import { mockApi, PERSONAL_STUDENT, renderAppHook, renderScreen, SCHOOL_STUDENT } from "../../../testing/render";
+import {
+  mockApi,
+  PERSONAL_STUDENT,
+  renderAppHook,
+  renderScreen,
+  SCHOOL_STUDENT,
+} from "../../../testing/render";
 import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
 import { dismissNewYearQuestion, useDueSetupRoute } from "../../hooks/onboarding/useDueSetupRoute";
 import { completeOnboarding } from "../../services/onboarding.service";
@@ -31,7 +37,11 @@ describe("choosing a class", () => {
   }
 
   test("a class name that two departments share needs the department", async () => {
-    const classes = ["Design", "Robotics"].map((department) => ({ grade: 1, className: "1", department }));
+    const classes = ["Design", "Robotics"].map((department) => ({
+      grade: 1,
+      className: "1",
+      department,
+    }));
     await selectSchool({ classes });
 
     fireEvent.press(screen.getByRole("radio", { name: "Class 1" }));
@@ -46,12 +56,17 @@ describe("choosing a class", () => {
     fireEvent.changeText(screen.getByLabelText("Class name"), "가");
     pressSave();
 
-    await waitFor(() => expect(listPutRequests()[0].data).toMatchObject({ grade: 1, className: "가" }));
+    await waitFor(() =>
+      expect(listPutRequests()[0].data).toMatchObject({ grade: 1, className: "가" }),
+    );
   });
 
   test("a student with electives can clear them", async () => {
     const electives = [{ id: "art", name: "Art", room: null }];
-    await selectSchool({ classes: [{ grade: 1, className: "1", department: null }], plan: { electives } });
+    await selectSchool({
+      classes: [{ grade: 1, className: "1", department: null }],
+      plan: { electives },
+    });
 
     fireEvent.press(screen.getByRole("radio", { name: "Class 1" }));
     fireEvent.press(screen.getByRole("radio", { name: /Clear them/ }));
@@ -70,13 +85,18 @@ describe("choosing a class", () => {
 describe("useDueSetupRoute", () => {
   async function renderDueRoute({ plan, ...options }) {
     mockSchoolDays({ plan });
-    const { result } = await renderAppHook(useDueSetupRoute, { now: WEDNESDAY_MORNING, ...options });
+    const { result } = await renderAppHook(useDueSetupRoute, {
+      now: WEDNESDAY_MORNING,
+      ...options,
+    });
     await act(async () => {});
     return result;
   }
 
   test("is onboarding for a new student", async () => {
-    const result = await renderDueRoute({ user: { ...PERSONAL_STUDENT, onboardingCompleted: false } });
+    const result = await renderDueRoute({
+      user: { ...PERSONAL_STUDENT, onboardingCompleted: false },
+    });
 
     expect(result.current).toBe("/onboarding");
   });

@@ -54,7 +54,7 @@ function CellFields({ form, plan, schoolDay, slot }) {
       <FormTextField
         control={control}
         name="subject"
-        rules={getFieldRules("CellOverride", "subject")}
+        rules={getFieldRules("CellOverride-Input", "subject")}
         label={t("fields.subject")}
         placeholder={slot.classSubject ?? t("fields.subjectPlaceholder")}
         hint={joinParts([
@@ -65,14 +65,14 @@ function CellFields({ form, plan, schoolDay, slot }) {
       <FormTextField
         control={control}
         name="room"
-        rules={getFieldRules("CellOverride", "room")}
+        rules={getFieldRules("CellOverride-Input", "room")}
         label={t("fields.room")}
         placeholder={t("fields.roomPlaceholder")}
       />
       <FormTextField
         control={control}
         name="memo"
-        rules={getFieldRules("CellOverride", "memo")}
+        rules={getFieldRules("CellOverride-Input", "memo")}
         label={t("fields.memo")}
         placeholder={t("fields.memoPlaceholder")}
       />

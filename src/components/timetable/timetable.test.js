@@ -79,7 +79,9 @@ describe("the cell sheet", () => {
     await pressButton("Save");
 
     const overrides = [createOverride(WEDNESDAY_FIFTH, { memo: "Bring a recorder" })];
-    await waitFor(() => expect(listPutRequests()).toEqual([{ url: "/overrides", data: { overrides } }]));
+    await waitFor(() =>
+      expect(listPutRequests()).toEqual([{ url: "/overrides", data: { overrides } }]),
+    );
   });
 
   test("shows an edit made offline", async () => {
@@ -117,7 +119,9 @@ describe("the cell sheet", () => {
     fireEvent(screen.getByLabelText("Cancelled on Mar 17"), "valueChange", true);
     await pressButton("Save");
 
-    await waitFor(() => expect(listPutRequests()).toEqual([{ url: "/cancellations/2027-03-17/5" }]));
+    await waitFor(() =>
+      expect(listPutRequests()).toEqual([{ url: "/cancellations/2027-03-17/5" }]),
+    );
   });
 
   test("links to the notes of the student's subject", async () => {
@@ -155,7 +159,9 @@ describe("electives", () => {
 
     fireEvent.press(screen.getByRole("checkbox", { name: /^Monday Period 1/ }));
 
-    expect(await screen.findByRole("checkbox", { name: /^Monday Period 1, Chemistry, Lab 1/ })).toBeChecked();
+    expect(
+      await screen.findByRole("checkbox", { name: /^Monday Period 1, Chemistry, Lab 1/ }),
+    ).toBeChecked();
   });
 
   test("editing an elective changes its cells", async () => {
@@ -165,7 +171,9 @@ describe("electives", () => {
     fireEvent.changeText(screen.getByLabelText("Room"), "Lab 3");
     await pressButton("Save");
 
-    expect(await screen.findByRole("checkbox", { name: /^Wednesday Period 5, Chemistry, Lab 3/ })).toBeChecked();
+    expect(
+      await screen.findByRole("checkbox", { name: /^Wednesday Period 5, Chemistry, Lab 3/ }),
+    ).toBeChecked();
   });
 
   test("a second elective with the same name is refused", async () => {
