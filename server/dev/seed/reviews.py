@@ -1,5 +1,36 @@
+"""A plan for the next exam of the calendar."""
+
+from datetime import timedelta
+
+from sqlalchemy import func, select
+
+from bellnote.notes.models import Note
+from bellnote.reviews.exams import list_calendar_exams, save_exam
+from bellnote.reviews.schemas import ExamInput, ExamSubjectPlan
+from bellnote.users.models import User
 from dev.seed.context import SeedContext
+
+PLANNED_SUBJECT_COUNT = 2
+
+
+async def plan_next_exam(context: SeedContext, student: User) -> None:
+    exam, *_ = await list_calendar_exams(context.session, student, context.today)
+    rows = await context.session.execute(
+        select(Note.subject, func.array_agg(Note.unit.distinct()))
+        .where(Note.user_id == student.id)
+        .group_by(Note.subject)
+        .order_by(func.count().desc(), Note.subject)
+        .limit(PLANNED_SUBJECT_COUNT)
+    )
+    subjects = [
+        ExamSubjectPlan(subject=subject, date=exam.start_date + timedelta(days=index), units=units)
+        for index, (subject, units) in enumerate(rows)
+    ]
+    plan = ExamInput(name=exam.name, start_date=exam.start_date, subjects=subjects)
+    await save_exam(context.session, student.id, exam.id, plan)
 
 
 async def create_seed_data(context: SeedContext) -> None:
-    pass
+    for school in context.schools:
+        for student in school.students:
+            await plan_next_exam(context, student)
