@@ -1,4 +1,4 @@
-const { withGradleProperties } = require("expo/config-plugins");
+const { withEntitlementsPlist, withGradleProperties } = require("expo/config-plugins");
 
 const { version } = require("./package.json");
 const { ios: permissionTexts } = require("./src/i18n/native/en.json");
@@ -17,6 +17,14 @@ function withAsyncStorageLimit(config) {
     const otherProperties = gradleConfig.modResults.filter((property) => property.key !== key);
     gradleConfig.modResults = [...otherProperties, { type: "property", key, value: "200" }];
     return gradleConfig;
+  });
+}
+
+// expo-notifications adds the remote push entitlement, but all notifications here are local.
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults["aps-environment"];
+    return entitlementsConfig;
   });
 }
 
@@ -59,6 +67,7 @@ module.exports = {
   },
   plugins: [
     withAsyncStorageLimit,
+    withoutPushEntitlement,
     "expo-router",
     "@react-native-community/datetimepicker",
     [
