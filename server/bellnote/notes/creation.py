@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.notes.models import Note, Section, SectionTable
+from bellnote.notes.search_index import index_note
 
 
 @dataclass(frozen=True)
@@ -46,4 +47,5 @@ async def create_note(
     )
     session.add(note)
     await session.flush()
+    await index_note(session, note)
     return note
