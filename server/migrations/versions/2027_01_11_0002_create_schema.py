@@ -495,11 +495,27 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("upload_id", sa.Uuid(), nullable=True),
+        sa.Column("source_note_id", sa.Uuid(), nullable=True),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column(
+            "unit_sort_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(regexp_replace(unit, '(\\d+)', '000\\1', 'g'), '0*(\\d{4})', '\\1', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("shared_token", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["source_note_id"],
+            ["notes.id"],
+            name=op.f("fk_notes_source_note_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["upload_id"], ["uploads.id"], name=op.f("fk_notes_upload_id"), ondelete="SET NULL"
         ),
@@ -508,9 +524,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
         sa.UniqueConstraint("shared_token", name=op.f("uq_notes_shared_token")),
+        sa.UniqueConstraint(
+            "source_note_id", "user_id", name=op.f("uq_notes_source_note_id_user_id")
+        ),
     )
     op.create_index(
-        "ix_notes_library", "notes", ["user_id", "subject", "unit", "created_at"], unique=False
+        "ix_notes_library",
+        "notes",
+        ["user_id", "subject", "unit_sort_key", "unit", "created_at"],
+        unique=False,
     )
     op.create_index(op.f("ix_notes_upload_id"), "notes", ["upload_id"], unique=False)
     op.create_table(
@@ -566,6 +588,29 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("upload_id", "number", name=op.f("pk_upload_pages")),
+    )
+    op.create_table(
+        "note_search_documents",
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("keys", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"],
+            ["notes.id"],
+            name=op.f("fk_note_search_documents_note_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("note_id", name=op.f("pk_note_search_documents")),
+    )
+    op.create_index(
+        "ix_note_search_documents_keys",
+        "note_search_documents",
+        ["keys"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "quizzes",
@@ -626,12 +671,35 @@ def upgrade() -> None:
         sa.Column("exam_points", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("standard_codes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("source_pages", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["note_id"], ["notes.id"], name=op.f("fk_sections_note_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sections")),
         sa.UniqueConstraint("note_id", "position", name=op.f("uq_sections_note_id_position")),
     )
+    op.create_table(
+        "bookmarks",
+        sa.Column("section_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_bookmarks_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["section_id"],
+            ["sections.id"],
+            name=op.f("fk_bookmarks_section_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_bookmarks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("section_id", name=op.f("pk_bookmarks")),
+    )
+    op.create_index(op.f("ix_bookmarks_note_id"), "bookmarks", ["note_id"], unique=False)
+    op.create_index("ix_bookmarks_recent", "bookmarks", ["user_id", "created_at"], unique=False)
     op.create_table(
         "questions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -692,6 +760,33 @@ def upgrade() -> None:
         "questions",
         ["user_id", "standard_code"],
         unique=False,
+    )
+    op.create_table(
+        "read_positions",
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("section_id", sa.Uuid(), nullable=False),
+        sa.Column("offset", sa.Double(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_read_positions_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["section_id"],
+            ["sections.id"],
+            name=op.f("fk_read_positions_section_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_read_positions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("note_id", name=op.f("pk_read_positions")),
+    )
+    op.create_index(
+        "ix_read_positions_recent", "read_positions", ["user_id", "read_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_read_positions_section_id"), "read_positions", ["section_id"], unique=False
     )
     op.create_table(
         "attempts",
@@ -857,15 +952,28 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attempts_question_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_job_due_at"), table_name="attempts")
     op.drop_table("attempts")
+    op.drop_index(op.f("ix_read_positions_section_id"), table_name="read_positions")
+    op.drop_index("ix_read_positions_recent", table_name="read_positions")
+    op.drop_table("read_positions")
     op.drop_index(op.f("ix_questions_user_id_standard_code"), table_name="questions")
     op.drop_index(op.f("ix_questions_section_id"), table_name="questions")
     op.drop_index(op.f("ix_questions_note_id"), table_name="questions")
     op.drop_table("questions")
+    op.drop_index("ix_bookmarks_recent", table_name="bookmarks")
+    op.drop_index(op.f("ix_bookmarks_note_id"), table_name="bookmarks")
+    op.drop_table("bookmarks")
     op.drop_table("sections")
     op.drop_index(op.f("ix_quizzes_user_id_started_at"), table_name="quizzes")
     op.drop_index(op.f("ix_quizzes_note_id"), table_name="quizzes")
     op.drop_index(op.f("ix_quizzes_job_due_at"), table_name="quizzes")
     op.drop_table("quizzes")
+    op.drop_index(
+        "ix_note_search_documents_keys",
+        table_name="note_search_documents",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_table("note_search_documents")
     op.drop_table("upload_pages")
     op.drop_table("upload_batches")
     op.drop_table("timetable_overrides")

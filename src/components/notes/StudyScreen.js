@@ -1,0 +1,57 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useLibrary } from "../../hooks/notes/useNoteQueries";
+import { FloatingButton } from "../FloatingButton";
+import { IconButton } from "../IconButton";
+import { QueryState } from "../QueryState";
+import { Screen } from "../Screen";
+import { ActiveUploads } from "../uploads/ActiveUploads";
+import { ContinueReadingCard } from "./ContinueReadingCard";
+import { openUpload } from "./noteRoutes";
+import { SubjectList } from "./SubjectList";
+
+function formatLibraryCounts(t, subjects) {
+  const noteCount = subjects.reduce((sum, subject) => sum + subject.noteCount, 0);
+  return `${t("noteCount", { count: noteCount })} · ${t("subjectCount", { count: subjects.length })}`;
+}
+
+export function StudyScreen() {
+  const { t } = useTranslation("notes");
+  const queryClient = useQueryClient();
+  const libraryQuery = useLibrary();
+  const { subjects, lastReadNote } = libraryQuery.data ?? {};
+  const isEmpty = subjects?.length === 0;
+
+  return (
+    <Screen
+      title={t("common:tabs.study")}
+      subtitle={subjects?.length > 0 && formatLibraryCounts(t, subjects)}
+      icon="book"
+      tone="notes"
+      actions={
+        <>
+          <IconButton
+            icon="search"
+            label={t("search.title")}
+            onPress={() => router.push("/student/search")}
+          />
+          <IconButton
+            icon="bookmark-outline"
+            label={t("bookmarks.title")}
+            onPress={() => router.push("/student/bookmarks")}
+          />
+        </>
+      }
+      floatingButton={
+        !isEmpty && <FloatingButton tone="notes" label={t("upload")} onPress={() => openUpload()} />
+      }
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+    >
+      <ActiveUploads />
+      {lastReadNote && <ContinueReadingCard note={lastReadNote} />}
+      <QueryState query={libraryQuery}>{() => <SubjectList subjects={subjects} />}</QueryState>
+    </Screen>
+  );
+}
