@@ -1,25 +1,51 @@
-import { Switch } from "react-native";
+import { View } from "react-native";
 
-import { useTheme } from "../theme";
+import { createStylesHook } from "../theme";
+import { playSelectionHaptic } from "./haptics";
+import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 
-export function SwitchRow({ title, value, onChange, disabled, ...props }) {
-  const { colors, tones } = useTheme();
+/** A ListRow that is a switch, so that the whole row is its touch target. */
+export function SwitchRow({ title, subtitle, value, onChange, ...props }) {
+  const styles = useStyles();
+
+  function toggleValue() {
+    playSelectionHaptic();
+    onChange(!value);
+  }
 
   return (
     <ListRow
+      role="switch"
+      aria-label={title}
+      aria-checked={Boolean(value)}
+      accessibilityHint={subtitle}
       title={title}
+      subtitle={subtitle}
+      onPress={toggleValue}
       trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          disabled={disabled}
-          onValueChange={onChange}
-          thumbColor={colors.onSolid}
-          trackColor={{ false: colors.outline, true: tones.brand.solid }}
-        />
+        <View style={[styles.track, value && styles.activeTrack]}>
+          <View style={styles.thumb}>
+            {value && (
+              <Icon name="checkmark" size={16} color={styles.activeTrack.backgroundColor} />
+            )}
+          </View>
+        </View>
       }
       {...props}
     />
   );
 }
+
+const useStyles = createStylesHook(({ colors, tones }) => ({
+  track: { width: 48, padding: 3, borderRadius: 15, backgroundColor: colors.outline },
+  activeTrack: { alignItems: "flex-end", backgroundColor: tones.brand.solid },
+  thumb: {
+    width: 24,
+    height: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 12,
+    backgroundColor: colors.onSolid,
+  },
+}));

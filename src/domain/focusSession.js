@@ -2,9 +2,10 @@ import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
 import { clamp } from "date-fns/clamp";
 import { parseISO } from "date-fns/parseISO";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { startOfDay } from "date-fns/startOfDay";
 
 const MS_PER_MINUTE = 60_000;
+const CHART_DAY_COUNT = 7;
 
 export function getPlannedEnd(session) {
   return addMinutes(parseISO(session.start), session.plannedMin);
@@ -25,10 +26,14 @@ export function getFocusedMinutes(session, interval = { start: 0, end: Infinity 
   return Math.max(0, Math.round((end - start) / MS_PER_MINUTE));
 }
 
-/** Returns {date, minutes} for Monday to Sunday of the week of `now`, splitting at midnight. */
+export function getChartStart(now) {
+  return addDays(startOfDay(now), 1 - CHART_DAY_COUNT);
+}
+
+/** Returns {date, minutes} for the seven days that end with `now`, splitting at midnight. */
 export function sumWeekMinutes(endedSessions, now) {
-  return Array.from({ length: 7 }, (_, index) => {
-    const date = addDays(startOfISOWeek(now), index);
+  return Array.from({ length: CHART_DAY_COUNT }, (_, index) => {
+    const date = addDays(getChartStart(now), index);
     const day = { start: date, end: addDays(date, 1) };
     const minutes = endedSessions.reduce(
       (sum, session) => sum + getFocusedMinutes(session, day),

@@ -54,7 +54,7 @@ export function FocusWeekChart({ sessions, now }) {
     <Card>
       <Row justify="space-between" wrap>
         <AppText role="heading" aria-level={2} variant="heading">
-          {t("thisWeek")}
+          {t("lastSevenDays")}
         </AppText>
         <AppText variant="heading" color="brand">
           {formatMinutes(totalMinutes)}

@@ -1,7 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { useEffect } from "react";
 
+import { getChartStart } from "../../domain/focusSession";
 import { fetchFocusSessions, FOCUS_SESSIONS_KEY } from "../../services/focus.service";
 import { RUNNING_SESSION_KEY } from "../../services/focusTimer";
 import { useUserValue } from "../../store/userValues.store";
@@ -16,13 +16,13 @@ export function useRunningFocusSession() {
   return useUserValue(RUNNING_SESSION_KEY);
 }
 
-/** The ended sessions, newest first, loaded at least back to the start of the week of `now`. */
+/** The ended sessions, newest first, loaded at least back to the start of the weekly chart. */
 export function useFocusHistory(now) {
   const pagedQuery = usePagedQuery({ queryKey: FOCUS_SESSIONS_KEY, fetchPage: fetchFocusSessions });
   const query = usePendingWrites(pagedQuery, REDUCERS);
   const oldestSession = pagedQuery.data?.at(-1);
   const isWeekIncomplete =
-    Boolean(oldestSession) && parseISO(oldestSession.start) >= startOfISOWeek(now);
+    Boolean(oldestSession) && parseISO(oldestSession.start) >= getChartStart(now);
 
   useEffect(() => {
     if (isWeekIncomplete && !pagedQuery.isError) {
