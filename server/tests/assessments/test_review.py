@@ -1,0 +1,223 @@
+import io
+import zipfile
+from datetime import datetime, timedelta
+
+import pytest
+from fastapi import FastAPI
+from httpx import AsyncClient, Response
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bellnote.assessments.models import Assessment
+from bellnote.media import MediaStore
+from bellnote.schools.models import School
+from bellnote.users.models import User
+from tests.assessments.factories import (
+    PDF_CONTENT,
+    create_assessment,
+    read_stored_files,
+    submit_files,
+)
+from tests.audiences.support import build_target, get_item_values, record_events
+from tests.factories import create_personal_student, create_school_student, create_staff
+from tests.fakes import FakeClock
+from tests.fixture_types import SignIn
+
+
+def build_assessment_input(due_at: datetime) -> dict[str, object]:
+    return {"title": "Essay", "dueAt": due_at.isoformat(), "audience": [build_target(2, "3")]}
+
+
+def get_student_names(response: Response) -> list[str]:
+    return [item["student"]["displayName"] for item in response.json()["items"]]
+
+
+async def download_archive(client: AsyncClient, assessment: Assessment) -> zipfile.ZipFile:
+    response = await client.get(f"/staff/assessments/{assessment.id}/archive")
+    return zipfile.ZipFile(io.BytesIO(response.content))
+
+
+@pytest.fixture
+async def mixed_class(
+    session: AsyncSession, school: School, sign_in: SignIn, assessment: Assessment, clock: FakeClock
+) -> None:
+    """One student in each status, and three accounts that are not on the roster."""
+    submitter, late_submitter, _ = [
+        await create_school_student(session, school, display_name=name, student_number=number)
+        for name, number in [("김민준", 10), ("노지우", 2), ("배수아", 3)]
+    ]
+    await create_school_student(session, school, class_name="4")
+    await create_school_student(session, school, is_active=False)
+    await create_personal_student(session, school_id=school.id, grade=2, class_name="3")
+    await submit_files(await sign_in(submitter), assessment, ("보고서.pdf", PDF_CONTENT))
+    clock.set(assessment.due_at + timedelta(hours=1))
+    await submit_files(await sign_in(late_submitter), assessment, ("늦은 글.pdf", b"%PDF-late"))
+
+
+async def test_created_assessment_reaches_the_class_live(
+    app: FastAPI,
+    session: AsyncSession,
+    school_student: User,
+    staff_client: AsyncClient,
+    clock: FakeClock,
+) -> None:
+    async with record_events(app, session, school_student) as events:
+        await staff_client.post("/staff/assessments", json=build_assessment_input(clock.now()))
+
+    assert [(event.type, event.data["title"]) for event in events] == [
+        ("assessment.posted", "Essay")
+    ]
+
+
+@pytest.mark.usefixtures("mixed_class")
+async def test_list_counts_each_assessments_submitted_late_and_missing_students(
+    session: AsyncSession, staff: User, staff_client: AsyncClient, clock: FakeClock
+) -> None:
+    due_at = clock.now() - timedelta(seconds=1)
+    await create_assessment(session, staff, due_at=due_at, audience=[])
+
+    response = await staff_client.get("/staff/assessments", params={"deadline": "past"})
+
+    assert get_item_values(response, "submittedCount") == [0, 1]
+    assert get_item_values(response, "lateCount") == [0, 1]
+    assert get_item_values(response, "missingCount") == [4, 1]
+
+
+async def test_own_only_filter_hides_colleagues_assessments(
+    session: AsyncSession, school: School, assessment: Assessment, staff_client: AsyncClient
+) -> None:
+    await create_assessment(session, await create_staff(session, school), title="Colleague's")
+
+    response = await staff_client.get("/staff/assessments", params={"ownOnly": True})
+
+    assert get_item_values(response, "title") == [assessment.title]
+
+
+@pytest.mark.usefixtures("mixed_class")
+@pytest.mark.parametrize(
+    ("status", "expected_name"),
+    [("submitted", "김민준"), ("late", "노지우"), ("missing", "배수아")],
+)
+async def test_roster_filters_by_status(
+    staff_client: AsyncClient, assessment: Assessment, status: str, expected_name: str
+) -> None:
+    response = await staff_client.get(
+        f"/staff/assessments/{assessment.id}/students?status={status}"
+    )
+
+    assert get_student_names(response) == [expected_name]
+
+
+@pytest.mark.usefixtures("mixed_class")
+async def test_roster_pages_follow_student_numbers(
+    staff_client: AsyncClient, assessment: Assessment
+) -> None:
+    path = f"/staff/assessments/{assessment.id}/students"
+
+    first_page = await staff_client.get(path, params={"limit": 2})
+    second_page = await staff_client.get(path, params={"cursor": first_page.json()["nextCursor"]})
+
+    assert get_student_names(first_page) == ["노지우", "배수아"]
+    assert get_student_names(second_page) == ["김민준"]
+
+
+async def test_roster_keeps_a_submitter_who_left_the_class(
+    session: AsyncSession,
+    school_student: User,
+    school_student_client: AsyncClient,
+    staff_client: AsyncClient,
+    assessment: Assessment,
+) -> None:
+    await submit_files(school_student_client, assessment)
+    school_student.class_name = "4"
+    await session.commit()
+
+    response = await staff_client.get(f"/staff/assessments/{assessment.id}/students")
+
+    assert get_student_names(response) == ["Daniel Ahn"]
+
+
+@pytest.mark.usefixtures("mixed_class")
+@pytest.mark.parametrize(("day_offset", "expected_late_count"), [(1, 0), (-5, 1)])
+async def test_moving_the_deadline_can_clear_late_but_never_sets_it(
+    staff_client: AsyncClient, assessment: Assessment, day_offset: int, expected_late_count: int
+) -> None:
+    path = f"/staff/assessments/{assessment.id}"
+
+    due_at = assessment.due_at + timedelta(days=day_offset)
+    await staff_client.put(path, json=build_assessment_input(due_at))
+
+    assert (await staff_client.get(path)).json()["lateCount"] == expected_late_count
+
+
+async def test_staff_download_a_submitted_file(
+    school_student_client: AsyncClient, staff_client: AsyncClient, assessment: Assessment
+) -> None:
+    submission = (await submit_files(school_student_client, assessment)).json()
+
+    response = await staff_client.get(f"/submission-files/{submission['files'][0]['id']}")
+
+    assert response.content == PDF_CONTENT
+
+
+async def test_comment_reaches_the_student_and_survives_a_resubmission(
+    school_student_client: AsyncClient, staff_client: AsyncClient, assessment: Assessment
+) -> None:
+    submission = (await submit_files(school_student_client, assessment)).json()
+    path = f"/staff/submissions/{submission['id']}/comment"
+
+    await staff_client.put(path, json={"comment": "그래프를 추가해요."})
+    await submit_files(school_student_client, assessment)
+
+    response = await school_student_client.get(f"/assessments/{assessment.id}")
+    assert response.json()["submission"]["comment"] == "그래프를 추가해요."
+
+
+@pytest.mark.usefixtures("mixed_class")
+async def test_archive_has_a_directory_per_student_and_marks_late_ones(
+    staff_client: AsyncClient, assessment: Assessment
+) -> None:
+    archive = await download_archive(staff_client, assessment)
+
+    assert {name: archive.read(name) for name in archive.namelist()} == {
+        "2-3-02 노지우 (late)/늦은 글.pdf": b"%PDF-late",
+        "2-3-10 김민준/보고서.pdf": PDF_CONTENT,
+    }
+
+
+async def test_archive_numbers_repeated_student_and_file_names(
+    session: AsyncSession,
+    school: School,
+    sign_in: SignIn,
+    staff_client: AsyncClient,
+    assessment: Assessment,
+) -> None:
+    for _ in range(2):
+        client = await sign_in(await create_school_student(session, school, display_name="A/B"))
+        await submit_files(client, assessment, ("a.pdf", PDF_CONTENT), ("A.pdf", PDF_CONTENT))
+
+    archive = await download_archive(staff_client, assessment)
+
+    assert archive.namelist() == [
+        "2-3 A_B/a.pdf",
+        "2-3 A_B/A (2).pdf",
+        "2-3 A_B (2)/a.pdf",
+        "2-3 A_B (2)/A (2).pdf",
+    ]
+
+
+async def test_archive_without_submissions_is_refused(
+    staff_client: AsyncClient, assessment: Assessment
+) -> None:
+    response = await staff_client.get(f"/staff/assessments/{assessment.id}/archive")
+
+    assert response.json()["code"] == "no_submissions"
+
+
+@pytest.mark.usefixtures("mixed_class")
+async def test_deleting_an_assessment_removes_its_files(
+    staff_client: AsyncClient, assessment: Assessment, media_store: MediaStore
+) -> None:
+    response = await staff_client.delete(f"/staff/assessments/{assessment.id}")
+
+    assert response.status_code == 204
+    assert read_stored_files(media_store) == []
