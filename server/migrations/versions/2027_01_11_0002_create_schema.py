@@ -205,6 +205,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "assessments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("audience", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_assessments_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_assessments_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
+    )
+    op.create_index(op.f("ix_assessments_author_id"), "assessments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_assessments_school_id_due_at"),
+        "assessments",
+        ["school_id", "due_at"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -219,6 +245,30 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "clubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("audience", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.CheckConstraint("capacity > 0", name=op.f("ck_clubs_positive_capacity")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_clubs_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_clubs_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+    )
+    op.create_index(op.f("ix_clubs_author_id"), "clubs", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_clubs_school_id_deadline"), "clubs", ["school_id", "deadline"], unique=False
+    )
     op.create_table(
         "electives",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -286,6 +336,33 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_expires_at"),
         "idempotency_records",
         ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("audience", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_notices_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_notices_school_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(op.f("ix_notices_author_id"), "notices", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_notices_school_id_is_pinned_posted_at_id"),
+        "notices",
+        ["school_id", "is_pinned", "posted_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -480,6 +557,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_user_allergies")),
     )
     op.create_table(
+        "club_applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "rejected",
+                name="applicationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_club_applications_club_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_club_applications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_club_applications")),
+        sa.UniqueConstraint(
+            "club_id", "user_id", name=op.f("uq_club_applications_club_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_club_applications_user_id"), "club_applications", ["user_id"], unique=False
+    )
+    op.create_table(
         "exam_subjects",
         sa.Column("exam_id", sa.Uuid(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
@@ -535,6 +645,48 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_notes_upload_id"), "notes", ["upload_id"], unique=False)
+    op.create_table(
+        "notice_reads",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_reads_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notice_reads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "notice_id", name=op.f("pk_notice_reads")),
+    )
+    op.create_index(op.f("ix_notice_reads_notice_id"), "notice_reads", ["notice_id"], unique=False)
+    op.create_table(
+        "submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("late", sa.Boolean(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("commented_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_submissions_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_submissions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submissions")),
+        sa.UniqueConstraint(
+            "assessment_id", "user_id", name=op.f("uq_submissions_assessment_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_submissions_user_id"), "submissions", ["user_id"], unique=False)
     op.create_table(
         "timetable_overrides",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -677,6 +829,30 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sections")),
         sa.UniqueConstraint("note_id", "position", name=op.f("uq_sections_note_id_position")),
+    )
+    op.create_table(
+        "submission_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submission_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("media_type", sa.Text(), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("file_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["submission_id"],
+            ["submissions.id"],
+            name=op.f("fk_submission_files_submission_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submission_files")),
+    )
+    op.create_index(
+        op.f("ix_submission_files_submission_id"),
+        "submission_files",
+        ["submission_id"],
+        unique=False,
     )
     op.create_table(
         "bookmarks",
@@ -962,6 +1138,8 @@ def downgrade() -> None:
     op.drop_index("ix_bookmarks_recent", table_name="bookmarks")
     op.drop_index(op.f("ix_bookmarks_note_id"), table_name="bookmarks")
     op.drop_table("bookmarks")
+    op.drop_index(op.f("ix_submission_files_submission_id"), table_name="submission_files")
+    op.drop_table("submission_files")
     op.drop_table("sections")
     op.drop_index(op.f("ix_quizzes_user_id_started_at"), table_name="quizzes")
     op.drop_index(op.f("ix_quizzes_note_id"), table_name="quizzes")
@@ -977,10 +1155,16 @@ def downgrade() -> None:
     op.drop_table("upload_pages")
     op.drop_table("upload_batches")
     op.drop_table("timetable_overrides")
+    op.drop_index(op.f("ix_submissions_user_id"), table_name="submissions")
+    op.drop_table("submissions")
+    op.drop_index(op.f("ix_notice_reads_notice_id"), table_name="notice_reads")
+    op.drop_table("notice_reads")
     op.drop_index(op.f("ix_notes_upload_id"), table_name="notes")
     op.drop_index("ix_notes_library", table_name="notes")
     op.drop_table("notes")
     op.drop_table("exam_subjects")
+    op.drop_index(op.f("ix_club_applications_user_id"), table_name="club_applications")
+    op.drop_table("club_applications")
     op.drop_table("user_allergies")
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_job_due_at"), table_name="uploads")
@@ -1000,6 +1184,9 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_table("personal_day_statuses")
     op.drop_table("personal_cancellations")
+    op.drop_index(op.f("ix_notices_school_id_is_pinned_posted_at_id"), table_name="notices")
+    op.drop_index(op.f("ix_notices_author_id"), table_name="notices")
+    op.drop_table("notices")
     op.drop_index(op.f("ix_idempotency_records_expires_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_focus_sessions_user_id_start_id"), table_name="focus_sessions")
@@ -1007,9 +1194,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_exams_user_id_end_date"), table_name="exams")
     op.drop_table("exams")
     op.drop_table("electives")
+    op.drop_index(op.f("ix_clubs_school_id_deadline"), table_name="clubs")
+    op.drop_index(op.f("ix_clubs_author_id"), table_name="clubs")
+    op.drop_table("clubs")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_assessments_school_id_due_at"), table_name="assessments")
+    op.drop_index(op.f("ix_assessments_author_id"), table_name="assessments")
+    op.drop_table("assessments")
     op.drop_index(op.f("ix_users_school_id_grade_class_name"), table_name="users")
     op.drop_table("users")
     op.drop_table("school_classes")

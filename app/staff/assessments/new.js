@@ -1,0 +1,1 @@
+export { AssessmentEditor as default } from "../../../src/components/assessments/AssessmentEditor";

@@ -1,0 +1,1 @@
+export { ClubEditor as default } from "../../../src/components/clubs/ClubEditor";

@@ -1,0 +1,1 @@
+export { NoticeEditor as default } from "../../../src/components/notices/NoticeEditor";
