@@ -4,11 +4,12 @@ import { useAdapters } from "../device/AdapterContext";
 
 const MINUTE_MS = 60_000;
 
-function subscribeToMinutes(clock, listener) {
+/** Calls `listener` on each multiple of `intervalMs` and whenever the clock may have jumped. */
+export function subscribeToTicks(clock, intervalMs, listener) {
   let timer;
   function scheduleTick() {
     clearTimeout(timer);
-    timer = setTimeout(handleTick, MINUTE_MS - (clock.getNow().getTime() % MINUTE_MS));
+    timer = setTimeout(handleTick, intervalMs - (clock.getNow().getTime() % intervalMs));
   }
   function handleTick() {
     listener();
@@ -28,6 +29,9 @@ function subscribeToMinutes(clock, listener) {
  */
 export function useClockValue(selectValue) {
   const { clock } = useAdapters();
-  const subscribe = useCallback((listener) => subscribeToMinutes(clock, listener), [clock]);
+  const subscribe = useCallback(
+    (listener) => subscribeToTicks(clock, MINUTE_MS, listener),
+    [clock],
+  );
   return useSyncExternalStore(subscribe, () => selectValue(clock.getNow()));
 }

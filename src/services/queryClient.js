@@ -1,8 +1,9 @@
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient } from "@tanstack/react-query";
+import { focusManager, QueryClient } from "@tanstack/react-query";
 
 import { createUserStorage } from "../store/storage";
 
+const CLEANUP_INTERVAL_MS = 24 * 60 * 60_000;
 const CACHE_MAX_AGE_MS = 60 * 24 * 60 * 60_000;
 
 // With networkMode "always", an offline request fails with a network error instead of pausing,
@@ -55,9 +56,13 @@ export function openQueryCache(userId) {
   setUserCache({ storage, persister });
 }
 
-export async function deleteExpiredQueries() {
-  await userCache?.persister.persisterGc();
-}
+// This reads every entry, so it runs when the app leaves the foreground and not at launch.
+let lastCleanupAt = 0;
+focusManager.subscribe((isFocused) => {
+  if (isFocused || Date.now() - lastCleanupAt < CLEANUP_INTERVAL_MS) return;
+  lastCleanupAt = Date.now();
+  userCache?.persister.persisterGc();
+});
 
 export async function deleteQueryCache() {
   const { storage } = userCache;

@@ -30,9 +30,14 @@ export async function startSession(session) {
 
 /** Opens the stored session without a request, so that the app also starts offline. */
 export async function restoreSession() {
-  const session = await readStoredSession();
-  if (session) await startSession(session);
-  else useSessionStore.setState({ status: "signedOut" });
+  try {
+    const session = await readStoredSession();
+    if (session) return await startSession(session);
+  } catch (error) {
+    // Android can invalidate the keystore. Signing in again replaces the unreadable token.
+    getAdapters().crashReports.reportError(error);
+  }
+  useSessionStore.setState({ status: "signedOut" });
 }
 
 /** Removes the user's data from the phone, except unsent writes of an account that still exists. */

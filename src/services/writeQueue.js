@@ -58,6 +58,18 @@ function isSupersededBy(write, newWrite) {
   );
 }
 
+async function storeWriteWithFiles(userId, write) {
+  const storedFiles = [];
+  try {
+    for (const file of write.files ?? [])
+      storedFiles.push(await getAdapters().files.storeFile(file));
+    await addWrite(userId, write.files ? { ...write, files: storedFiles } : write);
+  } catch (error) {
+    await deleteWriteFiles({ files: storedFiles });
+    throw error;
+  }
+}
+
 /**
  * Stores a write and sends it when possible. Resolves to its id once it is stored.
  * @param {import("../store/writeQueue.store").Write} write
@@ -73,11 +85,7 @@ export async function enqueueWrite(write) {
     failureCount: 0,
     isDeferred: !onlineManager.isOnline(),
   };
-  if (write.files) {
-    const { files } = getAdapters();
-    queuedWrite.files = await Promise.all(write.files.map((file) => files.storeFile(file)));
-  }
-  await addWrite(userId, queuedWrite);
+  await storeWriteWithFiles(userId, queuedWrite);
   const supersededWrites = getWrites().filter((entry) => isSupersededBy(entry, queuedWrite));
   await Promise.all(supersededWrites.map((entry) => discardWrite(entry.id)));
   senders.forEach((sender) => sender.sendNext());

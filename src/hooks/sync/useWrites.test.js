@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { act, waitFor } from "@testing-library/react-native";
 
-import { mockApi, renderAppHook } from "../../../testing/render";
+import { mockApi, renderAppHook, setOnline } from "../../../testing/render";
 import { apiClient } from "../../services/apiClient";
 import { enqueueWrite } from "../../services/writeQueue";
 import { usePendingWrites } from "./useWrites";
@@ -26,6 +26,8 @@ async function renderNote(options) {
   return result;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test("a refetch does not hide a queued edit", async () => {
   const result = await renderNote({ isOnline: false });
   await act(() => enqueueWrite(RENAME_WRITE));
@@ -33,4 +35,35 @@ test("a refetch does not hide a queued edit", async () => {
   await act(() => result.current.refetch());
 
   expect(result.current.data.title).toBe("Edited");
+});
+
+test("a refused edit is rolled back", async () => {
+  mockApi.onPatch("/note").reply(409);
+  const result = await renderNote({ isOnline: false });
+  await act(() => enqueueWrite(RENAME_WRITE));
+
+  await setOnline(true);
+
+  await waitFor(() => expect(result.current.data.title).toBe("Original"));
+});
+
+test("a sent edit stays visible when the refetch after it fails", async () => {
+  mockApi.onPatch("/note").reply(204);
+  const result = await renderNote();
+  mockApi.onGet("/note").networkError();
+
+  await act(() => enqueueWrite(RENAME_WRITE));
+
+  await waitFor(() => expect(result.current.isError).toBe(true));
+  expect(result.current.data.title).toBe("Edited");
+});
+
+test("data fetched after a sent edit replaces it", async () => {
+  mockApi.onPatch("/note").reply(204);
+  const result = await renderNote();
+  mockApi.onGet("/note").reply(200, { title: "Edited on another phone" });
+
+  await act(() => enqueueWrite(RENAME_WRITE));
+
+  await waitFor(() => expect(result.current.data.title).toBe("Edited on another phone"));
 });
