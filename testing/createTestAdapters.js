@@ -82,6 +82,7 @@ export function createTestAdapters({ now, isOnline = true, isScreenReaderEnabled
     notifications: createTestNotifications(),
     photoLibrary: { pickImages: jest.fn(async () => []) },
     printer: { printHtml: jest.fn() },
+    push: { register: jest.fn(() => jest.fn()), onMessage: jest.fn(() => jest.fn()) },
     screenReader: createConstantSource(isScreenReaderEnabled),
     shareSheet: { shareText: jest.fn() },
     tokenStorage: createTokenStorage(),

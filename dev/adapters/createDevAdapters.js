@@ -9,6 +9,7 @@ import { fakeImages } from "./fakeImages";
 import { createFakeNetwork } from "./fakeNetwork";
 import { fakeNotifications } from "./fakeNotifications";
 import { fakePrinter } from "./fakePrinter";
+import { fakePush } from "./fakePush";
 import { fakeScreenReader } from "./fakeScreenReader";
 import { fakeShareSheet } from "./fakeShareSheet";
 import { fakeTokenStorage } from "./fakeTokenStorage";
@@ -28,6 +29,7 @@ export function createDevAdapters() {
     notifications: fakeNotifications,
     photoLibrary,
     printer: fakePrinter,
+    push: fakePush,
     screenReader: fakeScreenReader,
     shareSheet: fakeShareSheet,
     tokenStorage: fakeTokenStorage,

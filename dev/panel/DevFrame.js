@@ -5,6 +5,7 @@ import { useDevSettingsStore } from "../devSettings.store";
 import { DeviceControls } from "./DeviceControls";
 import { FocusControls } from "./FocusControls";
 import { LoginControls } from "./LoginControls";
+import { PushControls } from "./PushControls";
 
 /** Puts the app in a phone-wide column with the dev panel above it, so that it covers nothing. */
 export function DevFrame({ children }) {
@@ -28,6 +29,7 @@ export function DevFrame({ children }) {
             <LoginControls onSignedIn={() => setIsExpanded(false)} />
             <DeviceControls />
             <FocusControls />
+            <PushControls />
           </ScrollView>
         )}
         <View style={styles.app}>{children}</View>

@@ -10,6 +10,7 @@ import { network } from "./network";
 import { createNotifications } from "./notifications";
 import { photoLibrary } from "./photoLibrary";
 import { printer } from "./printer";
+import { createPushService } from "./push";
 import { screenReader } from "./screenReader";
 import { shareSheet } from "./shareSheet";
 import { tokenStorage } from "./tokenStorage";
@@ -28,6 +29,7 @@ export function createDeviceAdapters() {
     notifications: createNotifications(),
     photoLibrary,
     printer,
+    push: createPushService(),
     screenReader,
     shareSheet,
     tokenStorage,
