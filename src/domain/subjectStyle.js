@@ -1,7 +1,10 @@
+const ACTIVITY_PATTERN =
+  /^(자율|진로|동아리|봉사|창체|자습|창의적|homeroom|class time|club|study hall|career)/i;
+
 // The first matching pattern decides, so the specific sciences precede "과학".
 const SUBJECT_STYLES = [
   {
-    pattern: /^(자율|진로|동아리|봉사|창체|자습|창의적|homeroom|club|study hall|career)/i,
+    pattern: ACTIVITY_PATTERN,
     icon: "people",
     hueName: "slate",
   },
@@ -63,4 +66,9 @@ export function chooseHueName(subject, usedHueNames, hueNames) {
   const useCounts = hueNames.map((name) => usedHueNames.filter((used) => used === name).length);
   const candidates = hueNames.filter((_, index) => useCounts[index] === Math.min(...useCounts));
   return candidates.includes(customaryName) ? customaryName : candidates.at(-1);
+}
+
+/** True for homeroom, club and similar periods, which have no handouts to study. */
+export function isActivity(subject) {
+  return ACTIVITY_PATTERN.test(subject);
 }
