@@ -9,6 +9,7 @@ import bellnote.models  # noqa: F401 (foreign keys resolve only once every table
 from bellnote.accounts.commands import commands as account_commands
 from bellnote.command_support import exit_on_expected_error
 from bellnote.config import DatabaseSettings, ProductionSettings, load_settings
+from bellnote.logs import build_log_config
 from bellnote.migrate import upgrade_database
 from bellnote.schools.commands import commands as school_commands
 from bellnote.standards.commands import commands as standard_commands
@@ -44,6 +45,7 @@ def serve_api(
         host=settings.host,
         port=settings.port,
         workers=process_count,
+        log_config=build_log_config(),
     )
 
 
@@ -60,4 +62,4 @@ def start_worker(
 
     with exit_on_expected_error():
         worker = create_production_worker()
-    run_worker(worker, with_beat=with_beat)
+    run_worker(worker, build_log_config(), with_beat=with_beat)

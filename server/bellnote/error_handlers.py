@@ -10,7 +10,12 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
-from bellnote.errors import AppError, InvalidRequestError, ServiceUnavailableError
+from bellnote.errors import (
+    AppError,
+    InvalidRequestError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+)
 from bellnote.idempotency import ReplayResponse
 from bellnote.schemas import ApiModel
 
@@ -64,6 +69,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
+        if error.status_code == PayloadTooLargeError.status_code:
+            return build_error_response(PayloadTooLargeError())
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 

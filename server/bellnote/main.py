@@ -7,9 +7,11 @@ from fastapi import FastAPI
 
 import bellnote.models  # noqa: F401 (foreign keys resolve only once every table is registered)
 from bellnote.adapters import Adapters
+from bellnote.auth.form_guard import FormGuardMiddleware
 from bellnote.database import create_pooled_engine, create_session_factory
 from bellnote.error_handlers import ERROR_RESPONSES, register_error_handlers
 from bellnote.events.broker import EventBroker
+from bellnote.logs import AccessLogMiddleware
 from bellnote.request_limits import DEFAULT_MAX_BODY_SIZE, BodyLimitErrorMiddleware
 from bellnote.routers import FEATURE_ROUTERS
 from bellnote.schemas import ApiModel
@@ -44,6 +46,8 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(TransactionMiddleware)
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(FormGuardMiddleware)
+    app.add_middleware(AccessLogMiddleware)
     app.add_api_route("/health", get_health, tags=["health"])
     for router in FEATURE_ROUTERS:
         app.include_router(router, max_body_size=DEFAULT_MAX_BODY_SIZE)

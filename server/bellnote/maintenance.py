@@ -7,6 +7,7 @@ from bellnote.auth.service import delete_expired_credentials
 from bellnote.database import SessionFactory
 from bellnote.idempotency import delete_expired_records
 from bellnote.rate_limits import delete_expired_counters
+from bellnote.users.deletion import delete_pending_media
 
 
 async def run_maintenance(adapters: Adapters, session_factory: SessionFactory) -> None:
@@ -15,6 +16,7 @@ async def run_maintenance(adapters: Adapters, session_factory: SessionFactory) -
         await delete_expired_records(session, now)
         await delete_expired_counters(session, now)
         await delete_expired_credentials(session, now)
+        await delete_pending_media(session, adapters.media_store)
         # Celery's PostgreSQL broker hides consumed messages but never deletes them.
         if await session.scalar(text("SELECT to_regclass('kombu_message')")):
             await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))

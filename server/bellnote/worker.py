@@ -1,9 +1,12 @@
 import asyncio
+import logging.config
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from celery import Celery
+from celery.signals import setup_logging
 
 import bellnote.models  # noqa: F401 (foreign keys resolve only once every table is registered)
 from bellnote.adapters import Adapters
@@ -12,6 +15,8 @@ from bellnote.jobs.queue import RUN_JOB_TASK_NAME, create_celery_app
 from bellnote.jobs.registry import JOBS_BY_NAME
 from bellnote.jobs.runner import run_job, sweep_job
 from bellnote.maintenance import run_maintenance
+
+logger = logging.getLogger(__name__)
 
 MAINTENANCE_INTERVAL = timedelta(hours=1)
 
@@ -30,7 +35,11 @@ def create_worker(adapters: Adapters) -> Celery:
             async with open_session_factory(settings.database_url) as session_factory:
                 await function(adapters, session_factory, *arguments)
 
-        asyncio.run(run())
+        try:
+            asyncio.run(run())
+        except Exception:
+            # Celery's own report would quote the exception message. The sweep repeats the work.
+            logger.exception("Task %s failed", function.__name__)
 
     @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
     def run_job_task(job_name: str, row_id: str) -> None:
@@ -64,6 +73,8 @@ def create_worker(adapters: Adapters) -> Celery:
     return celery_app
 
 
-def run_worker(celery_app: Celery, *, with_beat: bool) -> None:
-    arguments = ["--quiet", "worker", "--pool=threads", "--loglevel=WARNING"]
+def run_worker(celery_app: Celery, log_config: dict[str, Any], *, with_beat: bool) -> None:
+    # Celery installs its own handlers unless this signal has a receiver.
+    setup_logging.connect(lambda **_: logging.config.dictConfig(log_config), weak=False)
+    arguments = ["--quiet", "worker", "--pool=threads"]
     celery_app.start([*arguments, "--beat"] if with_beat else arguments)

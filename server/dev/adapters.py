@@ -1,12 +1,14 @@
+import logging
 from pathlib import Path
 
-from bellnote.ai.client import create_ai_client
 from pydantic import SecretStr
 
 from bellnote.adapters import Adapters
+from bellnote.ai.client import create_ai_client
 from bellnote.clock import SystemClock
 from bellnote.config import Settings, load_settings
 from bellnote.jobs.queue import CeleryJobQueue
+from bellnote.logs import build_log_config
 from bellnote.mail import SmtpMailer
 from bellnote.media import MediaStore
 from dev.databases import DEFAULT_DATABASE_URL
@@ -14,6 +16,8 @@ from dev.fake_ai import create_fake_ai_client
 from dev.fake_mailer import FakeMailer
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+# Unlike production, development prints exception messages.
+DEV_LOG_CONFIG = build_log_config(logging.Formatter)
 
 
 class DevSettings(Settings):

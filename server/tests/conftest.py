@@ -5,8 +5,6 @@ from pathlib import Path
 from uuid import uuid4
 
 import pytest
-from bellnote.ai.client import AiClient
-from dev.fake_ai import create_fake_ai_client
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 from pydantic import SecretStr
@@ -14,6 +12,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from bellnote.adapters import Adapters
+from bellnote.ai.client import AiClient
 from bellnote.auth.tokens import issue_token
 from bellnote.config import Settings
 from bellnote.database import Base, SessionFactory, create_pooled_engine, create_session_factory
@@ -33,6 +32,7 @@ from dev.databases import (
     drop_database,
     replace_database_name,
 )
+from dev.fake_ai import create_fake_ai_client
 from dev.fake_mailer import FakeMailer
 from tests import factories
 from tests.fakes import FakeClock, FakeJobQueue

@@ -115,11 +115,29 @@ export interface paths {
         get: operations["get_profile_me_get"];
         put?: never;
         post?: never;
-        delete?: never;
+        /** Delete Own Account */
+        delete: operations["delete_own_account_me_delete"];
         options?: never;
         head?: never;
         /** Update Profile */
         patch: operations["update_profile_me_patch"];
+        trace?: never;
+    };
+    "/me/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Own Data */
+        get: operations["export_own_data_me_export_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/events": {
@@ -1722,15 +1740,332 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/accounts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Accounts */
+        get: operations["list_accounts_accounts_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/summary": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Account Summary */
+        get: operations["get_account_summary_accounts_summary_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/{account_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Account */
+        get: operations["get_account_accounts__account_id__get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/staff": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Staff Account */
+        post: operations["create_staff_account_accounts_staff_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/students": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Student Account */
+        post: operations["create_student_account_accounts_students_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/students/{account_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Edit Student Account */
+        put: operations["edit_student_account_accounts_students__account_id__put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/password-resets": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reset Passwords */
+        post: operations["reset_passwords_accounts_password_resets_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/activation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set Accounts Active */
+        put: operations["set_accounts_active_accounts_activation_put"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/spreadsheet": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create Credential Spreadsheet
+         * @description Formats the credentials in the request as XLSX. The server stores none of them.
+         */
+        post: operations["create_credential_spreadsheet_accounts_spreadsheet_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/roster/text-preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Preview Pasted Roster */
+        post: operations["preview_pasted_roster_accounts_roster_text_preview_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/roster/file-preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Preview Roster File */
+        post: operations["preview_roster_file_accounts_roster_file_preview_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/accounts/roster/batches": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Apply Roster Batch
+         * @description Applies previewed rows. Repeating a batch creates nothing and returns no password.
+         */
+        post: operations["apply_roster_batch_accounts_roster_batches_post"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** Account */
+        Account: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            role: components["schemas"]["Role"];
+            /** Displayname */
+            displayName: string;
+            /** Loginid */
+            loginId: string;
+            /** Academicyear */
+            academicYear: number | null;
+            /** Grade */
+            grade: number | null;
+            /** Classname */
+            className: string | null;
+            /** Department */
+            department: string | null;
+            /** Studentnumber */
+            studentNumber: number | null;
+            /** Isactive */
+            isActive: boolean;
+            /** Mustchangepassword */
+            mustChangePassword: boolean;
+            /** Lastsigninat */
+            lastSignInAt: string | null;
+        };
+        /**
+         * AccountAction
+         * @enum {string}
+         */
+        AccountAction: "created" | "updated" | "password_reset" | "deactivated" | "reactivated";
+        /** AccountDetail */
+        AccountDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            role: components["schemas"]["Role"];
+            /** Displayname */
+            displayName: string;
+            /** Loginid */
+            loginId: string;
+            /** Academicyear */
+            academicYear: number | null;
+            /** Grade */
+            grade: number | null;
+            /** Classname */
+            className: string | null;
+            /** Department */
+            department: string | null;
+            /** Studentnumber */
+            studentNumber: number | null;
+            /** Isactive */
+            isActive: boolean;
+            /** Mustchangepassword */
+            mustChangePassword: boolean;
+            /** Lastsigninat */
+            lastSignInAt: string | null;
+            /** Log */
+            log: components["schemas"]["AccountLogItem"][];
+        };
+        /** AccountLogItem */
+        AccountLogItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            action: components["schemas"]["AccountAction"];
+            /** Actorname */
+            actorName: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** AccountSelection */
+        AccountSelection: {
+            /** Accountids */
+            accountIds: string[];
+        };
+        /**
+         * AccountSummary
+         * @description Counts of active accounts. An account is signed in once it has its own password.
+         */
+        AccountSummary: {
+            /** Studentcount */
+            studentCount: number;
+            /** Signedincount */
+            signedInCount: number;
+            /** Staffcount */
+            staffCount: number;
+            /** Classes */
+            classes: components["schemas"]["ClassSummary"][];
+        };
         /**
          * AccountType
          * @enum {string}
          */
         AccountType: "personal" | "school";
+        /** ActivationRequest */
+        ActivationRequest: {
+            /** Accountids */
+            accountIds: string[];
+            /** Isactive */
+            isActive: boolean;
+        };
         /** Allergies */
         Allergies: {
             /** Allergencodes */
@@ -1899,6 +2234,16 @@ export interface components {
              */
             file: string;
         };
+        /** Body_preview_roster_file_accounts_roster_file_preview_post */
+        Body_preview_roster_file_accounts_roster_file_preview_post: {
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+            /** Academicyear */
+            academicYear?: number | null;
+        };
         /** Body_submit_assessment_assessments__assessment_id__submission_post */
         Body_submit_assessment_assessments__assessment_id__submission_post: {
             /** Files */
@@ -2038,6 +2383,19 @@ export interface components {
              */
             keepElectives: boolean;
         };
+        /** ClassSummary */
+        ClassSummary: {
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /** Department */
+            department: string | null;
+            /** Studentcount */
+            studentCount: number;
+            /** Signedincount */
+            signedInCount: number;
+        };
         /** ClubApplicant */
         ClubApplicant: {
             student: components["schemas"]["AudienceMember"];
@@ -2094,6 +2452,15 @@ export interface components {
              * @description An empty list is the whole school.
              */
             audience?: components["schemas"]["AudienceTarget-Input"][];
+        };
+        /**
+         * Credential
+         * @description The only place where a temporary password exists in plain text.
+         */
+        Credential: {
+            account: components["schemas"]["Account"];
+            /** Temporarypassword */
+            temporaryPassword: string;
         };
         /** DailyReview */
         DailyReview: {
@@ -2506,6 +2873,13 @@ export interface components {
             /** Allergens */
             allergens: number[];
         };
+        /** NewStaffAccount */
+        NewStaffAccount: {
+            /** Displayname */
+            displayName: string;
+            /** Loginid */
+            loginId?: string | null;
+        };
         /**
          * NextAction
          * @enum {string}
@@ -2708,6 +3082,13 @@ export interface components {
             /** Overrides */
             overrides: components["schemas"]["CellOverride-Input"][];
         };
+        /** Page[Account] */
+        Page_Account_: {
+            /** Items */
+            items: components["schemas"]["Account"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[AssessmentStudent] */
         Page_AssessmentStudent_: {
             /** Items */
@@ -2726,6 +3107,13 @@ export interface components {
         Page_ClubApplicant_: {
             /** Items */
             items: components["schemas"]["ClubApplicant"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[Credential] */
+        Page_Credential_: {
+            /** Items */
+            items: components["schemas"]["Credential"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -2869,6 +3257,13 @@ export interface components {
             /** Newpassword */
             newPassword: string;
         };
+        /** PastedRoster */
+        PastedRoster: {
+            /** Text */
+            text: string;
+            /** Academicyear */
+            academicYear?: number | null;
+        };
         /** Period */
         Period: {
             /** No */
@@ -2916,6 +3311,31 @@ export interface components {
              * Format: date
              */
             date: string;
+        };
+        /** PreviewRow */
+        PreviewRow: {
+            /** Displayname */
+            displayName: string;
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /** Department */
+            department: string | null;
+            /** Studentnumber */
+            studentNumber: number | null;
+            /**
+             * Action
+             * @enum {string}
+             */
+            action: "create" | "update" | "unchanged" | "choose";
+            /** Accountid */
+            accountId: string | null;
+            /**
+             * Candidateids
+             * @description Accounts that could be this student.
+             */
+            candidateIds: string[];
         };
         /** ProfileUpdate */
         ProfileUpdate: {
@@ -3125,6 +3545,87 @@ export interface components {
          * @enum {string}
          */
         Role: "student" | "staff";
+        /** RosterBatch */
+        RosterBatch: {
+            /** Academicyear */
+            academicYear: number;
+            /** Rows */
+            rows: components["schemas"]["RosterRow"][];
+        };
+        /** RosterBatchResult */
+        RosterBatchResult: {
+            /** Credentials */
+            credentials: components["schemas"]["Credential"][];
+            /** Updatedcount */
+            updatedCount: number;
+            /**
+             * Existingaccounts
+             * @description Rows to create that already have an account, as after a lost response.
+             */
+            existingAccounts: components["schemas"]["Account"][];
+        };
+        /** RosterPreview */
+        RosterPreview: {
+            /** Academicyear */
+            academicYear: number;
+            /** Academicyearoptions */
+            academicYearOptions: number[];
+            /** Rows */
+            rows: components["schemas"]["PreviewRow"][];
+            /** Errors */
+            errors: components["schemas"]["RowError"][];
+            /**
+             * Accounts
+             * @description Every account that the other fields refer to.
+             */
+            accounts: components["schemas"]["Account"][];
+            /**
+             * Leaverids
+             * @description Active students of an earlier year who have graduated or are not listed.
+             */
+            leaverIds: string[];
+        };
+        /** RosterRow */
+        RosterRow: {
+            /** Displayname */
+            displayName: string;
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /** Department */
+            department?: string | null;
+            /** Studentnumber */
+            studentNumber?: number | null;
+            /**
+             * Accountid
+             * @description Null creates an account.
+             */
+            accountId?: string | null;
+            /**
+             * Occurrence
+             * @description 2 for the second of two students that share every other field.
+             * @default 1
+             */
+            occurrence: number;
+        };
+        /** RowError */
+        RowError: {
+            /** Rownumber */
+            rowNumber: number;
+            /** Sheetname */
+            sheetName: string | null;
+            /**
+             * Code
+             * @enum {string}
+             */
+            code: "missing_name" | "invalid_name" | "missing_class" | "invalid_grade" | "invalid_class" | "invalid_number" | "invalid_department" | "conflicting_values" | "unclear_row" | "duplicate_row" | "duplicate_number" | "unknown_login_id";
+            /**
+             * Text
+             * @description The start of the row, to help staff find it.
+             */
+            text: string;
+        };
         /** SchoolBellSchedule */
         SchoolBellSchedule: {
             /** Periods */
@@ -3299,6 +3800,29 @@ export interface components {
             /** After */
             after: string;
         };
+        /** SpreadsheetRequest */
+        SpreadsheetRequest: {
+            language: components["schemas"]["Language"];
+            /** Rows */
+            rows: components["schemas"]["SpreadsheetRow"][];
+        };
+        /** SpreadsheetRow */
+        SpreadsheetRow: {
+            /** Displayname */
+            displayName: string;
+            /** Grade */
+            grade?: number | null;
+            /** Classname */
+            className?: string | null;
+            /** Department */
+            department?: string | null;
+            /** Studentnumber */
+            studentNumber?: number | null;
+            /** Loginid */
+            loginId: string;
+            /** Temporarypassword */
+            temporaryPassword: string;
+        };
         /** StaffAssessment */
         StaffAssessment: {
             /**
@@ -3438,6 +3962,19 @@ export interface components {
             /** Acceptedcount */
             acceptedCount: number;
             application: components["schemas"]["ClubApplicationItem"] | null;
+        };
+        /** StudentFields */
+        StudentFields: {
+            /** Displayname */
+            displayName: string;
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /** Department */
+            department?: string | null;
+            /** Studentnumber */
+            studentNumber?: number | null;
         };
         /** SubjectWrongCounts */
         SubjectWrongCounts: {
@@ -4013,6 +4550,42 @@ export interface operations {
             };
         };
     };
+    delete_own_account_me_delete: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     update_profile_me_patch: {
         parameters: {
             query?: never;
@@ -4033,6 +4606,44 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_own_data_me_export_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/zip": unknown;
                 };
             };
             /** @description The request was refused; `code` says why. */
@@ -8698,6 +9309,511 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_accounts_accounts_get: {
+        parameters: {
+            query?: {
+                role?: components["schemas"]["Role"];
+                /** @description Part of a name or login ID. */
+                q?: string;
+                grade?: number | null;
+                className?: string | null;
+                department?: string | null;
+                /** @description Without it, only a search includes deactivated accounts. */
+                status?: ("signed_in" | "not_signed_in" | "deactivated") | null;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Account_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_account_summary_accounts_summary_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccountSummary"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_account_accounts__account_id__get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                account_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccountDetail"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_staff_account_accounts_staff_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewStaffAccount"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Credential"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_student_account_accounts_students_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StudentFields"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Credential"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    edit_student_account_accounts_students__account_id__put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                account_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StudentFields"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccountDetail"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reset_passwords_accounts_password_resets_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AccountSelection"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_Credential_"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    set_accounts_active_accounts_activation_put: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ActivationRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_credential_spreadsheet_accounts_spreadsheet_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SpreadsheetRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": unknown;
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    preview_pasted_roster_accounts_roster_text_preview_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PastedRoster"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RosterPreview"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    preview_roster_file_accounts_roster_file_preview_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_preview_roster_file_accounts_roster_file_preview_post"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RosterPreview"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    apply_roster_batch_accounts_roster_batches_post: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RosterBatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RosterBatchResult"];
+                };
             };
             /** @description The request was refused; `code` says why. */
             "4XX": {

@@ -5,7 +5,7 @@ import logging
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,7 +14,7 @@ from bellnote.auth import errors
 from bellnote.auth.models import EmailCode
 from bellnote.config import Settings
 from bellnote.mail import MailDeliveryError
-from bellnote.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
+from bellnote.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit, reset_rate_limit
 from bellnote.users.models import AccountType, Language, Role, User
 from bellnote.users.schemas import MAX_DISPLAY_NAME_LENGTH
 
@@ -65,7 +65,7 @@ async def send_code(
     try:
         await adapters.mailer.send_mail(email, subject, text)
     except MailDeliveryError as error:
-        logger.error("Sign-in code was not sent: %s", error)
+        logger.exception("Sign-in code was not sent")
         for limit in ADDRESS_LIMITS:
             await refund_rate_limit(session, limit, email_digest)
         await session.commit()
@@ -105,6 +105,13 @@ async def verify_code(
         raise errors.InvalidCodeError(details={"remainingAttemptCount": remaining_count})
     await session.delete(stored_code)
     return await _get_or_create_user(session, email, language)
+
+
+async def delete_address_records(session: AsyncSession, settings: Settings, email: str) -> None:
+    email_digest = compute_digest(settings, email)
+    await session.execute(delete(EmailCode).where(EmailCode.email_digest == email_digest))
+    for limit in ADDRESS_LIMITS:
+        await reset_rate_limit(session, limit, email_digest)
 
 
 def compute_digest(settings: Settings, text: str) -> str:

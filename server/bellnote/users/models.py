@@ -62,3 +62,11 @@ class User(Entity):
         if self.school_id is None:
             raise ValueError(f"User {self.id} has no school_id")
         return self.school_id
+
+
+class PendingMediaDeletion(Entity):
+    """The directory of a deleted account, until its files are removed."""
+
+    __tablename__ = "pending_media_deletions"
+
+    media_key: Mapped[str]

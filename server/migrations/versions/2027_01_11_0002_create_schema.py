@@ -19,6 +19,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_codes_expires_at"), "email_codes", ["expires_at"], unique=False)
     op.create_table(
+        "pending_media_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("media_key", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_media_deletions")),
+    )
+    op.create_table(
         "schools",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -203,6 +210,46 @@ def upgrade() -> None:
         "users",
         ["school_id", "grade", "class_name"],
         unique=False,
+    )
+    op.create_table(
+        "account_log_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "created",
+                "updated",
+                "password_reset",
+                "deactivated",
+                "reactivated",
+                name="accountaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["users.id"],
+            name=op.f("fk_account_log_entries_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_account_log_entries_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_account_log_entries_actor_id"), "account_log_entries", ["actor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_account_log_entries_user_id"), "account_log_entries", ["user_id"], unique=False
     )
     op.create_table(
         "assessments",
@@ -1203,6 +1250,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_assessments_school_id_due_at"), table_name="assessments")
     op.drop_index(op.f("ix_assessments_author_id"), table_name="assessments")
     op.drop_table("assessments")
+    op.drop_index(op.f("ix_account_log_entries_user_id"), table_name="account_log_entries")
+    op.drop_index(op.f("ix_account_log_entries_actor_id"), table_name="account_log_entries")
+    op.drop_table("account_log_entries")
     op.drop_index(op.f("ix_users_school_id_grade_class_name"), table_name="users")
     op.drop_table("users")
     op.drop_table("school_classes")
@@ -1211,5 +1261,6 @@ def downgrade() -> None:
     op.drop_table("class_lessons")
     op.drop_table("calendar_events")
     op.drop_table("schools")
+    op.drop_table("pending_media_deletions")
     op.drop_index(op.f("ix_email_codes_expires_at"), table_name="email_codes")
     op.drop_table("email_codes")

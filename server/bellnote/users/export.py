@@ -1,0 +1,123 @@
+"""The data export: a ZIP of the user's notes as Markdown and records as JSON."""
+
+import asyncio
+import re
+import tempfile
+import zipfile
+from datetime import datetime, timedelta
+from pathlib import Path
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Select, Table, or_, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+
+from bellnote.database import Base
+from bellnote.notes.models import Note
+from bellnote.quizzes.models import Attempt, Question
+from bellnote.rate_limits import RateLimit, consume_rate_limit
+from bellnote.users.models import User
+from bellnote.users.note_markdown import render_note
+
+EXPORT_LIMIT = RateLimit("data_export", 10, timedelta(hours=1))
+# 60 Hangul syllables take 180 of the 255 bytes that file systems allow in a name.
+MAX_PATH_SEGMENT_LENGTH = 60
+RESERVED_CHARACTER_PATTERN = re.compile(r'[\x00-\x1f\\/:*?"<>|]')
+
+# Credentials and derived data. Every other table that cascades from `users` is exported.
+EXCLUDED_TABLES = {
+    "auth_sessions",
+    "idempotency_records",
+    "note_search_documents",
+    "rate_limit_counters",
+    "upload_batches",
+}
+EXCLUDED_COLUMNS = {
+    "password_hash",
+    "shared_token",
+    "job_attempt_count",
+    "job_due_at",
+    "job_lease_id",
+}
+
+
+async def create_export_file(session: AsyncSession, user: User, now: datetime) -> Path:
+    """Return the path of a temporary ZIP file, which the caller deletes."""
+    await consume_rate_limit(session, EXPORT_LIMIT, user.id, now)
+    notes = await session.scalars(
+        select(Note)
+        .where(Note.user_id == user.id)
+        .order_by(Note.created_at, Note.id)
+        .options(selectinload(Note.sections))
+    )
+    note_list = list(notes)
+    records: dict[str, list[dict[str, Any]]] = {}
+    for table in Base.metadata.sorted_tables:
+        statement = select_owned_records(table, user.id)
+        if statement is not None and (rows := (await session.execute(statement)).mappings().all()):
+            records[table.name] = [dict(row) for row in rows]
+    await session.commit()
+    return await asyncio.to_thread(write_archive, user, note_list, records)
+
+
+def select_owned_records(table: Table, user_id: UUID) -> Select[*tuple[Any, ...]] | None:
+    condition = build_ownership_condition(table, user_id)
+    if condition is None or table.name in EXCLUDED_TABLES:
+        return None
+    if table is Question.__table__:
+        # An answer key reaches the student only after an attempt.
+        condition &= Question.id.in_(select(Attempt.question_id).where(Attempt.user_id == user_id))
+    columns = [
+        column.label(to_camel(column.name))
+        for column in table.columns
+        if column.name not in EXCLUDED_COLUMNS
+    ]
+    return select(*columns).where(condition).order_by(*table.primary_key.columns)
+
+
+def build_ownership_condition(table: Table, user_id: UUID) -> ColumnElement[bool] | None:
+    """Match the rows that the user owns directly or through a parent; None for shared tables."""
+    if table is User.__table__:
+        return User.id == user_id
+    if "user_id" in table.columns:
+        return table.columns.user_id == user_id
+    conditions = []
+    for constraint in table.foreign_key_constraints:
+        if constraint.ondelete != "CASCADE":
+            continue
+        parent_condition = build_ownership_condition(constraint.referred_table, user_id)
+        if parent_condition is not None:
+            parent_keys = select(*(key.column for key in constraint.elements))
+            conditions.append(tuple_(*constraint.columns).in_(parent_keys.where(parent_condition)))
+    return or_(*conditions) if conditions else None
+
+
+def write_archive(user: User, notes: list[Note], records: dict[str, list[dict[str, Any]]]) -> Path:
+    used_paths: set[str] = set()
+    with (
+        tempfile.NamedTemporaryFile(suffix=".zip", delete=False) as file,
+        zipfile.ZipFile(file, "w", zipfile.ZIP_DEFLATED) as archive,
+    ):
+        for note in notes:
+            archive.writestr(reserve_note_path(note, used_paths), render_note(note, user.language))
+        for table_name, rows in records.items():
+            archive.writestr(f"records/{table_name}.json", to_json(rows, indent=2))
+    return Path(file.name)
+
+
+def reserve_note_path(note: Note, used_paths: set[str]) -> str:
+    """Return a path that is unique on a case-insensitive file system, and record it."""
+    segments = [
+        RESERVED_CHARACTER_PATTERN.sub("_", text)[:MAX_PATH_SEGMENT_LENGTH].strip(". ") or "_"
+        for text in (note.subject, note.unit, note.title)
+    ]
+    stem = "/".join(["notes", *segments])
+    path, copy_number = f"{stem}.md", 1
+    while path.casefold() in used_paths:
+        copy_number += 1
+        path = f"{stem} ({copy_number}).md"
+    used_paths.add(path.casefold())
+    return path
