@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from bellnote.accounts.router import router as accounts_router
 from bellnote.assessments.router import router as assessments_router
+from bellnote.audiences.router import router as audiences_router
 from bellnote.auth.router import router as auth_router
 from bellnote.calendars.router import router as calendars_router
 from bellnote.clubs.router import router as clubs_router
@@ -32,6 +33,7 @@ FEATURE_ROUTERS: list[APIRouter] = [
     reviews_router,
     tutor_router,
     focus_router,
+    audiences_router,
     notices_router,
     assessments_router,
     clubs_router,

@@ -1293,6 +1293,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/staff/audience-classes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Audience Classes
+         * @description The classes that have active student accounts, all on one page.
+         */
+        get: operations["list_audience_classes_staff_audience_classes_get"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/notices": {
         parameters: {
             query?: never;
@@ -2165,6 +2185,20 @@ export interface components {
             reviewDate?: string | null;
             /** Answers */
             answers: components["schemas"]["AnswerInput"][];
+        };
+        /** AudienceClass */
+        AudienceClass: {
+            /** Grade */
+            grade: number;
+            /** Classname */
+            className: string;
+            /**
+             * Department
+             * @description Null unless it separates classes of one name.
+             */
+            department: string | null;
+            /** Studentcount */
+            studentCount: number;
         };
         /**
          * AudienceMember
@@ -3093,6 +3127,13 @@ export interface components {
         Page_AssessmentStudent_: {
             /** Items */
             items: components["schemas"]["AssessmentStudent"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[AudienceClass] */
+        Page_AudienceClass_: {
+            /** Items */
+            items: components["schemas"]["AudienceClass"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -7993,6 +8034,44 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["FocusSessionResponse"];
+                };
+            };
+            /** @description The request was refused; `code` says why. */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description The server or a service it needs failed. */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_audience_classes_staff_audience_classes_get: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AudienceClass_"];
                 };
             };
             /** @description The request was refused; `code` says why. */
