@@ -1,6 +1,8 @@
 import { Redirect } from "expo-router";
 
 import { FocusSessionMonitor } from "../../src/components/focus/FocusSessionMonitor";
+import { ReminderScheduler } from "../../src/components/reminders/ReminderScheduler";
+import { LiveEvents } from "../../src/components/school/LiveEvents";
 import { ThemedStack } from "../../src/components/ThemedStack";
 import { useDueSetupRoute } from "../../src/hooks/onboarding/useDueSetupRoute";
 
@@ -16,6 +18,8 @@ export default function StudentLayout() {
     <>
       <ThemedStack />
       <FocusSessionMonitor />
+      <ReminderScheduler />
+      <LiveEvents />
     </>
   );
 }
