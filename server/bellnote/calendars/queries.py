@@ -2,13 +2,14 @@ import datetime as dt
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.calendars.schemas import (
     CalendarDay,
     CalendarRange,
     DayStatusItem,
+    ImportedEvent,
     Scope,
     ScopedDateRange,
 )
@@ -17,7 +18,7 @@ from bellnote.schools.service import build_class_list, get_school, list_school_c
 from bellnote.timetable.day_rows import ClassScope, load_school_rows
 from bellnote.timetable.day_rules import build_day
 from bellnote.timetable.days import check_date_range, list_dates
-from bellnote.timetable.models import ALL_GRADES, DayStatus
+from bellnote.timetable.models import ALL_GRADES, CalendarEvent, DayStatus
 from bellnote.users.models import AccountType, Role, User
 
 
@@ -49,10 +50,13 @@ async def list_account_classes(session: AsyncSession, school_id: UUID) -> list[S
 async def list_classes(session: AsyncSession, school_id: UUID, today: dt.date) -> SchoolClassList:
     """Return the classes that have lessons, and those that so far only have student accounts."""
     classes = await list_school_classes(session, school_id, today)
-    keys = {(item.grade, item.class_name, item.department) for item in classes}
     for item in await list_account_classes(session, school_id):
-        departments = {key[2] for key in keys if key[:2] == (item.grade, item.class_name)}
-        is_listed = item.department in departments or (departments and item.department is None)
+        # An account's class without a department stands for any class of that name.
+        is_listed = any(
+            (listed.grade, listed.class_name) == (item.grade, item.class_name)
+            and item.department in (None, listed.department)
+            for listed in classes
+        )
         if not is_listed:
             classes.append(item)
     return build_class_list(await get_school(session, school_id), classes)
@@ -64,7 +68,13 @@ async def list_statuses(
     statuses = await session.scalars(
         select(DayStatus)
         .where(DayStatus.school_id == school_id, DayStatus.date.between(first_date, last_date))
-        .order_by(DayStatus.date, DayStatus.grade, DayStatus.department, DayStatus.class_name)
+        .order_by(
+            DayStatus.date,
+            DayStatus.grade,
+            DayStatus.department,
+            DayStatus.class_name,
+            DayStatus.kind.desc(),
+        )
     )
     return [
         DayStatusItem.model_validate(status).model_copy(
@@ -75,6 +85,29 @@ async def list_statuses(
             }
         )
         for status in statuses
+    ]
+
+
+async def list_imported_events(
+    session: AsyncSession, school_id: UUID, first_date: dt.date, last_date: dt.date
+) -> list[ImportedEvent]:
+    columns = [CalendarEvent.date, CalendarEvent.kind, CalendarEvent.name]
+    rows = await session.execute(
+        select(*columns, func.array_agg(CalendarEvent.grade).label("grades"))
+        .where(
+            CalendarEvent.school_id == school_id, CalendarEvent.date.between(first_date, last_date)
+        )
+        .group_by(*columns)
+        .order_by(*columns)
+    )
+    return [
+        ImportedEvent(
+            date=row.date,
+            name=row.name,
+            kind=row.kind,
+            grades=[] if ALL_GRADES in row.grades else sorted(row.grades),
+        )
+        for row in rows
     ]
 
 
@@ -96,5 +129,8 @@ async def get_calendar_range(
                 edited_meal_types=[row["type"] for row in rows.meals if row["source"] == "staff"],
             )
         )
-    statuses = await list_statuses(session, school_id, first_date, last_date)
-    return CalendarRange(days=days, statuses=statuses)
+    return CalendarRange(
+        days=days,
+        statuses=await list_statuses(session, school_id, first_date, last_date),
+        events=await list_imported_events(session, school_id, first_date, last_date),
+    )

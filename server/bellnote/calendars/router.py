@@ -10,6 +10,7 @@ from bellnote.calendars import queries, service
 from bellnote.calendars.schemas import (
     CalendarRange,
     DayStatusInput,
+    DayStatusSelection,
     ImportSummary,
     LessonInput,
     LessonSeries,
@@ -66,9 +67,9 @@ async def save_day_status(
 
 @router.delete("/statuses", status_code=HTTPStatus.NO_CONTENT)
 async def delete_day_status(
-    date_range: Annotated[ScopedDateRange, Query()], staff: CurrentStaff, session: DatabaseSession
+    selection: Annotated[DayStatusSelection, Query()], staff: CurrentStaff, session: DatabaseSession
 ) -> None:
-    await service.delete_day_status(session, staff.get_school_id(), date_range)
+    await service.delete_day_status(session, staff.get_school_id(), selection)
 
 
 @router.put("/lessons", status_code=HTTPStatus.NO_CONTENT)

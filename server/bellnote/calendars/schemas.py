@@ -8,7 +8,7 @@ from bellnote.meals.schemas import MealItem
 from bellnote.schemas import ApiModel
 from bellnote.school_import.columns import FileKind
 from bellnote.schools.schemas import ClassName, Department, Grade
-from bellnote.timetable.models import DayKind
+from bellnote.timetable.models import DayKind, EntryKind
 from bellnote.timetable.schemas import (
     MAX_PERIOD_NUMBER,
     Day,
@@ -42,8 +42,11 @@ class ScopedDateRange(Scope):
     last_date: CalendarDate = Field(alias="to")
 
 
-class DayStatusInput(ScopedDateRange):
+class DayStatusSelection(ScopedDateRange):
     kind: DayKind
+
+
+class DayStatusInput(DayStatusSelection):
     label: ShortText | None = None
     periods: Periods | None = None
     cancelled: Annotated[
@@ -77,9 +80,17 @@ class CalendarDay(Day):
     edited_meal_types: list[MealType]
 
 
+class ImportedEvent(ApiModel):
+    date: dt.date
+    name: str
+    kind: EntryKind
+    grades: list[int] = Field(description="Empty for the whole school.")
+
+
 class CalendarRange(ApiModel):
     days: list[CalendarDay] = Field(description="As the requested scope sees them.")
     statuses: list[DayStatusItem] = Field(description="Entered by staff, for any scope.")
+    events: list[ImportedEvent] = Field(description="For any grade.")
 
 
 class LessonSeries(ScopedDateRange):

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from bellnote.calendars.queries import build_class_scope
 from bellnote.calendars.schemas import (
     DayStatusInput,
+    DayStatusSelection,
     LessonInput,
     LessonSeries,
     MealInput,
@@ -69,23 +70,28 @@ async def save_day_status(session: AsyncSession, school_id: UUID, status: DaySta
         dates = [date for date in dates if is_school_weekday(date)]
     if not dates:
         raise InvalidDateRangeError("The range contains no weekday.")
-    values = {
-        **build_class_scope(school_id, status)._asdict(),
-        **status.model_dump(include={"kind", "label", "periods", "cancelled"}),
-    }
+    scope = build_class_scope(school_id, status)._asdict()
+    await lock_schools(session, [school_id])
+    if status.kind != "cancelledPeriods":
+        await session.execute(
+            delete(DayStatus)
+            .filter_by(**scope)
+            .where(DayStatus.date.in_(dates), DayStatus.kind != "cancelledPeriods")
+        )
+    values = scope | status.model_dump(include={"kind", "label", "periods", "cancelled"})
     await upsert_rows(session, DayStatus, [{**values, "date": date} for date in dates])
     await publish_change(session, school_id, status)
 
 
 async def delete_day_status(
-    session: AsyncSession, school_id: UUID, date_range: ScopedDateRange
+    session: AsyncSession, school_id: UUID, selection: DayStatusSelection
 ) -> None:
     await session.execute(
         delete(DayStatus)
-        .filter_by(**build_class_scope(school_id, date_range)._asdict())
-        .where(DayStatus.date.in_(list_range_dates(date_range)))
+        .filter_by(**build_class_scope(school_id, selection)._asdict(), kind=selection.kind)
+        .where(DayStatus.date.in_(list_range_dates(selection)))
     )
-    await publish_change(session, school_id, date_range)
+    await publish_change(session, school_id, selection)
 
 
 async def list_lesson_dates(

@@ -67,7 +67,10 @@ class CalendarEvent(SchoolKeyMixin, Base):
 
 
 class DayStatus(SchoolKeyMixin, Base):
-    """Entered by staff for the school (ALL_GRADES), a grade (`class_name` "") or a class."""
+    """Entered by staff for the school (ALL_GRADES), a grade (`class_name` "") or a class.
+
+    A scope has at most two rows a date: one of kind cancelledPeriods and one of any other kind.
+    """
 
     __tablename__ = "day_statuses"
 
@@ -75,7 +78,7 @@ class DayStatus(SchoolKeyMixin, Base):
     grade: Mapped[int] = mapped_column(SmallInteger, primary_key=True, default=ALL_GRADES)
     class_name: Mapped[str] = mapped_column(primary_key=True, default="")
     department: Mapped[str] = mapped_column(primary_key=True, default="")
-    kind: Mapped[DayKind] = mapped_column(Text)
+    kind: Mapped[DayKind] = mapped_column(Text, primary_key=True)
     label: Mapped[str | None]
     periods: Mapped[list[StoredPeriod] | None] = mapped_column(JSONB(none_as_null=True))
     cancelled: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=list)

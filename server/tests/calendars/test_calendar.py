@@ -9,7 +9,13 @@ from bellnote.events.service import CHANNEL_NAME, Event
 from bellnote.schools.models import School
 from tests.factories import create_school, create_school_student, create_staff
 from tests.fixture_types import SignIn
-from tests.school_import.factories import NeisRow, build_lesson_row, build_meal_row, encode_csv
+from tests.school_import.factories import (
+    NeisRow,
+    build_event_row,
+    build_lesson_row,
+    build_meal_row,
+    encode_csv,
+)
 from tests.timetable.factories import (
     SHORT_PERIODS,
     WEDNESDAY,
@@ -73,13 +79,52 @@ async def test_inconsistent_status_is_refused(
     assert (await staff_client.put("/calendar/statuses", json=ONE_DAY | values)).status_code == 422
 
 
+async def test_cancellation_keeps_the_exam_of_the_same_scope(
+    session: AsyncSession,
+    school: School,
+    staff_client: AsyncClient,
+    school_student_client: AsyncClient,
+) -> None:
+    await create_status(session, school, kind="exam")
+
+    await staff_client.put(
+        "/calendar/statuses", json={**ONE_DAY, "kind": "cancelledPeriods", "cancelled": [2]}
+    )
+
+    status = (await fetch_day(school_student_client))["status"]
+    assert (status["kind"], status["cancelled"]) == ("exam", [2])
+
+
+async def test_holiday_replaces_the_exam_of_the_same_scope(
+    session: AsyncSession, school: School, staff_client: AsyncClient
+) -> None:
+    await create_status(session, school, kind="exam")
+
+    await staff_client.put("/calendar/statuses", json={**ONE_DAY, "kind": "holiday"})
+
+    statuses = (await staff_client.get("/calendar/days", params=ONE_DAY)).json()["statuses"]
+    assert [status["kind"] for status in statuses] == ["holiday"]
+
+
+async def test_imported_event_is_listed_once_with_its_grades(
+    school: School, staff_client: AsyncClient
+) -> None:
+    await upload_rows(
+        staff_client, build_event_row(school_code=school.school_code, grade_2_flag="N")
+    )
+
+    events = (await staff_client.get("/calendar/days", params=ONE_DAY)).json()["events"]
+
+    assert [(event["name"], event["grades"]) for event in events] == [("독서 축제", [1, 3])]
+
+
 async def test_deleting_a_status_keeps_other_scopes(
     session: AsyncSession, school: School, staff_client: AsyncClient
 ) -> None:
     await create_status(session, school)
     await create_status(session, school, grade=2)
 
-    await staff_client.delete("/calendar/statuses", params=ONE_DAY)
+    await staff_client.delete("/calendar/statuses", params={**ONE_DAY, "kind": "holiday"})
 
     statuses = (await staff_client.get("/calendar/days", params=ONE_DAY)).json()["statuses"]
     assert [status["grade"] for status in statuses] == [2]
