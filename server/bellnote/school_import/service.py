@@ -68,6 +68,7 @@ async def merge_staged_rows(
     # Autovacuum does not analyse temporary tables.
     await session.execute(text("ANALYZE staged_rows"))
     await session.execute(text(f"CREATE TEMP TABLE incoming_rows AS {plan.select_rows}"))
+    await session.execute(text(f"CREATE INDEX ON incoming_rows ({plan.index_columns})"))
     await session.execute(text("ANALYZE incoming_rows"))
     await lock_schools(session, school_ids)
     if is_complete:

@@ -14,6 +14,9 @@ class StagingPlan(NamedTuple):
     """The columns of `staged_rows` after the school's codes, in the parser's order."""
     select_rows: str
     """Deduplicates `staged_rows` into `incoming_rows`."""
+    index_columns: str
+    """Indexed on `incoming_rows`. PostgreSQL underestimates these many-column joins and picks a
+    nested loop, which is quadratic without the index."""
     delete_outdated_rows: str
     insert_missing_rows: str
 
@@ -30,6 +33,7 @@ LESSON_PLAN = StagingPlan(
         FROM staged_rows JOIN schools USING (office_code, school_code)
         GROUP BY schools.id, grade, class_name, date, department, period, subject
     """,
+    index_columns="school_id, grade, class_name, date, period",
     # The unit of replacement is one date of one class.
     delete_outdated_rows="""
         DELETE FROM class_lessons AS stored
@@ -73,6 +77,7 @@ MEAL_PLAN = StagingPlan(
         FROM staged_rows JOIN schools USING (office_code, school_code)
         ORDER BY schools.id, date, type, row_number DESC
     """,
+    index_columns="school_id, date",
     delete_outdated_rows="""
         DELETE FROM meals AS stored USING incoming_rows AS incoming
         WHERE stored.source = 'import'
@@ -93,6 +98,7 @@ CALENDAR_PLAN = StagingPlan(
         SELECT DISTINCT schools.id AS school_id, date, grade, staged_rows.name, kind
         FROM staged_rows JOIN schools USING (office_code, school_code)
     """,
+    index_columns="school_id, date",
     # The unit of replacement is the file's date range, since a moved event leaves no row behind.
     delete_outdated_rows="""
         DELETE FROM calendar_events AS stored

@@ -19,27 +19,28 @@ DELETE_SCHOOL_CLASSES = text("""
 """)
 
 # Departments separate classes if two of them have lessons under one class name on one date. A
-# department that was only renamed never shares a date with its other name.
+# department that was only renamed never shares a date with its other name. Staff name a
+# department only where it separates classes.
 INSERT_SCHOOL_CLASSES = text("""
     WITH class_days AS (
-        SELECT school_id, academic_year, grade, class_name, date, department,
-               bool_or(source = 'staff') AS has_staff_lesson
+        SELECT school_id, academic_year, grade, class_name, department,
+               count(nullif(department, ''))
+                   OVER (PARTITION BY school_id, grade, class_name, date) > 1
+               OR (department <> '' AND bool_or(source = 'staff')) AS shows_separation
         FROM class_lessons
         WHERE school_id = ANY(:school_ids) AND academic_year = ANY(:academic_years)
           AND class_name <> ''
         GROUP BY school_id, academic_year, grade, class_name, date, department
-    ), separated_classes AS (
-        SELECT DISTINCT school_id, academic_year, grade, class_name, true AS is_separated
+    ), classes AS (
+        SELECT *, bool_or(shows_separation)
+                  OVER (PARTITION BY school_id, academic_year, grade, class_name) AS is_separated
         FROM class_days
-        WHERE department <> ''
-        GROUP BY school_id, academic_year, grade, class_name, date
-        HAVING count(*) > 1 OR bool_or(has_staff_lesson)
     )
     INSERT INTO school_classes (school_id, academic_year, grade, class_name, department)
     SELECT DISTINCT school_id, academic_year, grade, class_name,
            CASE WHEN is_separated THEN department ELSE '' END
-    FROM class_days LEFT JOIN separated_classes USING (school_id, academic_year, grade, class_name)
-    WHERE is_separated IS NULL OR department <> ''
+    FROM classes
+    WHERE NOT is_separated OR department <> ''
 """)
 
 
