@@ -2345,6 +2345,11 @@ export interface components {
              * @description Entered by staff, for any scope.
              */
             statuses: components["schemas"]["DayStatusItem"][];
+            /**
+             * Events
+             * @description For any grade.
+             */
+            events: components["schemas"]["ImportedEvent"][];
         };
         /** Cell */
         Cell: {
@@ -2834,6 +2839,26 @@ export interface components {
              * @description Set for an incomplete saved response.
              */
             expectedRowCount: number | null;
+        };
+        /** ImportedEvent */
+        ImportedEvent: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Name */
+            name: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "regular" | "exam" | "holiday";
+            /**
+             * Grades
+             * @description Empty for the whole school.
+             */
+            grades: number[];
         };
         /**
          * Language
@@ -5785,6 +5810,7 @@ export interface operations {
                 department?: string | null;
                 from: string;
                 to: string;
+                kind: "normal" | "exam" | "holiday" | "cancelledPeriods";
             };
             header?: never;
             path?: never;

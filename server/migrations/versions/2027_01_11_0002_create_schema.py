@@ -121,7 +121,13 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint(
-            "school_id", "date", "grade", "class_name", "department", name=op.f("pk_day_statuses")
+            "school_id",
+            "date",
+            "grade",
+            "class_name",
+            "department",
+            "kind",
+            name=op.f("pk_day_statuses"),
         ),
     )
     op.create_table(

@@ -1,0 +1,1 @@
+export { SchoolBellsScreen as default } from "../../../src/components/calendar/SchoolBellsScreen";
