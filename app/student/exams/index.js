@@ -1,0 +1,1 @@
+export { ExamListScreen as default } from "../../../src/components/exams/ExamListScreen";

@@ -1,0 +1,1 @@
+export { WeakStandardsScreen as default } from "../../src/components/quizzes/WeakStandardsScreen";

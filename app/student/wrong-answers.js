@@ -1,0 +1,1 @@
+export { WrongAnswersScreen as default } from "../../src/components/quizzes/WrongAnswersScreen";

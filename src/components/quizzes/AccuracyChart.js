@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { BarChart } from "react-native-gifted-charts";
+
+import { FONT_FAMILIES, GUTTER, SPACING, useTheme } from "../../theme";
+import { AppText } from "../AppText";
+import { Card } from "../Card";
+import { Row } from "../Layout";
+import { formatPercent } from "./quizText";
+
+const PLOT_HEIGHT = 140;
+const AXIS_LABEL_WIDTH = 38;
+const BAR_WIDTH = 20;
+const MIN_SLOT_WIDTH = 32;
+const CARD_INSET = 2 * (GUTTER + SPACING.lg + 1);
+
+export function getStatTone({ isWeak, hasEnoughData }) {
+  if (!hasEnoughData) return "neutral";
+  return isWeak ? "exam" : "timetable";
+}
+
+/** Bars for the first `stats` that fit, numbered like the list below, which is their text form. */
+export function AccuracyChart({ stats, threshold }) {
+  const { t } = useTranslation("quizzes");
+  const { colors, tones } = useTheme();
+  const plotWidth = useWindowDimensions().width - CARD_INSET - AXIS_LABEL_WIDTH;
+  const shownStats = stats.slice(0, Math.floor(plotWidth / MIN_SLOT_WIDTH));
+  const spacing = plotWidth / shownStats.length - BAR_WIDTH;
+  const axisText = { color: colors.textSecondary, fontFamily: FONT_FAMILIES.regular, fontSize: 12 };
+  const thresholdLabel = t("standards.threshold", { percent: formatPercent(threshold) });
+
+  return (
+    <Card>
+      <Row justify="space-between" wrap>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {t("standards.chartTitle")}
+        </AppText>
+        <Row gap="xs">
+          <View style={[styles.legendLine, { backgroundColor: tones.exam.accent }]} />
+          <View style={[styles.legendLine, { backgroundColor: tones.exam.accent }]} />
+          <AppText variant="caption" color="textSecondary">
+            {thresholdLabel}
+          </AppText>
+        </Row>
+      </Row>
+      <View accessible role="img" aria-label={t("standards.chartLabel")} style={styles.chart}>
+        <BarChart
+          data={shownStats.map((stat, index) => ({
+            value: stat.accuracy * 100,
+            label: String(index + 1),
+            frontColor: stat.hasEnoughData ? tones[getStatTone(stat)].accent : colors.track,
+          }))}
+          width={plotWidth}
+          height={PLOT_HEIGHT}
+          maxValue={100}
+          noOfSections={5}
+          minHeight={3}
+          barWidth={BAR_WIDTH}
+          barBorderTopLeftRadius={6}
+          barBorderTopRightRadius={6}
+          spacing={spacing}
+          initialSpacing={spacing / 2}
+          endSpacing={0}
+          yAxisLabelWidth={AXIS_LABEL_WIDTH}
+          yAxisLabelSuffix="%"
+          yAxisThickness={0}
+          yAxisTextStyle={axisText}
+          xAxisColor={colors.border}
+          xAxisLabelTextStyle={axisText}
+          rulesType="solid"
+          rulesColor={colors.surfaceMuted}
+          showReferenceLine1
+          referenceLine1Position={threshold * 100}
+          referenceLine1Config={{
+            color: tones.exam.accent,
+            thickness: 2,
+            dashWidth: 6,
+            dashGap: 4,
+            width: plotWidth,
+          }}
+          disableScroll
+          disablePress
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { overflow: "hidden", paddingTop: SPACING.xs, pointerEvents: "none" },
+  legendLine: { width: 6, height: 2 },
+});
