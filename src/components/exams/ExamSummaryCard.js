@@ -31,7 +31,11 @@ function ReadinessSummary({ units }) {
       </View>
       <Row wrap gap="xs">
         {groups.map(({ readiness, badge, count }) => (
-          <Badge key={readiness} {...badge} label={`${t(`unit.readiness.${readiness}`)} ${count}`} />
+          <Badge
+            key={readiness}
+            {...badge}
+            label={`${t(`unit.readiness.${readiness}`)} ${count}`}
+          />
         ))}
       </Row>
     </>

@@ -14,7 +14,9 @@ export function ExamTile() {
 
   if (!nextExam) {
     const value = exams ? t("common:add") : "–";
-    return <Tile icon="flag" tone="exam" value={value} label={t("exam.next")} onPress={openExamList} />;
+    return (
+      <Tile icon="flag" tone="exam" value={value} label={t("exam.next")} onPress={openExamList} />
+    );
   }
   return (
     <Tile

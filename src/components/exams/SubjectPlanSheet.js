@@ -27,7 +27,9 @@ function UnitsField({ control, subject }) {
 
   function toggleUnit(name) {
     const isSelected = field.value.includes(name);
-    field.onChange(isSelected ? field.value.filter((unit) => unit !== name) : [...field.value, name]);
+    field.onChange(
+      isSelected ? field.value.filter((unit) => unit !== name) : [...field.value, name],
+    );
   }
 
   // A saved unit whose notes are gone stays listed, so that it can be taken out of the scope.

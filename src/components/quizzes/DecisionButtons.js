@@ -35,4 +35,3 @@ export function DecisionButtons({ attemptId, onDecide }) {
     </Column>
   );
 }
-

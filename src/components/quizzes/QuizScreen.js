@@ -17,7 +17,9 @@ import { WorkInProgress } from "./WorkInProgress";
 
 function QuizResults({ quiz }) {
   const query = useQuizResults(quiz.id);
-  return <ResultsScreen title={formatQuizTitle(quiz)} query={query} isRetry={quiz.kind === "retry"} />;
+  return (
+    <ResultsScreen title={formatQuizTitle(quiz)} query={query} isRetry={quiz.kind === "retry"} />
+  );
 }
 
 /** A quiz that has no question to ask: preparing, failed, or emptied by reports. */

@@ -25,7 +25,11 @@ export function WrongItemCard({ item, onRetry }) {
     <Card style={{ gap: SPACING.md }}>
       <Row wrap gap="xs">
         <SubjectBadge subject={item.source.subject} />
-        <Badge icon="close" tone="exam" label={t("notebook.missCount", { count: item.missCount })} />
+        <Badge
+          icon="close"
+          tone="exam"
+          label={t("notebook.missCount", { count: item.missCount })}
+        />
         {isMastered && <Badge icon="ribbon" tone="success" label={t("notebook.mastered")} />}
         {!isMastered && item.correctStreak > 0 && (
           <Badge icon="checkmark" tone="success" label={t("notebook.oneMore")} />

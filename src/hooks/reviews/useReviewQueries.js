@@ -21,7 +21,8 @@ export function useDailyReview() {
   const query = useQuery({
     // The subjects only rank the questions, so a set that is under way survives a timetable edit.
     queryKey: ["reviews", "today", date],
-    queryFn: ({ signal }) => fetchDailyReview({ date, tomorrowSubjects: tomorrow.subjects, signal }),
+    queryFn: ({ signal }) =>
+      fetchDailyReview({ date, tomorrowSubjects: tomorrow.subjects, signal }),
     enabled: !tomorrow.isPending,
   });
   return usePendingWrites(query, REVIEW_REDUCERS);
