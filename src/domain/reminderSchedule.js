@@ -65,11 +65,11 @@ function planDeadlines({ assessments }) {
   );
 }
 
-function planReviews({ now, hasReviewToday }) {
-  const dates = Array.from({ length: REVIEW_DAY_COUNT }, (_, index) => addDays(now, index));
-  return dates
-    .slice(hasReviewToday ? 0 : 1)
-    .map((date) => ({ date: combineDateAndTime(date, REVIEW_TIME) }));
+function planReviews({ nextReviewDate }) {
+  const dayCount = nextReviewDate ? REVIEW_DAY_COUNT : 0;
+  return Array.from({ length: dayCount }, (_, index) => ({
+    date: combineDateAndTime(addDays(nextReviewDate, index), REVIEW_TIME),
+  }));
 }
 
 // In order of priority: class reminders are the most numerous, so they take the remaining capacity.
@@ -83,7 +83,7 @@ const PLANNERS = {
 
 /**
  * Returns the future reminders of `enabledKinds` as `{kind, date, ...details}`.
- * `sources` is {now, focusSession, schoolDays, allergenCodes, assessments, hasReviewToday}.
+ * `sources` is {now, focusSession, schoolDays, allergenCodes, assessments, nextReviewDate}.
  */
 export function planReminders(enabledKinds, sources) {
   return Object.entries(PLANNERS)

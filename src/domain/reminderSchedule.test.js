@@ -72,8 +72,11 @@ test("the morning summary lists the dishes that match an allergy", () => {
   expect(summary.flaggedDishNames).toEqual(["Gratin"]);
 });
 
-test("a finished review has its next reminder tomorrow", () => {
-  const [reminder] = planReminders(["review"], createSources({ hasReviewToday: false }));
+test("review reminders start on the next day with due questions", () => {
+  const [reminder] = planReminders(
+    ["review"],
+    createSources({ nextReviewDate: createTime(0, 0, 18) }),
+  );
 
   expect(reminder.date).toEqual(createTime(20, 0, 18));
 });

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../device/AdapterContext";
@@ -22,21 +22,21 @@ export function ReminderScheduler() {
     mutationFn: (reminders) => notifications.replaceReminders(reminders),
     onError: (error) => crashReports.reportError(error),
   });
-  const reminders =
-    sources &&
-    planReminders(enabledKinds, sources).map((reminder) => describeReminder(reminder, t));
-  const remindersJson = JSON.stringify(reminders);
+  const scheduledJsonRef = useRef(null);
 
   useEffect(() => {
-    if (remindersJson && hasPermission) {
-      mutate(
-        JSON.parse(remindersJson).map((reminder) => ({
-          ...reminder,
-          date: new Date(reminder.date),
-        })),
-      );
+    if (!sources || !hasPermission) {
+      return;
     }
-  }, [remindersJson, hasPermission, mutate]);
+    const reminders = planReminders(enabledKinds, sources).map((reminder) =>
+      describeReminder(reminder, t),
+    );
+    const remindersJson = JSON.stringify(reminders);
+    if (remindersJson !== scheduledJsonRef.current) {
+      scheduledJsonRef.current = remindersJson;
+      mutate(reminders);
+    }
+  }, [enabledKinds, sources, hasPermission, mutate, t]);
 
   useEffect(() => addSignOutListener(() => mutateAsync([])), [mutateAsync]);
 
