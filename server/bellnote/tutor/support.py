@@ -35,6 +35,7 @@ SUPPORT_TEXTS = {
         "just as you told me."
     ),
 }
+SUPPORT_TITLES = {"ko": "튜터와 나눈 이야기", "en": "A talk with the tutor"}
 HELPLINE_TEXTS = {
     "ko": (
         "자살예방 상담전화 **109**와 청소년 상담전화 **1388**은 24시간 열려 있어요. "

@@ -16,10 +16,10 @@ from bellnote.ai.notes import (
     SourcePage,
 )
 from bellnote.standards.service import normalize_name
-from dev.fake_ai.ocr import OcrUnavailableError, recognize_text
+from dev.fake_ai.ocr import OcrUnavailableError, is_blank, recognize_text
 from dev.fake_ai.page_blocks import Block, parse_blocks
 from dev.fake_ai.section_content import find_exam_points, find_flow, read_sentences, render_body
-from dev.fake_ai.text import measure_overlap
+from dev.fake_ai.text import measure_overlap, translate
 
 MAX_TITLE_LENGTH = 100
 MIN_STANDARD_OVERLAP = 0.35
@@ -64,14 +64,11 @@ class FakeNoteWriter:
         return await asyncio.to_thread(write_sections, request)
 
 
-def translate(texts: tuple[str, str], language: str) -> str:
-    return texts[0] if language == "Korean" else texts[1]
-
-
 def read_page(page: SourcePage, language: str) -> list[Block] | SkippedPage:
-    if page.text:
-        blocks = parse_blocks(page.text)
-        return blocks or SkippedPage(page=page.number, reason="blank", detail=None)
+    if blocks := parse_blocks(page.text):
+        return blocks
+    if is_blank(page.image):
+        return SkippedPage(page=page.number, reason="blank", detail=None)
     try:
         blocks = parse_blocks(recognize_text(page.image))
     except OcrUnavailableError:
@@ -127,6 +124,8 @@ def find_title(blocks: list[Block]) -> str | None:
     headings = [block.text for block in blocks if block.kind == "heading"]
     if not headings:
         return None
+    if all(block.kind != "heading" for block in blocks[1:2]) and len(headings) <= 3:
+        return ", ".join(headings)[:MAX_TITLE_LENGTH]
     is_two_line_title = re.search(r"([과와의]| and| of)$", headings[0])
     return " ".join(headings[: 2 if is_two_line_title else 1])[:MAX_TITLE_LENGTH]
 
@@ -146,7 +145,7 @@ def write_sections(request: SectionsRequest) -> GeneratedSections:
     covered_pages |= {skipped.page for skipped in skipped_pages}
     detail = translate(NO_SENTENCES_DETAIL, request.student_language)
     skipped_pages += [
-        SkippedPage(page=page.number, reason="blank", detail=detail)
+        SkippedPage(page=page.number, reason="unreadable", detail=detail)
         for page in request.pages
         if page.number not in covered_pages
     ]

@@ -21,6 +21,12 @@ SENTENCE_END = re.compile(r"[.?!:][\"”’)]?$")
 PROSE_WORD = re.compile(
     r"[가-힣]+|\b[A-Za-z][a-z]{2,}\b|\b(?:a|an|as|be|by|I|if|in|is|it|of|to|we)\b"
 )
+# TeX's superscripts are extracted as lines of their own, and its negation slash as a 6.
+TYPESETTING_REPAIRS = [
+    (re.compile(r"\nth "), "th "),
+    (re.compile(r"(?<=[^\W\d])\n2\n(?=,)"), "²"),
+    (re.compile(r" 6= "), " ≠ "),
+]
 MAX_HEADING_WIDTH = 50
 FULL_LINE_RATIO = 0.7
 
@@ -33,6 +39,8 @@ class Block:
 
 
 def parse_blocks(page_text: str) -> list[Block]:
+    for pattern, replacement in TYPESETTING_REPAIRS:
+        page_text = pattern.sub(replacement, page_text)
     lines = remove_footnotes(remove_running_lines(page_text.splitlines()))
     full_width = FULL_LINE_RATIO * max((measure_width(line) for line in lines), default=0)
     blocks: list[Block] = []
@@ -45,7 +53,9 @@ def parse_blocks(page_text: str) -> list[Block]:
         line = lines[index]
         is_open = index > 0 and blocks[-1].kind not in {"chapter", "heading", "table"}
         is_wrapped = is_open and is_line_wrapped(lines[index - 1], full_width)
-        block = start_block(line, is_wrapped)
+        block = parse_marked_line(line)
+        if block is None and is_unmarked_heading(lines, index, is_wrapped):
+            block = Block("heading", line.strip())
         if block is None and is_open and (is_wrapped or not starts_sentence(line)):
             blocks[-1].text = join_lines(blocks[-1].text, read_prose(line), page_text)
         else:
@@ -95,7 +105,7 @@ def is_prose(line: str) -> bool:
     word_length = sum(len(word) for word in PROSE_WORD.findall(line))
     if "→" in line and "∞" not in line:
         return word_length > 0
-    return line.count("\t") < 2 and word_length >= 0.3 * len(line.replace(" ", ""))
+    return line.count("\t") < 2 and "×" not in line and word_length >= 0.3 * len(line.replace(" ", ""))
 
 
 def read_prose(line: str) -> str:
@@ -106,7 +116,8 @@ def read_prose(line: str) -> str:
 
 def is_line_wrapped(line: str, full_width: float) -> bool:
     is_korean_sentence_end = HANGUL.search(line) and SENTENCE_END.search(line.strip())
-    return measure_width(line) >= full_width and not is_korean_sentence_end
+    is_mid_sentence = re.search(r"[a-z]{2} [A-Za-z]{2,},?$", line) and line[0].islower()
+    return bool(is_mid_sentence) or (measure_width(line) >= full_width and not is_korean_sentence_end)
 
 
 def starts_sentence(line: str) -> bool:
@@ -117,13 +128,23 @@ def is_title(text: str) -> bool:
     text = text.strip()
     return (
         measure_width(text) <= MAX_HEADING_WIDTH
-        and not re.search(r"[.?!:;,-]$|[=→\t]|[다음함됨]$", text)
+        and not re.search(r"[.?!:;,-]$|[=→×\t]|\. |[다음함됨]$", text)
         and bool(re.search(r"[가-힣]{2}|[A-Za-z]{4}", text))
         and starts_sentence(text)
     )
 
 
-def start_block(line: str, is_wrapped: bool) -> Block | None:
+def is_unmarked_heading(lines: list[str], index: int, is_wrapped: bool) -> bool:
+    line = lines[index]
+    next_line = lines[index + 1] if index + 1 < len(lines) else ""
+    is_continued = next_line[:1].islower() or SUB_BULLET_MARKER.match(next_line)
+    is_denominator = index > 0 and "×" in lines[index - 1]
+    return (
+        is_title(line) and (line.istitle() or not is_wrapped) and not (is_continued or is_denominator)
+    )
+
+
+def parse_marked_line(line: str) -> Block | None:
     if CHAPTER.match(line) and measure_width(line) <= 2 * MAX_HEADING_WIDTH:
         return Block("chapter", " ".join(line.split()))
     if marker := BOX_MARKER.match(line):
@@ -136,8 +157,6 @@ def start_block(line: str, is_wrapped: bool) -> Block | None:
         return Block("bullet", read_prose(line[marker.end() :]))
     if (marker := SUB_BULLET_MARKER.match(line)) and is_prose(line):
         return Block("sub_bullet", read_prose(line[marker.end() :]))
-    if is_title(line) and (line.istitle() or not is_wrapped):
-        return Block("heading", line.strip())
     return None
 
 
@@ -146,6 +165,7 @@ def join_lines(text: str, line: str, page_text: str) -> str:
         is_compound = re.search(rf"\b{hyphenated[1]}-\w", page_text)
         return (text if is_compound else text[:-1]) + line
     # HWP breaks lines inside words, and keeps the space where a line ends between two words.
-    if " \n" in page_text and HANGUL.match(text[-1:]) and HANGUL.match(line):
+    is_hwp_text = " \n" in page_text or "\u00ad" in page_text
+    if is_hwp_text and HANGUL.match(text[-1:]) and HANGUL.match(line):
         return text + line
     return f"{text.rstrip()} {line}"

@@ -3,21 +3,27 @@
 import re
 
 from dev.fake_ai.ocr import UNREAD_LINE
-from dev.fake_ai.page_blocks import Block
+from dev.fake_ai.page_blocks import PROSE_WORD, Block
 from dev.fake_ai.text import is_korean, split_sentences
 
 UNREAD_RUN = re.compile(rf"(?:\s*{UNREAD_LINE}[^{UNREAD_LINE}]*{UNREAD_LINE})+")
-# A lone run of these characters is a whole formula; anything else lost its layout in extraction.
-PLAIN_FORMULA = re.compile(r"[A-Za-z0-9()|∩∪+ ]+\) ?= ?[A-Za-z0-9()|∩∪+ ]+")
-TEX_COMMANDS = {"∩": r"\cap", "∪": r"\cup"}
+# An equation with at most one fraction bar; anything else lost its layout in extraction.
+EXPRESSION = r"(?:\b[A-Za-z]\b|[\d()|∩∪+−!, ])+"
+PLAIN_FORMULA = re.compile(
+    rf"({EXPRESSION})=({EXPRESSION})(?:{UNREAD_LINE} {UNREAD_LINE}(?=.*\()({EXPRESSION}))?"
+)
+# TeX's "≤" is extracted as a 6.
+MISREAD_INEQUALITY = re.compile(r"\b[A-Za-z0] 6 [A-Za-z]\b")
+TEX_COMMANDS = {"∩": r"\cap", "∪": r"\cup", "−": "-"}
 LABEL = re.compile(r"^(?:\((?P<bracketed>[가-힣 ]{2,20})\) |(?P<term>[^.:=]{2,60}?)\s?(?: –|:) )")
 DEFINED_TERM = re.compile(r"^([가-힣A-Za-z0-9]+?(?: [가-힣]+?)?)(?=(?:이란|란|은|는) .*다\.$)")
 KEY_STATEMENT = re.compile(
-    r"known as|is called|is an? |defined|means|if and only|because|must"
+    r"known as|is called|\bis an? |defined|means|if and only|because|must"
     r"|이란 |라고 한다|이다\.|때문|가장|중요|반드시|필수"
 )
 INSTRUCTION = re.compile(r"^(?!For|One|Then|But|And)[A-Z][a-z]+(,| (a|in|on|off|out|the|to|with) )")
 ARROW = re.compile(r"\s*(?:→|->|⇒)\s*")
+MIN_WORD_COUNT = 2
 MIN_FLOW_LENGTH = 3
 MAX_EXAM_POINT_COUNT = 2
 MAX_EXAM_POINT_LENGTH = 170
@@ -40,7 +46,9 @@ def read_sentences(block: Block) -> list[str]:
         if index < len(runs) - 1 and run_sentences and run_sentences[-1][-1] not in ".?!:":
             run_sentences.pop()
         sentences += run_sentences
-    return sentences
+    if block.kind == "paragraph" and len(PROSE_WORD.findall(" ".join(sentences))) < MIN_WORD_COUNT:
+        return []
+    return [sentence for sentence in sentences if not MISREAD_INEQUALITY.search(sentence)]
 
 
 def render_block(block: Block) -> str:
@@ -58,9 +66,12 @@ def render_block(block: Block) -> str:
 
 
 def render_formula(formula: str, in_korean: bool) -> str:
-    if not PLAIN_FORMULA.fullmatch(formula):
+    match = PLAIN_FORMULA.fullmatch(formula)
+    if match is None:
         return "*(수식은 원본 쪽에 있어요)*" if in_korean else "*(formula on the original page)*"
-    return "$" + "".join(TEX_COMMANDS.get(character, character) for character in formula) + "$"
+    left, right, denominator = match.groups()
+    tex = rf"{left}= \frac{{{right.strip()}}}{{{denominator}}}" if denominator else formula
+    return "$" + "".join(TEX_COMMANDS.get(character, character) for character in tex) + "$"
 
 
 def render_body(blocks: list[Block]) -> str:
@@ -83,7 +94,7 @@ def find_flow(blocks: list[Block]) -> list[str]:
     candidates = [ARROW.split(sentence.split(": ")[-1].rstrip(".")) for sentence in sentences]
     candidates.append([" ".join(read_sentences(block)) for block in blocks if block.kind == "step"])
     instructions = [
-        re.split(r";|, and (?=\w+ \w+ \w+ \w)", sentence)[0].rstrip(".")
+        sentence.split(";")[0].rstrip(".")
         for sentence in sentences
         if INSTRUCTION.match(sentence)
     ]
@@ -97,7 +108,7 @@ def find_exam_points(blocks: list[Block]) -> list[str]:
         sentence.split(" – ")[-1]
         for block in blocks
         for sentence in read_sentences(block)
-        if not sentence.endswith(":")
+        if not sentence.endswith(":") and not sentence.startswith("Let ")
     ]
     concise = [
         text for text in sentences if MIN_SENTENCE_LENGTH <= len(text) <= MAX_EXAM_POINT_LENGTH

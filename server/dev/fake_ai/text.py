@@ -4,11 +4,16 @@ import re
 
 HANGUL = re.compile(r"[가-힣]")
 LETTER = re.compile(r"[^\W\d_]")
-SENTENCE_BOUNDARY = re.compile(r"(?<=[^\d\s][.?!])\s+(?=[^a-z])")
+SENTENCE_BOUNDARY = re.compile(r"(?<=[^\d\s.][.?!])\s+(?=[^a-z])")
 
 
 def is_korean(text: str) -> bool:
     return len(HANGUL.findall(text)) > 0.2 * len(LETTER.findall(text))
+
+
+def translate(texts: tuple[str, str], language: str) -> str:
+    """Pick from a (Korean, English) pair."""
+    return texts[0] if language == "Korean" else texts[1]
 
 
 def split_sentences(text: str) -> list[str]:
