@@ -1,0 +1,66 @@
+"""The rule-based note writer of the dev entry."""
+
+import shutil
+
+import pytest
+from PIL import Image, ImageDraw, ImageFont
+
+from bellnote.ai.notes import GeneratedSections, Outline, SectionsRequest, SourcePage
+from bellnote.ai.schemas import JpegImage
+from dev.fake_ai.notes import write_sections
+from tests.uploads.factories import build_outline, create_photo, encode_image
+
+
+def write_page(text: str = "", image: bytes | None = None) -> GeneratedSections:
+    page = SourcePage(1, JpegImage(image or create_photo()), text)
+    outline = Outline.model_validate(build_outline())
+    return write_sections(SectionsRequest([page], outline, "English", [], []))
+
+
+def create_text_photo(text: str) -> bytes:
+    photo = Image.new("L", (1100, 300), "white")
+    ImageDraw.Draw(photo).multiline_text((40, 60), text, font=ImageFont.load_default(40), spacing=30)
+    return encode_image(photo)
+
+
+def test_hwp_lines_are_joined_inside_and_between_words() -> None:
+    output = write_page("❏ 증산 작용\n❍ 잎의 기공에서 물이 수증\n기 상태로 공기 중으로 \n빠져나가는 현상")
+
+    [section] = output.sections
+    assert section.heading == "증산 작용"
+    assert section.body == "- 잎의 기공에서 물이 수증기 상태로 공기 중으로 빠져나가는 현상"
+
+
+def test_tab_separated_lines_become_a_table() -> None:
+    [section] = write_page("❏ 기관\n기관\t기능\n뿌리\t흡수\n줄기\t운반").sections
+
+    assert section.tables[0].rows == [["뿌리", "흡수"], ["줄기", "운반"]]
+
+
+def test_arrows_become_a_flow() -> None:
+    [section] = write_page("❏ 물의 이동\n❍ 경로: 뿌리털 → 물관 → 기공").sections
+
+    assert section.flow == ["뿌리털", "물관", "기공"]
+
+
+def test_definition_becomes_the_exam_point() -> None:
+    [section] = write_page("Leaves\nLeaves vary a lot. A leaf pore is called a stoma.").sections
+
+    assert section.exam_points == ["A leaf pore is called a stoma."]
+
+
+@pytest.mark.skipif(shutil.which("tesseract") is None, reason="needs Tesseract")
+def test_photo_is_read_through_tesseract() -> None:
+    photo = create_text_photo("Water Cycle\nRain falls when the clouds become heavy.")
+
+    [section] = write_page(image=photo).sections
+
+    assert section.body == "Rain falls when the clouds become heavy."
+
+
+def test_photo_is_reported_as_unreadable_without_tesseract(monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setenv("PATH", "")
+
+    [skipped_page] = write_page(image=create_text_photo("Rivers reach the sea.")).skipped_pages
+
+    assert "Tesseract" in str(skipped_page.detail)
