@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from bellnote.ai.notes import NoteWriter, ProviderNoteWriter
 from bellnote.ai.provider import AiProvider
 from bellnote.ai.questions import ProviderQuestionWriter, QuestionWriter
+from bellnote.ai.tutor import ProviderTutor, Tutor
 from bellnote.config import Settings
 
 
@@ -12,6 +13,7 @@ from bellnote.config import Settings
 class AiClient:
     notes: NoteWriter
     questions: QuestionWriter
+    tutor: Tutor
 
 
 def create_ai_client(settings: Settings) -> AiClient:
@@ -24,10 +26,14 @@ def create_ai_client(settings: Settings) -> AiClient:
             protocol=settings.ai_provider,
             model_name=settings.ai_model,
             api_key=settings.ai_api_key.get_secret_value(),
-            base_url=str(settings.ai_base_url) if settings.ai_base_url else None,
+            base_url=settings.ai_base_url,
         )
     )
 
 
 def create_provider_client(provider: AiProvider) -> AiClient:
-    return AiClient(notes=ProviderNoteWriter(provider), questions=ProviderQuestionWriter(provider))
+    return AiClient(
+        notes=ProviderNoteWriter(provider),
+        questions=ProviderQuestionWriter(provider),
+        tutor=ProviderTutor(provider),
+    )

@@ -27,7 +27,7 @@ KOREAN_SUFFIX = re.compile(
     r"(?:들)?(?:[은는이가을를의와과도만로에야요죠다]|으로|에서|에게|부터|까지|보다|처럼)*"
     r"(?:(?:이?라|입니|이?에요|예요|이?었|였|인|일|임|이?고|이?며|이?지|이?네|이?니|이?므)[가-힣]*)?"
 )
-ANSWER_ANNOUNCEMENTS = [("answer", "is"), ("answer",), ("정답",), ("답",)]
+ANSWER_ANNOUNCEMENTS = [("answer", "is"), ("answer", "is", "the"), ("answer",), ("정답",), ("답",)]
 
 
 def tokenize(text: str) -> Tokens:

@@ -57,7 +57,9 @@ async def load_conversation(
         note_excerpts=select_excerpts(await load_excerpts(session, thread), query),
         quote=thread.quote,
         missed_question=missed_question,
-        problems=[KnownProblem(item.statement, item.answers[0], item.hint_count) for item in problems],
+        problems=[
+            KnownProblem(item.statement, item.answers[0], item.hint_count) for item in problems
+        ],
         history=[HistoryMessage(item.role, item.text) for item in history],
         earlier_photo=await load_photo(media_store, earlier_image_key),
         text=message.text,

@@ -129,6 +129,8 @@ def poses_other_problem(
     """Catch a new problem that the model took for a known one, which would inherit its hints."""
     if has_same_answer(problem, analysis):
         return False
-    new_numbers = set(re.findall(r"\d+", request.text)) - set(re.findall(r"\d+", problem.given_text))
+    new_numbers = set(re.findall(r"\d+", request.text)) - set(
+        re.findall(r"\d+", problem.given_text)
+    )
     is_restated = tokenize(analysis.statement) != tokenize(problem.statement)
     return bool(request.photo or new_numbers or is_restated)

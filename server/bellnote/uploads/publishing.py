@@ -10,6 +10,7 @@ from bellnote.ai.notes import GeneratedSection, GeneratedSections, Outline
 from bellnote.database import acquire_transaction_lock
 from bellnote.jobs.service import JobContext, end_job
 from bellnote.notes.creation import SectionContent, create_note
+from bellnote.quizzes.service import create_first_set
 from bellnote.standards.service import get_or_create_topic
 from bellnote.uploads.library import find_existing_name, list_units_by_subject
 from bellnote.uploads.merging import merge_batches
@@ -34,7 +35,7 @@ async def publish_notes(context: JobContext[Upload], outline: Outline) -> None:
         subject = find_existing_name(outline.subject, units_by_subject)
         now = context.adapters.clock.now()
         for index, unit in enumerate(units):
-            await create_note(
+            note = await create_note(
                 session,
                 user_id=upload.user_id,
                 upload_id=upload.id,
@@ -48,6 +49,7 @@ async def publish_notes(context: JobContext[Upload], outline: Outline) -> None:
                 # Distinct times keep the notes of one upload in page order.
                 created_at=now + timedelta(microseconds=index),
             )
+            create_first_set(session, context.adapters, note)
 
         await session.execute(delete(UploadBatch).where(UploadBatch.upload_id == upload.id))
         await session.execute(delete(UploadPage).where(UploadPage.upload_id == upload.id))

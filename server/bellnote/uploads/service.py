@@ -13,6 +13,7 @@ from bellnote.database import acquire_transaction_lock
 from bellnote.errors import NotFoundError
 from bellnote.jobs.service import schedule_job
 from bellnote.notes.models import Note
+from bellnote.quizzes.service import is_first_set_pending
 from bellnote.rate_limits import RateLimit, consume_rate_limit
 from bellnote.transaction_hooks import call_after_rollback
 from bellnote.uploads import storage
@@ -195,7 +196,7 @@ async def build_response(
         written_page_count=upload.written_page_count,
         skipped_pages=upload.skipped_pages,
         error=upload.error,
-        is_preparing_questions=False,
+        is_preparing_questions=bool(notes) and await is_first_set_pending(session, note_ids),
         note_ids=note_ids,
         notes=[UploadNoteResponse.model_validate(note) for note in notes],
         created_at=upload.created_at,

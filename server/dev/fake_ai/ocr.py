@@ -15,9 +15,14 @@ from bellnote.ai.schemas import JpegImage
 from dev.fake_ai.page_cleanup import remove_shading, straighten_lines
 from dev.fake_ai.text import is_korean
 
+# A row of Tesseract's TSV output.
+Word = dict[str, str]
+
 # Stands for a line that was not recognised, so that no sentence is joined across it.
 UNREAD_LINE = "\ufffd"
 MIN_LINE_CONFIDENCE = 65
+CONFIDENT_WORD_SCORE = 85
+MIN_CONFIDENT_SHARE = 0.9
 SHORT_WORDS = {"a", "I", ";", ",", "."}
 MAX_BLANK_DEVIATION = 2
 TIMEOUT_SECONDS = 120
@@ -36,19 +41,41 @@ def is_blank(image: JpegImage) -> bool:
 @lru_cache(maxsize=32)
 def recognize_text(image: JpegImage) -> str:
     with process_slots, Image.open(BytesIO(image.data)) as photo:
-        page = straighten_lines(remove_shading(photo.convert("L")))
+        page = remove_shading(photo.convert("L"))
         # Korean needs segmentation mode 4: the automatic mode 3 misreads most of it.
-        text = run_tesseract(page, "kor+eng", segmentation_mode=4)
+        words = run_tesseract(page, "kor+eng", segmentation_mode=4)
         # With Korean loaded, Tesseract reads smudged English words as Hangul.
-        return text if is_korean(text) else run_tesseract(page, "eng", segmentation_mode=3)
+        options = ("kor+eng", 4) if is_korean(join_lines(words)) else ("eng", 3)
+        if options[0] == "eng":
+            words = run_tesseract(page, *options)
+        # Straightening rescues a curved page but can distort a flat one, so the better reading wins.
+        if count_confident_letters(words) < MIN_CONFIDENT_SHARE * sum(
+            len(w["text"]) for w in words
+        ):
+            straightened_words = run_tesseract(straighten_lines(page), *options)
+            words = max(words, straightened_words, key=count_confident_letters)
+    return join_lines(words)
 
 
-def run_tesseract(page: Image.Image, languages: str, segmentation_mode: int) -> str:
+def count_confident_letters(words: list[Word]) -> int:
+    return sum(len(word["text"]) for word in words if float(word["conf"]) >= CONFIDENT_WORD_SCORE)
+
+
+def run_tesseract(page: Image.Image, languages: str, segmentation_mode: int) -> list[Word]:
     source = BytesIO()
     page.save(source, "PPM")
     try:
         result = subprocess.run(
-            ["tesseract", "stdin", "stdout", "-l", languages, "--psm", str(segmentation_mode), "tsv"],
+            [
+                "tesseract",
+                "stdin",
+                "stdout",
+                "-l",
+                languages,
+                "--psm",
+                str(segmentation_mode),
+                "tsv",
+            ],
             input=source.getvalue(),
             capture_output=True,
             check=True,
@@ -60,19 +87,22 @@ def run_tesseract(page: Image.Image, languages: str, segmentation_mode: int) -> 
     rows = csv.DictReader(
         result.stdout.decode().splitlines(), delimiter="\t", quoting=csv.QUOTE_NONE
     )
-    words = [row for row in rows if row["text"].strip() and not is_speck(row)]
+    return [row for row in rows if row["text"].strip() and not is_speck(row)]
+
+
+def join_lines(words: list[Word]) -> str:
     lines = groupby(words, key=lambda word: (word["block_num"], word["par_num"], word["line_num"]))
     return "\n".join(join_words(list(line_words)) for _, line_words in lines)
 
 
-def is_speck(word: dict[str, str]) -> bool:
+def is_speck(word: Word) -> bool:
     """Page edges and drawings are recognised as stray short words."""
     text = word["text"]
     is_doubtful = len(text) <= 2 and float(word["conf"]) < MIN_LINE_CONFIDENCE
     return text in {"|", "i"} or (is_doubtful and not is_korean(text) and text not in SHORT_WORDS)
 
 
-def join_words(words: list[dict[str, str]]) -> str:
+def join_words(words: list[Word]) -> str:
     """Rebuild a line from word boxes: Tesseract reports many Hangul syllables as words."""
     if mean(float(word["conf"]) for word in words) < MIN_LINE_CONFIDENCE:
         return UNREAD_LINE

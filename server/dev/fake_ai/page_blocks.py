@@ -105,7 +105,9 @@ def is_prose(line: str) -> bool:
     word_length = sum(len(word) for word in PROSE_WORD.findall(line))
     if "→" in line and "∞" not in line:
         return word_length > 0
-    return line.count("\t") < 2 and "×" not in line and word_length >= 0.3 * len(line.replace(" ", ""))
+    return (
+        line.count("\t") < 2 and "×" not in line and word_length >= 0.3 * len(line.replace(" ", ""))
+    )
 
 
 def read_prose(line: str) -> str:
@@ -117,7 +119,9 @@ def read_prose(line: str) -> str:
 def is_line_wrapped(line: str, full_width: float) -> bool:
     is_korean_sentence_end = HANGUL.search(line) and SENTENCE_END.search(line.strip())
     is_mid_sentence = re.search(r"[a-z]{2} [A-Za-z]{2,},?$", line) and line[0].islower()
-    return bool(is_mid_sentence) or (measure_width(line) >= full_width and not is_korean_sentence_end)
+    return bool(is_mid_sentence) or (
+        measure_width(line) >= full_width and not is_korean_sentence_end
+    )
 
 
 def starts_sentence(line: str) -> bool:
@@ -140,7 +144,9 @@ def is_unmarked_heading(lines: list[str], index: int, is_wrapped: bool) -> bool:
     is_continued = next_line[:1].islower() or SUB_BULLET_MARKER.match(next_line)
     is_denominator = index > 0 and "×" in lines[index - 1]
     return (
-        is_title(line) and (line.istitle() or not is_wrapped) and not (is_continued or is_denominator)
+        is_title(line)
+        and (line.istitle() or not is_wrapped)
+        and not (is_continued or is_denominator)
     )
 
 

@@ -94,9 +94,7 @@ def find_flow(blocks: list[Block]) -> list[str]:
     candidates = [ARROW.split(sentence.split(": ")[-1].rstrip(".")) for sentence in sentences]
     candidates.append([" ".join(read_sentences(block)) for block in blocks if block.kind == "step"])
     instructions = [
-        sentence.split(";")[0].rstrip(".")
-        for sentence in sentences
-        if INSTRUCTION.match(sentence)
+        sentence.split(";")[0].rstrip(".") for sentence in sentences if INSTRUCTION.match(sentence)
     ]
     if len(instructions) >= len(sentences) / 2:
         candidates.append(instructions)

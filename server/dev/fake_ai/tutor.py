@@ -16,7 +16,9 @@ logger = logging.getLogger(__name__)
 TERM = r"(?:\d{1,9}(?:\.\d{1,9})?x?|x)"
 SIDE = rf"-?{TERM}(?:\s*[+-]\s*{TERM})*"
 EQUATION = re.compile(rf"(?<![\d.^*/(a-z])({SIDE})\s*=\s*({SIDE})(?![\d^*/(a-z²])")
-PROBLEM_REQUEST = re.compile(r"풀어|구하|구해|문제|정답|답[은이을]|_{2,}|solve|find|which|answer", re.I)
+PROBLEM_REQUEST = re.compile(
+    r"풀어|구하|구해|문제|정답|답[은이을]|_{2,}|solve|find|which|answer", re.I
+)
 FOLLOW_UP = re.compile(r"힌트|모르|답|어려|다음|hint|know|answer|stuck|tell me|next|^\W*\d", re.I)
 ANSWER_REQUEST = re.compile(r"답|알려|answer|tell me|solution", re.I)
 KEY_TERM = re.compile(r"\*\*(.+?)\*\*")

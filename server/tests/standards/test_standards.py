@@ -15,7 +15,12 @@ from bellnote.standards.service import copy_topics, get_or_create_topic, get_sta
 from bellnote.users.models import User
 
 ENTRY = CatalogueEntry("[9수01-01]", "소수를 찾을 수 있다.", "수학", "중1~3", None, "2022")
-ROW = {"code": ENTRY.code, "course": None, "statement": ENTRY.statement, "notice": "고시 제2022-33호"}
+ROW = {
+    "code": ENTRY.code,
+    "course": None,
+    "statement": ENTRY.statement,
+    "notice": "고시 제2022-33호",
+}
 
 
 def write_file(directory: Path, name: str, text: str, encoding: str = "utf-8") -> Path:
@@ -44,7 +49,9 @@ def test_cp949_csv_with_korean_headers_is_read(tmp_path: Path) -> None:
         (json.dumps(ROW | {"statement": "다른 문장"}), "line 2: .*repeats with other values"),
     ],
 )
-def test_bad_row_is_reported_by_line(tmp_path: Path, second_line: str, expected_message: str) -> None:
+def test_bad_row_is_reported_by_line(
+    tmp_path: Path, second_line: str, expected_message: str
+) -> None:
     path = write_file(tmp_path, "a.jsonl", f"{json.dumps(ROW)}\n{second_line}")
 
     with pytest.raises(CatalogueError, match=expected_message):

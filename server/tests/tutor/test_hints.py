@@ -170,7 +170,10 @@ async def test_failed_message_is_resent_without_duplication(
     await send_message(student_client, thread, EQUATION, id=message_id)
 
     assert failure["code"] == "tutor_unavailable"
-    assert [item["text"] for item in await list_messages(student_client, thread)] == [EQUATION, HINT]
+    assert [item["text"] for item in await list_messages(student_client, thread)] == [
+        EQUATION,
+        HINT,
+    ]
 
 
 async def test_refusal_is_reported(

@@ -19,12 +19,16 @@ def write_page(text: str = "", image: bytes | None = None) -> GeneratedSections:
 
 def create_text_photo(text: str) -> bytes:
     photo = Image.new("L", (1100, 300), "white")
-    ImageDraw.Draw(photo).multiline_text((40, 60), text, font=ImageFont.load_default(40), spacing=30)
+    ImageDraw.Draw(photo).multiline_text(
+        (40, 60), text, font=ImageFont.load_default(40), spacing=30
+    )
     return encode_image(photo)
 
 
 def test_hwp_lines_are_joined_inside_and_between_words() -> None:
-    output = write_page("❏ 증산 작용\n❍ 잎의 기공에서 물이 수증\n기 상태로 공기 중으로 \n빠져나가는 현상")
+    output = write_page(
+        "❏ 증산 작용\n❍ 잎의 기공에서 물이 수증\n기 상태로 공기 중으로 \n빠져나가는 현상"
+    )
 
     [section] = output.sections
     assert section.heading == "증산 작용"
