@@ -3,6 +3,7 @@
 import asyncio
 import re
 from dataclasses import dataclass, field
+from itertools import pairwise
 
 from bellnote.ai.notes import (
     GeneratedSection,
@@ -22,6 +23,7 @@ from dev.fake_ai.section_content import find_exam_points, find_flow, read_senten
 from dev.fake_ai.text import measure_overlap, translate
 
 MAX_TITLE_LENGTH = 100
+MAX_JOINED_HEADING_COUNT = 3
 MIN_STANDARD_OVERLAP = 0.35
 MIN_RECOGNIZED_WORD_COUNT = 5
 OUTLINE_PAGE_COUNT_WITH_OCR = 2
@@ -121,10 +123,11 @@ def guess_subject(blocks: list[Block], language: str) -> str:
 
 
 def find_title(blocks: list[Block]) -> str | None:
-    headings = [block.text for block in blocks if block.kind == "heading"]
+    headings = [b.text for b in blocks if b.kind == "heading" and not b.text.isupper()]
     if not headings:
         return None
-    if all(block.kind != "heading" for block in blocks[1:2]) and len(headings) <= 3:
+    has_title_line = any(a.text in headings and not b.is_content for a, b in pairwise(blocks))
+    if not has_title_line and len(headings) <= MAX_JOINED_HEADING_COUNT:
         return ", ".join(headings)[:MAX_TITLE_LENGTH]
     is_two_line_title = re.search(r"([과와의]| and| of)$", headings[0])
     return " ".join(headings[: 2 if is_two_line_title else 1])[:MAX_TITLE_LENGTH]

@@ -48,7 +48,7 @@ def recognize_text(image: JpegImage) -> str:
         options = ("kor+eng", 4) if is_korean(join_lines(words)) else ("eng", 3)
         if options[0] == "eng":
             words = run_tesseract(page, *options)
-        # Straightening rescues a curved page but can distort a flat one, so the better reading wins.
+        # Straightening helps a curved page but can distort a flat one; the better reading wins.
         if count_confident_letters(words) < MIN_CONFIDENT_SHARE * sum(
             len(w["text"]) for w in words
         ):

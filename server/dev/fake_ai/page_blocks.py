@@ -37,6 +37,10 @@ class Block:
     text: str = ""
     rows: list[list[str]] = field(default_factory=list)
 
+    @property
+    def is_content(self) -> bool:
+        return self.kind not in {"chapter", "heading"}
+
 
 def parse_blocks(page_text: str) -> list[Block]:
     for pattern, replacement in TYPESETTING_REPAIRS:

@@ -1062,6 +1062,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_attempts_job_due_at"), "attempts", ["job_due_at"], unique=False)
     op.create_index(op.f("ix_attempts_question_id"), "attempts", ["question_id"], unique=False)
     op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=True),
+        sa.Column("question_id", sa.Uuid(), nullable=True),
+        sa.Column("quote", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("last_message_text", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_chat_threads_note_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["questions.id"],
+            name=op.f("fk_chat_threads_question_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
+    )
+    op.create_index(op.f("ix_chat_threads_note_id"), "chat_threads", ["note_id"], unique=False)
+    op.create_index(
+        op.f("ix_chat_threads_question_id"), "chat_threads", ["question_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_threads_user_id_updated_at_id"),
+        "chat_threads",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "quiz_questions",
         sa.Column("quiz_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=False),
@@ -1163,9 +1198,93 @@ def upgrade() -> None:
         ["user_id", "status", "note_id"],
         unique=False,
     )
+    op.create_table(
+        "chat_problems",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("statement", sa.Text(), nullable=False),
+        sa.Column("given_text", sa.Text(), nullable=False),
+        sa.Column("answers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hint_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_chat_problems_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_problems")),
+    )
+    op.create_index(
+        op.f("ix_chat_problems_thread_id"), "chat_problems", ["thread_id"], unique=False
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "tutor", name="messagerole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("image_key", sa.Text(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("problem_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hint",
+                "answer",
+                "explanation",
+                "support",
+                name="replykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("hint_number", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["problem_id"],
+            ["chat_problems.id"],
+            name=op.f("fk_chat_messages_problem_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["chat_messages.id"],
+            name=op.f("fk_chat_messages_reply_to_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_chat_messages_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint("reply_to_id", name=op.f("uq_chat_messages_reply_to_id")),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_problem_id"), "chat_messages", ["problem_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_messages_thread_id_sequence_number"),
+        "chat_messages",
+        ["thread_id", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_chat_messages_thread_id_sequence_number"), table_name="chat_messages")
+    op.drop_index(op.f("ix_chat_messages_problem_id"), table_name="chat_messages")
+    op.drop_table("chat_messages")
+    op.drop_index(op.f("ix_chat_problems_thread_id"), table_name="chat_problems")
+    op.drop_table("chat_problems")
     op.drop_index(op.f("ix_wrong_items_user_id_status_note_id"), table_name="wrong_items")
     op.drop_index(
         op.f("ix_wrong_items_user_id_last_missed_at_question_id"), table_name="wrong_items"
@@ -1178,6 +1297,10 @@ def downgrade() -> None:
     op.drop_table("review_cards")
     op.drop_index(op.f("ix_quiz_questions_question_id"), table_name="quiz_questions")
     op.drop_table("quiz_questions")
+    op.drop_index(op.f("ix_chat_threads_user_id_updated_at_id"), table_name="chat_threads")
+    op.drop_index(op.f("ix_chat_threads_question_id"), table_name="chat_threads")
+    op.drop_index(op.f("ix_chat_threads_note_id"), table_name="chat_threads")
+    op.drop_table("chat_threads")
     op.drop_index(op.f("ix_attempts_question_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_job_due_at"), table_name="attempts")
     op.drop_table("attempts")

@@ -26,7 +26,7 @@ async def test_acceptance_05_three_page_pdf_becomes_a_note_under_its_unit(
     note = (await student_client.get(f"/notes/{upload['noteIds'][0]}")).json()
     assert (upload["status"], upload["pages"]) == ("done", 3)
     assert note["subject"] == "Biology"
-    assert note["unit"].startswith("Plant Nutrition")
+    assert note["unit"] == "Plant Nutrition, Light Reactions, Carbon Fixation"
     assert [section["sourcePages"] for section in note["sections"]] == [[1], [2], [3]]
     assert all(section["examPoints"] for section in note["sections"])
 
