@@ -1,0 +1,1 @@
+export { AddAccountsScreen as default } from "../../../src/components/accounts/AddAccountsScreen";
