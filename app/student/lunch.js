@@ -2,21 +2,23 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "../../src/components/EmptyState";
+import { IconButton } from "../../src/components/IconButton";
 import { MealWeek } from "../../src/components/meals/MealWeek";
+import { openAllergySettings } from "../../src/components/meals/MyAllergies";
+import { WeekPager } from "../../src/components/meals/WeekPager";
 import { QueryState } from "../../src/components/QueryState";
 import { Screen } from "../../src/components/Screen";
 import { UpdatedLabel } from "../../src/components/timetable/UpdatedLabel";
-import { CurrentWeekButton, WeekButtons } from "../../src/components/timetable/WeekButtons";
+import { CurrentWeekButton } from "../../src/components/timetable/WeekButtons";
 import { combineQueries } from "../../src/hooks/combineQueries";
 import { useAllergenCodes } from "../../src/hooks/meals/useAllergies";
 import { useSchoolWeek } from "../../src/hooks/timetable/useSchoolDays";
 import { useSelectedWeek } from "../../src/hooks/timetable/useSelectedWeek";
-import { formatDateRange } from "../../src/i18n/format";
 import { useCurrentUser } from "../../src/store/session.store";
 
 export default function LunchScreen() {
   const { t } = useTranslation("meals");
-  const hasSchool = Boolean(useCurrentUser()?.schoolId);
+  const { schoolId, schoolName } = useCurrentUser();
   const week = useSelectedWeek();
   const weekQuery = useSchoolWeek(week.weekStart);
   const allergiesQuery = useAllergenCodes();
@@ -26,7 +28,7 @@ export default function LunchScreen() {
     allergiesQuery.data && weekQuery.data,
   );
 
-  if (!hasSchool) {
+  if (!schoolId) {
     return (
       <Screen title={t("title")}>
         <EmptyState
@@ -43,11 +45,18 @@ export default function LunchScreen() {
   return (
     <Screen
       title={t("title")}
-      subtitle={formatDateRange(week.weekStart, week.weekEnd)}
-      actions={<WeekButtons week={week} />}
+      subtitle={schoolName}
+      actions={
+        <IconButton
+          icon="options-outline"
+          label={t("allergies.edit")}
+          onPress={openAllergySettings}
+        />
+      }
       floatingButton={!week.isCurrentWeek && <CurrentWeekButton week={week} tone="success" />}
       onRefresh={menuQuery.refetch}
     >
+      <WeekPager week={week} />
       <UpdatedLabel query={menuQuery} />
       <QueryState query={menuQuery}>
         {({ schoolDays }) => (

@@ -1,4 +1,5 @@
 import { getPeriodState } from "./periodState";
+import { isActivity } from "./subjectStyle";
 import { parseTime } from "./timeOfDay";
 import { listLessonSlots, listScheduledSlots } from "./timetableMerge";
 
@@ -49,10 +50,11 @@ export function getDayProgress(schoolDay, minuteOfDay) {
   return { kind, start, end, currentSlot, nextSlot };
 }
 
-/** Returns the lessons that have ended, latest first, one for each subject. */
+/** Returns the lessons that have ended, latest first, one for each subject that can have notes. */
 export function listFinishedLessons(schoolDay, minuteOfDay) {
   const finishedSlots = listLessonSlots(schoolDay)
     .filter((slot) => hasBells(slot) && parseTime(slot.end) <= minuteOfDay)
+    .filter((slot) => !isActivity(slot.subject))
     .reverse();
   return finishedSlots.filter(
     (slot, index) => finishedSlots.findIndex(({ subject }) => subject === slot.subject) === index,

@@ -71,6 +71,12 @@ test("finished lessons are latest first, without repeats or cancelled periods", 
   expect(lessons.map((slot) => slot.period)).toEqual([4, 2]);
 });
 
+test("homeroom and club periods are not finished lessons", () => {
+  const schoolDay = createSchoolDay({ lessons: createLessons(["자율", "동아리"]) });
+
+  expect(listFinishedLessons(schoolDay, parseTime("12:30"))).toEqual([]);
+});
+
 test("the next school day skips holidays and weekends", () => {
   const holidayStatus = createDayStatus({ kind: "holiday" });
   const schoolDays = [

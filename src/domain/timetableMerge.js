@@ -3,7 +3,7 @@ import { isWeekend } from "date-fns/isWeekend";
 import { parseISO } from "date-fns/parseISO";
 
 import { SCHOOL_WEEKDAYS } from "./schoolCalendar";
-import { findOverride } from "./timetablePlan";
+import { findOverride, isEditablePeriod } from "./timetablePlan";
 
 /**
  * @typedef {import("../services/schema").components["schemas"]["Day"]} Day
@@ -175,7 +175,9 @@ export function buildTypicalWeek(days, plan) {
     const ordinaryDay = candidates.find(
       (day) => day.isPublished && !["holiday", "exam"].includes(day.status.kind),
     );
-    const lessons = ordinaryDay?.lessons.map((lesson) => ({ ...lesson, isMakeUp: false })) ?? [];
+    const lessons = (ordinaryDay?.lessons ?? [])
+      .filter((lesson) => isEditablePeriod(lesson.period))
+      .map((lesson) => ({ ...lesson, isMakeUp: false }));
     const day = {
       ...candidates[0],
       status,

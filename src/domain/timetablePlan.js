@@ -1,3 +1,5 @@
+import { MAX_PERIOD_COUNT } from "./bellSchedule";
+
 /**
  * The student's own layer over the class timetable. Each edit here mirrors one API write, so that
  * a queued write shows before the server has it.
@@ -7,6 +9,11 @@
  */
 
 const EMPTY_OVERRIDE_FIELDS = { electiveId: null, subject: null, room: null, memo: null };
+
+/** School files can have a period 0 or one above the maximum, which the plan cannot refer to. */
+export function isEditablePeriod(period) {
+  return period >= 1 && period <= MAX_PERIOD_COUNT;
+}
 
 export function isSameCell(first, second) {
   return first.weekday === second.weekday && first.period === second.period;

@@ -1,16 +1,31 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
+import { useSubjectHue } from "../../hooks/useSubjectHue";
 import { SPACING } from "../../theme";
-import { Chip } from "../Chip";
-import { Row } from "../Layout";
+import { Button } from "../Button";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 import { formatPeriod } from "../timetable/slotText";
 
 function openCamera(slot) {
   router.push({ pathname: "/student/upload", params: { subject: slot.subject, source: "camera" } });
+}
+
+function SubjectButton({ slot, label }) {
+  const hue = useSubjectHue(slot.subject);
+  return (
+    <Button
+      isCompact
+      variant="tinted"
+      tone={hue}
+      icon="camera-outline"
+      label={slot.subject}
+      aria-label={label}
+      onPress={() => openCamera(slot)}
+    />
+  );
 }
 
 /** Offers the camera for each of today's finished `lessons`, the latest first. */
@@ -33,23 +48,20 @@ export function CaptureCard({ lessons }) {
         onPress={() => openCamera(latestLesson)}
       />
       {earlierLessons.length > 0 && (
-        <Row wrap style={styles.earlierLessons}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.earlierLessons}
+        >
           {earlierLessons.map((slot) => (
-            <Chip
-              key={slot.period}
-              role="button"
-              icon="camera-outline"
-              label={slot.subject}
-              aria-label={getTitle(slot)}
-              onPress={() => openCamera(slot)}
-            />
+            <SubjectButton key={slot.period} slot={slot} label={getTitle(slot)} />
           ))}
-        </Row>
+        </ScrollView>
       )}
     </ListGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  earlierLessons: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  earlierLessons: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
 });

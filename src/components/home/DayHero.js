@@ -5,14 +5,14 @@ import { HeroBadge } from "./HeroCard";
 import { RestHero } from "./RestHero";
 import { SessionHero } from "./SessionHero";
 
-function getGradient(schoolDay, progress, { tones }) {
+function getGradient(schoolDay, progress, { tones, hues }) {
   if (progress.kind === "afterSchool") {
     return [tones.notes.solid, tones.tutor.solid];
   }
   if (schoolDay.kind === "holiday" || schoolDay.kind === "weekend") {
     return [tones.timetable.solid, tones.school.solid];
   }
-  return undefined;
+  return schoolDay.kind === "exam" ? [tones.exam.solid, hues.orange.solid] : undefined;
 }
 
 /** Today's state, with the exam status and the school's events. */

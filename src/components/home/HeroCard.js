@@ -19,7 +19,7 @@ export function HeroCard({ gradient, watermarkIcon, children }) {
       style={styles.card}
     >
       {watermarkIcon && (
-        <Icon name={watermarkIcon} size={112} color="onSolid" style={styles.watermark} />
+        <Icon name={watermarkIcon} size={84} color="onSolid" style={styles.watermark} />
       )}
       {children}
     </LinearGradient>
@@ -57,8 +57,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: { overflow: "hidden", gap: SPACING.md, padding: 18, borderRadius: 20 },
   watermark: {
     position: "absolute",
-    top: -4,
-    right: 4,
+    top: 4,
+    right: 14,
     opacity: 0.14,
     transform: [{ rotate: "12deg" }],
   },

@@ -1,13 +1,17 @@
 import { findNextSchoolDay, getDayProgress, listFinishedLessons } from "../../domain/dayProgress";
+import { listLessonSlots } from "../../domain/timetableMerge";
 import { getRegularBells, hasTimetable } from "../../domain/timetablePlan";
 import { useLastBellMinute } from "../../hooks/timetable/useLastBellMinute";
 import { useCurrentUser } from "../../store/session.store";
 import { Card } from "../Card";
+import { NoticesTile } from "../notices/NoticesTile";
+import { TileRow } from "../Tile";
 import { BellEstimateNotice } from "../timetable/BellEstimateNotice";
 import { TimetableSetup } from "../timetable/TimetableSetup";
 import { CaptureCard } from "./CaptureCard";
 import { DayHero } from "./DayHero";
 import { findLunch, LunchCard } from "./LunchCard";
+import { TodayLessons } from "./TodayLessons";
 
 /** On a day off without a lunch, the next lunch is the one to plan for. */
 function selectLunchDay(schoolDays, schoolDay) {
@@ -23,6 +27,8 @@ export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
   const hasSchool = Boolean(useCurrentUser()?.schoolId);
   const schoolDay = schoolDays.find(({ date }) => date === today);
   const lastBellMinute = useLastBellMinute(schoolDay);
+  const progress = getDayProgress(schoolDay, lastBellMinute);
+  const hasLessonsToday = progress.end !== null && listLessonSlots(schoolDay).length > 0;
   const isSetUp = hasTimetable(plan);
   const lunchDay = selectLunchDay(schoolDays, schoolDay);
 
@@ -31,7 +37,7 @@ export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
       {(isSetUp || schoolDay.kind === "holiday" || schoolDay.kind === "exam") && (
         <DayHero
           schoolDay={schoolDay}
-          progress={getDayProgress(schoolDay, lastBellMinute)}
+          progress={progress}
           nextSchoolDay={findNextSchoolDay(schoolDays, today)}
         />
       )}
@@ -47,7 +53,11 @@ export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
           allergiesQuery={allergiesQuery}
         />
       )}
+      <TileRow>
+        <NoticesTile />
+      </TileRow>
       <CaptureCard lessons={listFinishedLessons(schoolDay, lastBellMinute)} />
+      {hasLessonsToday && <TodayLessons schoolDay={schoolDay} currentSlot={progress.currentSlot} />}
       {isSetUp && getRegularBells(plan).source === "estimate" && <BellEstimateNotice />}
     </>
   );

@@ -14,7 +14,11 @@ const INTERVAL_ICONS = { beforeSchool: "partly-sunny", break: "cafe", lunch: "re
 function describePeriod(schoolDay, slot, t) {
   const period = formatPeriod(slot.period);
   if (slot.kind === "lesson") {
-    return { icon: "radio-button-on", badge: t("inPeriod", { period }), title: slot.subject };
+    return {
+      icon: "radio-button-on",
+      badge: t(schoolDay.kind === "exam" ? "inExamPeriod" : "inPeriod", { period }),
+      title: slot.subject,
+    };
   }
   if (slot.kind === "cancelled") {
     return { icon: "close-circle", badge: period, title: t("timetable:cancelled") };
@@ -81,6 +85,7 @@ export function SessionHero({ schoolDay, progress, gradient, dayBadges }) {
           {joinParts([formatTimeRange(progress), estimateText])}
         </AppText>
       </Row>
+      {dayBadges}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
         <Column gap="xs" grow={!isLargeText}>
           <AppText
@@ -99,7 +104,6 @@ export function SessionHero({ schoolDay, progress, gradient, dayBadges }) {
         />
       </View>
       {start && <BellProgressBar start={start} end={end} />}
-      {dayBadges}
       {!schoolDay.isUnpublished && (
         <HeroFooter>
           {nextSlot ? (

@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
-import { IconButton } from "../IconButton";
 import { Row } from "../Layout";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 
-function openAllergySettings() {
+export function openAllergySettings() {
   router.push("/settings/allergies");
 }
 
@@ -30,25 +29,18 @@ export function MyAllergies({ allergenCodes }) {
     );
   }
   return (
-    <Row>
-      <Row wrap grow>
-        <AppText variant="caption" color="textSecondary">
-          {t("allergies.mine")}
-        </AppText>
-        {allergenCodes.map((code) => (
-          <Badge
-            key={code}
-            icon="warning"
-            tone="danger"
-            label={`${code} ${t(`allergens.${code}`)}`}
-          />
-        ))}
-      </Row>
-      <IconButton
-        icon="options-outline"
-        label={t("allergies.edit")}
-        onPress={openAllergySettings}
-      />
+    <Row wrap>
+      <AppText variant="caption" color="textSecondary">
+        {t("allergies.mine")}
+      </AppText>
+      {allergenCodes.map((code) => (
+        <Badge
+          key={code}
+          icon="warning"
+          tone="danger"
+          label={`${code} ${t(`allergens.${code}`)}`}
+        />
+      ))}
     </Row>
   );
 }

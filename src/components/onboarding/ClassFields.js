@@ -3,7 +3,6 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { getFieldRules } from "../../services/fieldRules";
-import { Banner } from "../Banner";
 import { ChipGroup } from "../Chip";
 import { Column } from "../Layout";
 import { FieldLabel, FieldMessage, TextField } from "../TextField";
@@ -116,7 +115,6 @@ export function ClassFields({ control, classList }) {
           onChange={department.field.onChange}
         />
       )}
-      {classList.items.length === 0 && <Banner tone="timetable" message={t("class.noTimetable")} />}
     </Column>
   );
 }

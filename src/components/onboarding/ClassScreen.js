@@ -45,6 +45,9 @@ function SchoolClassForm({ school, control, onChangeSchool }) {
         {(classList) => (
           <>
             <ClassFields control={control} classList={classList} />
+            {classList.items.length === 0 && (
+              <Banner tone="timetable" message={t("class.noTimetable")} />
+            )}
             {hasOwnEntries && (
               <KeepElectivesOptions
                 plan={plan}

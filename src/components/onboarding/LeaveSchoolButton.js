@@ -16,11 +16,15 @@ export function LeaveSchoolButton({ onLeft }) {
       confirmLabel: t("leave.confirm"),
       isDestructive: true,
     };
-    if (await confirmAction(dialog)) {
-      leaveSchool.mutate(undefined, {
-        onSuccess: onLeft,
-        onError: (error) => showToast(getErrorMessage(error), "error"),
-      });
+    if (!(await confirmAction(dialog))) {
+      return;
+    }
+    // Leaving unmounts this button, and the callbacks of `mutate` do not run after an unmount.
+    try {
+      await leaveSchool.mutateAsync();
+      onLeft();
+    } catch (error) {
+      showToast(getErrorMessage(error), "error");
     }
   }
 

@@ -13,7 +13,7 @@ import { QueryState } from "../QueryState";
 import { Screen } from "../Screen";
 import { BellScheduleEditor } from "./BellScheduleEditor";
 
-function BellSourceBanner({ plan, onUseSchoolBells }) {
+function BellSourceBanner({ plan, onConfirmEstimate, onUseSchoolBells }) {
   const { t } = useTranslation("timetable");
   const { source } = getRegularBells(plan);
 
@@ -24,7 +24,15 @@ function BellSourceBanner({ plan, onUseSchoolBells }) {
         tone="exam"
         title={t("bells.estimate")}
         message={t("bells.estimateMessage")}
-      />
+      >
+        <Button
+          isCompact
+          variant="outline"
+          tone="exam"
+          label={t("bells.confirmEstimate")}
+          onPress={onConfirmEstimate}
+        />
+      </Banner>
     );
   }
   if (source === "staff") {
@@ -67,10 +75,7 @@ export function BellTimesScreen({ screenProps, intro, submitLabel, onSaved }) {
       showToast(t("bells.invalid", { period: error.no }), "error");
       return;
     }
-    // Saving an unchanged estimate confirms it.
-    if (isDirty || savedBells.source === "estimate") {
-      await saveBellSchedule(periods);
-    }
+    await saveBellSchedule(periods);
     finishEditing();
   }
 
@@ -79,16 +84,23 @@ export function BellTimesScreen({ screenProps, intro, submitLabel, onSaved }) {
     finishEditing();
   }
 
+  // An unchanged estimate is not saved as the student's own, so that staff times still replace it.
+  const submitForm = isDirty ? savePeriods : finishEditing;
+
   return (
     <Screen
       {...screenProps}
-      footer={periods && <Button label={submitLabel} onPress={savePeriods} />}
+      footer={periods && <Button label={submitLabel} onPress={submitForm} />}
     >
       {intro}
       <QueryState query={planQuery}>
         {(plan) => (
           <>
-            <BellSourceBanner plan={plan} onUseSchoolBells={restoreSchoolBells} />
+            <BellSourceBanner
+              plan={plan}
+              onConfirmEstimate={savePeriods}
+              onUseSchoolBells={restoreSchoolBells}
+            />
             <BellScheduleEditor periods={periods} onChange={setDraftPeriods} />
           </>
         )}

@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { getDayProgress } from "../../domain/dayProgress";
 import { SCHOOL_WEEKDAYS } from "../../domain/schoolCalendar";
 import { mergeClassDay } from "../../domain/timetableMerge";
-import { getRegularBells } from "../../domain/timetablePlan";
+import { getRegularBells, isEditablePeriod } from "../../domain/timetablePlan";
 import { useLastBellMinute } from "../../hooks/timetable/useLastBellMinute";
 import { formatDate } from "../../i18n/format";
+import { showToast } from "../../store/overlay.store";
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -69,6 +70,7 @@ function WeekFooter({ plan, isDayList }) {
 
 /** The loaded week in my view or the class view, with the sheets that edit it. */
 export function TimetableWeek({ week, today, isClassView, isDayList }) {
+  const { t } = useTranslation("timetable");
   const { plan, days, schoolDays } = week;
   const [selection, setSelection] = useState(null);
   const viewDays = isClassView ? days.map((day) => mergeClassDay(day, plan)) : schoolDays;
@@ -81,6 +83,10 @@ export function TimetableWeek({ week, today, isClassView, isDayList }) {
 
   // The sheet edits the student's cell, also when it is opened from the class view.
   function selectCell(viewDay, viewSlot) {
+    if (!isEditablePeriod(viewSlot.period)) {
+      showToast(t("cell.notEditable"), "info");
+      return;
+    }
     const schoolDay = schoolDays.find(({ date }) => date === viewDay.date);
     const slot = schoolDay.slots.find(({ period }) => period === viewSlot.period) ?? viewSlot;
     setSelection({ schoolDay, slot });

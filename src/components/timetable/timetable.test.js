@@ -5,7 +5,7 @@ import TimetableScreen from "../../../app/student/(tabs)/timetable";
 import ElectivesScreen from "../../../app/student/electives";
 import { mockApi, renderScreen, SCHOOL_STUDENT, setOnline } from "../../../testing/render";
 import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
-import { createDayStatus, WEDNESDAY } from "../../../testing/schoolDayFactories";
+import { createDayStatus, PERIODS, WEDNESDAY } from "../../../testing/schoolDayFactories";
 import { createOverride } from "../../domain/timetablePlan";
 
 const CHEMISTRY = { id: "chemistry", name: "Chemistry", room: "Lab 1" };
@@ -116,7 +116,7 @@ describe("the cell sheet", () => {
   test("cancels one date's period without changing the weekly cell", async () => {
     await openWednesdayFifth();
 
-    fireEvent(screen.getByLabelText("Cancelled on Mar 17"), "valueChange", true);
+    fireEvent.press(screen.getByRole("switch", { name: "Cancelled on Mar 17" }));
     await pressButton("Save");
 
     await waitFor(() =>
@@ -204,6 +204,16 @@ describe("bell times", () => {
     await pickTime("First bell", 9, 0);
 
     expect(screen.getByText("14:50–15:40")).toBeOnTheScreen();
+  });
+
+  test("an unchanged estimate is not saved as the student's own", async () => {
+    mockSchoolDays({ plan: { schoolBellSchedule: { periods: PERIODS, source: "estimate" } } });
+    await renderStudentScreen(<BellTimeSettingsScreen />);
+
+    await pressButton("Save");
+
+    await screen.findByText("Saved");
+    expect(listPutRequests()).toEqual([]);
   });
 
   test("overlapping periods are refused with the reason", async () => {
