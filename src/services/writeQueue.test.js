@@ -178,6 +178,7 @@ describe("accounts", () => {
   });
 
   test("never sends a write under another account", async () => {
+    mockApi.onPost("/auth/sign-out").reply(204);
     await startTestApp({ isOnline: false });
     await enqueueWrite(buildWrite("private"));
     await endSession();

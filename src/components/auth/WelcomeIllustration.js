@@ -1,6 +1,10 @@
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
 import { useTheme } from "../../theme";
+import { createHues } from "../../theme/colors";
+
+// The bright amber of the app icon, in both themes.
+const CLAPPER_COLOR = createHues(true).amber.accent;
 
 const BELL_PATH =
   "M512 196c-28 0-50 22-50 50v10c-102 23-172 112-172 220v104c0 34-11 66-32 93l-24 31c-22 29-2 70 35 70h486c37 0 57-41 35-70l-24-31c-21-27-32-59-32-93V476c0-108-70-197-172-220v-10c0-28-22-50-50-50z";
@@ -84,7 +88,7 @@ function Bell() {
 
   return (
     <G transform="translate(180 166) rotate(-8) scale(0.235) translate(-512 -540)">
-      <Circle cx={512} cy={800} r={84} fill={hues.amber.solid} />
+      <Circle cx={512} cy={800} r={84} fill={CLAPPER_COLOR} />
       <Path d={BELL_PATH} fill="url(#bell)" stroke={hues.blue.tint} strokeWidth={20} />
       <Path
         d="M416 452h192M416 544h192M416 636h104"

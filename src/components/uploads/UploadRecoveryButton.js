@@ -32,11 +32,11 @@ export function UploadRecoveryButton({ progress, write, cancellation }) {
       retry.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error), "error") });
   }
 
-  function chooseOtherFiles() {
+  async function chooseOtherFiles() {
+    // Cancelling unmounts this button, after which the callbacks of `mutate` would not run.
+    await cancellation.mutateAsync();
     const params = progress.subject ? { subject: progress.subject } : {};
-    cancellation.mutate(undefined, {
-      onSuccess: () => router.replace({ pathname: "/student/upload", params }),
-    });
+    router.replace({ pathname: "/student/upload", params });
   }
 
   if (write?.files.length > 1 && details?.fileIndex !== undefined) {
