@@ -6,7 +6,8 @@ from contextlib import contextmanager
 from typing import NoReturn, TypeVar
 
 import typer
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import UndefinedColumn, UndefinedTable
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.config import ConfigurationError, DatabaseSettings, load_settings
@@ -30,6 +31,10 @@ def exit_on_expected_error() -> Iterator[None]:
         exit_with_error(str(error))
     except OperationalError as error:
         exit_with_error(f"Cannot use the database in BELLNOTE_DATABASE_URL: {error.orig}")
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
+            raise
+        exit_with_error("The database schema is missing or outdated. Run `bellnote migrate`.")
 
 
 def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:

@@ -13,6 +13,7 @@ from bellnote.clock import get_academic_year, get_school_date
 from bellnote.database import DatabaseSession
 from bellnote.errors import NotFoundError
 from bellnote.schemas import ApiModel, Page
+from bellnote.schools.models import School
 from bellnote.users.models import AccountType, Language, Role, User
 from bellnote.users.schemas import UserResponse
 from bellnote.users.service import build_user_response
@@ -45,8 +46,10 @@ class NewUserRequest(ApiModel):
     kind: Literal["personal", "school", "staff"] = "personal"
     language: Language = Language.ENGLISH
     display_name: str = "Alex Kim"
-    # School accounts are always in the seeded school of `language`; a personal account may join.
+    # School accounts are in the seeded school of `language`; a personal account may join.
     joins_school: bool = False
+    # An empty school instead, for a test that changes data of the whole school.
+    has_new_school: bool = False
     grade: int = SEED_GRADE
     class_name: str = SEED_CLASS_NAME
     must_change_password: bool = False
@@ -98,7 +101,12 @@ async def create_user(
         user.login_id = handle
         user.password_hash = await hash_password(SEED_PASSWORD)
         user.must_change_password = request.must_change_password
-    if request.kind != "personal" or request.joins_school:
+    if request.has_new_school:
+        school = School(id=uuid4(), office_code="Z99", school_code=handle, name="Test School")
+        session.add(school)
+        await session.flush()
+        user.school_id = school.id
+    elif request.kind != "personal" or request.joins_school:
         user.school_id = get_seed_school_id(request.language)
     if user.school_id and user.role == Role.STUDENT:
         user.academic_year = get_academic_year(get_school_date(adapters.clock.now()))

@@ -37,6 +37,7 @@ from dev.fake_mailer import FakeMailer
 from tests import factories
 from tests.fakes import FakeClock, FakeJobQueue
 from tests.fixture_types import RunJobs, SignIn
+from tests.used_account import UsedAccount, use_every_feature
 
 BASE_URL = "http://bellnote.test"
 
@@ -220,3 +221,18 @@ async def school_student_client(sign_in: SignIn, school_student: User) -> AsyncC
 @pytest.fixture
 async def staff_client(sign_in: SignIn, staff: User) -> AsyncClient:
     return await sign_in(staff)
+
+
+@pytest.fixture
+async def used_account(
+    school_student: User,
+    school_student_client: AsyncClient,
+    staff: User,
+    staff_client: AsyncClient,
+    session: AsyncSession,
+    run_jobs: RunJobs,
+    clock: FakeClock,
+) -> UsedAccount:
+    return await use_every_feature(
+        school_student, school_student_client, staff, staff_client, session, run_jobs, clock.now()
+    )

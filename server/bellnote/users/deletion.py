@@ -1,5 +1,7 @@
 """Account deletion. Foreign keys cascade from `users` to every record that the user owns."""
 
+import logging
+
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,6 +12,8 @@ from bellnote.events.service import close_event_streams
 from bellnote.media import MediaStore, build_user_key
 from bellnote.rate_limits import reset_rate_limit
 from bellnote.users.models import PendingMediaDeletion, User
+
+logger = logging.getLogger(__name__)
 
 
 async def delete_account(session: AsyncSession, adapters: Adapters, user: User) -> None:
@@ -31,5 +35,9 @@ async def delete_pending_media(session: AsyncSession, media_store: MediaStore) -
         select(PendingMediaDeletion).with_for_update(skip_locked=True)
     )
     for pending_deletion in pending_deletions.all():
-        await media_store.delete(pending_deletion.media_key)
-        await session.delete(pending_deletion)
+        try:
+            await media_store.delete(pending_deletion.media_key)
+        except OSError:
+            logger.exception("Media deletion %s is left for the next run", pending_deletion.id)
+        else:
+            await session.delete(pending_deletion)

@@ -1,7 +1,6 @@
 """The data export: a ZIP of the user's notes as Markdown and records as JSON."""
 
 import asyncio
-import re
 import tempfile
 import zipfile
 from datetime import datetime, timedelta
@@ -16,6 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from bellnote.database import Base
+from bellnote.file_names import sanitize_file_name
 from bellnote.notes.models import Note
 from bellnote.quizzes.models import Attempt, Question
 from bellnote.rate_limits import RateLimit, consume_rate_limit
@@ -23,9 +23,6 @@ from bellnote.users.models import User
 from bellnote.users.note_markdown import render_note
 
 EXPORT_LIMIT = RateLimit("data_export", 10, timedelta(hours=1))
-# 60 Hangul syllables take 180 of the 255 bytes that file systems allow in a name.
-MAX_PATH_SEGMENT_LENGTH = 60
-RESERVED_CHARACTER_PATTERN = re.compile(r'[\x00-\x1f\\/:*?"<>|]')
 
 # Credentials and derived data. Every other table that cascades from `users` is exported.
 EXCLUDED_TABLES = {
@@ -86,7 +83,7 @@ def build_ownership_condition(table: Table, user_id: UUID) -> ColumnElement[bool
         return table.columns.user_id == user_id
     conditions = []
     for constraint in table.foreign_key_constraints:
-        if constraint.ondelete != "CASCADE":
+        if constraint.ondelete != "CASCADE" or constraint.referred_table is table:
             continue
         parent_condition = build_ownership_condition(constraint.referred_table, user_id)
         if parent_condition is not None:
@@ -110,11 +107,8 @@ def write_archive(user: User, notes: list[Note], records: dict[str, list[dict[st
 
 def reserve_note_path(note: Note, used_paths: set[str]) -> str:
     """Return a path that is unique on a case-insensitive file system, and record it."""
-    segments = [
-        RESERVED_CHARACTER_PATTERN.sub("_", text)[:MAX_PATH_SEGMENT_LENGTH].strip(". ") or "_"
-        for text in (note.subject, note.unit, note.title)
-    ]
-    stem = "/".join(["notes", *segments])
+    directories = [sanitize_file_name(text) or "_" for text in (note.subject, note.unit)]
+    stem = "/".join(["notes", *directories, sanitize_file_name(note.title) or "_"])
     path, copy_number = f"{stem}.md", 1
     while path.casefold() in used_paths:
         copy_number += 1

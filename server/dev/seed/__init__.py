@@ -4,6 +4,7 @@ from bellnote.database import open_session_factory
 from bellnote.schools.models import School
 from bellnote.users.models import Language
 from dev.seed import (
+    accounts,
     assessments,
     clubs,
     focus,
@@ -22,6 +23,7 @@ from dev.seed.people import SCHOOL_PROFILES, create_seed_school, get_seed_school
 
 # In dependency order.
 FEATURE_SEEDS = [
+    accounts,
     schools,
     timetable,
     meals,
