@@ -1330,7 +1330,7 @@ export interface paths {
         put?: never;
         /**
          * Send Message
-         * @description Return the tutor's reply. To resend a message, repeat its `id`.
+         * @description Return the tutor's reply.
          */
         post: operations["send_message_threads__thread_id__messages_post"];
         delete?: never;
@@ -2375,18 +2375,6 @@ export interface components {
             /** Academicyear */
             academicYear?: number | null;
         };
-        /** Body_send_message_threads__thread_id__messages_post */
-        Body_send_message_threads__thread_id__messages_post: {
-            /**
-             * Text
-             * @default
-             */
-            text: string;
-            /** Image */
-            image?: string | null;
-            /** Id */
-            id?: string | null;
-        };
         /** Body_submit_assessment_assessments__assessment_id__submission_post */
         Body_submit_assessment_assessments__assessment_id__submission_post: {
             /** Files */
@@ -3040,6 +3028,22 @@ export interface components {
             name: string;
             /** Allergens */
             allergens: number[];
+        };
+        /** MessageCreate */
+        MessageCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Repeat it to resend the message.
+             */
+            id?: string;
+            /**
+             * Text
+             * @default
+             */
+            text: string;
+            /** Image */
+            image?: string | null;
         };
         /** MessageResponse */
         MessageResponse: {
@@ -8467,9 +8471,9 @@ export interface operations {
             };
             cookie?: never;
         };
-        requestBody?: {
+        requestBody: {
             content: {
-                "multipart/form-data": components["schemas"]["Body_send_message_threads__thread_id__messages_post"];
+                "multipart/form-data": components["schemas"]["MessageCreate"];
             };
         };
         responses: {

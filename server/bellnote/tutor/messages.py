@@ -1,7 +1,6 @@
 """One turn of a chat: store the student's message, ask the model, store the reply."""
 
 import logging
-from dataclasses import dataclass
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
@@ -25,7 +24,7 @@ from bellnote.tutor.errors import (
 )
 from bellnote.tutor.hints import Reply, compose_reply
 from bellnote.tutor.models import ChatMessage, ChatProblem, ChatThread
-from bellnote.tutor.schemas import MessageRole, ReplyKind
+from bellnote.tutor.schemas import MessageCreate, MessageRole, ReplyKind
 from bellnote.tutor.support import SUPPORT_TITLES, create_support_text, expresses_distress
 from bellnote.tutor.threads import MAX_TITLE_LENGTH, build_thread_key, get_thread, shorten_text
 from bellnote.uploads.intake import convert_photos, inspect_files
@@ -38,19 +37,12 @@ DAILY_MESSAGE_LIMIT = RateLimit("tutor_messages", 300, timedelta(days=1), DailyM
 MAX_PREVIEW_LENGTH = 200
 
 
-@dataclass(frozen=True)
-class IncomingMessage:
-    id: UUID
-    text: str
-    image: UploadFile | None
-
-
 async def answer_message(
     session: AsyncSession,
     adapters: Adapters,
     student: User,
     thread_id: UUID,
-    incoming: IncomingMessage,
+    incoming: MessageCreate,
 ) -> ChatMessage:
     """Return the tutor's reply. Repeating `incoming.id` repeats neither message."""
     await get_thread(session, student.id, thread_id)
@@ -89,17 +81,18 @@ async def get_or_store_message(
     session: AsyncSession,
     adapters: Adapters,
     thread: ChatThread,
-    incoming: IncomingMessage,
+    incoming: MessageCreate,
     photo: bytes | None,
 ) -> ChatMessage:
     if message := await session.get(ChatMessage, incoming.id):
         if message.thread_id != thread.id or message.role != MessageRole.USER:
             raise ChatIdConflictError
         return message
-    if not incoming.text and photo is None:
+    text = incoming.text.strip()
+    if not text and photo is None:
         raise EmptyMessageError
 
-    message = ChatMessage(id=incoming.id, role=MessageRole.USER, text=incoming.text)
+    message = ChatMessage(id=incoming.id, role=MessageRole.USER, text=text)
     if photo is not None:
         message.image_key = f"{build_thread_key(thread)}/{message.id}.jpg"
         call_after_rollback(session, partial(adapters.media_store.delete, message.image_key))

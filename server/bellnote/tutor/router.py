@@ -1,7 +1,7 @@
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, UploadFile
+from fastapi import APIRouter, Form, Query
 from fastapi.responses import FileResponse
 from sqlalchemy import select
 
@@ -11,12 +11,12 @@ from bellnote.database import DatabaseSession
 from bellnote.errors import NotFoundError
 from bellnote.pagination import Pagination, fetch_page
 from bellnote.request_limits import MEGABYTE
-from bellnote.schemas import Page, StorableText
+from bellnote.schemas import Page
 from bellnote.tutor import threads
-from bellnote.tutor.messages import IncomingMessage, answer_message
+from bellnote.tutor.messages import answer_message
 from bellnote.tutor.models import ChatMessage
 from bellnote.tutor.schemas import (
-    MAX_MESSAGE_LENGTH,
+    MessageCreate,
     MessageResponse,
     ThreadContextResponse,
     ThreadCreate,
@@ -89,12 +89,9 @@ async def send_message(
     student: CurrentStudent,
     session: DatabaseSession,
     adapters: AppAdapters,
-    text: Annotated[StorableText, Form(max_length=MAX_MESSAGE_LENGTH)] = "",
-    image: UploadFile | None = None,
-    message_id: Annotated[UUID | None, Form(alias="id")] = None,
+    incoming: Annotated[MessageCreate, Form(media_type="multipart/form-data")],
 ) -> MessageResponse:
-    """Return the tutor's reply. To resend a message, repeat its `id`."""
-    incoming = IncomingMessage(message_id or uuid4(), text.strip(), image)
+    """Return the tutor's reply."""
     reply = await answer_message(session, adapters, student, thread_id, incoming)
     return MessageResponse.model_validate(reply)
 

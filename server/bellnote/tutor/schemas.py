@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from fastapi import UploadFile
 from pydantic import Field
 
 from bellnote.schemas import ApiModel
@@ -27,6 +28,12 @@ class ThreadCreate(ApiModel):
     note_id: UUID | None = None
     quote: str | None = Field(default=None, max_length=MAX_QUOTE_LENGTH)
     question_id: UUID | None = Field(default=None, description="A wrong-answer notebook item.")
+
+
+class MessageCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Repeat it to resend the message.")
+    text: str = Field(default="", max_length=MAX_MESSAGE_LENGTH)
+    image: UploadFile | None = None
 
 
 class ThreadContextResponse(ApiModel):

@@ -1,15 +1,15 @@
 """Two threads a student, answered by the fake tutor: a problem with two hints, and a concept."""
 
 from datetime import timedelta
-from uuid import uuid4
 
 from sqlalchemy import select
 
 from bellnote.notes.models import Note, Section
 from bellnote.tutor.context import load_conversation
 from bellnote.tutor.hints import compose_reply
-from bellnote.tutor.messages import IncomingMessage, get_or_store_message, store_reply
+from bellnote.tutor.messages import get_or_store_message, store_reply
 from bellnote.tutor.models import ChatThread
+from bellnote.tutor.schemas import MessageCreate
 from bellnote.users.models import User
 from dev.fake_ai.tutor import FakeTutor
 from dev.seed.context import SeedContext
@@ -34,7 +34,7 @@ async def create_thread(
     session.add(thread)
     await session.flush()
     for text in texts:
-        incoming = IncomingMessage(uuid4(), text, image=None)
+        incoming = MessageCreate(text=text)
         message = await get_or_store_message(session, adapters, thread, incoming, photo=None)
         conversation = await load_conversation(
             session, adapters.media_store, thread, message, student.language
