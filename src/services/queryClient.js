@@ -64,6 +64,12 @@ focusManager.subscribe((isFocused) => {
   userCache?.persister.persisterGc();
 });
 
+/** Removes the queries under `queryKey` from memory and from storage. */
+export async function removeCachedQueries(queryKey) {
+  queryClient.removeQueries({ queryKey });
+  await userCache?.persister.removeQueries({ queryKey });
+}
+
 export async function deleteQueryCache() {
   const { storage } = userCache;
   setUserCache(null);

@@ -2,6 +2,7 @@ import { getAdapters } from "../device/adapterRegistry";
 import { readStoredSession, useSessionStore } from "../store/session.store";
 import { removeSubjectHues } from "../store/subjectHues.store";
 import { deleteUserValues, loadUserValues } from "../store/userValues.store";
+import { useWriteQueueStore } from "../store/writeQueue.store";
 import { revokeToken } from "./auth.service";
 import { deleteQueryCache, openQueryCache } from "./queryClient";
 import { closeWriteQueue, openWriteQueue, resumeWriteQueue } from "./writeQueue";
@@ -42,7 +43,9 @@ export async function restoreSession() {
 
 /** Removes the user's data from the phone, except unsent writes of an account that still exists. */
 export async function endSession({ isAccountDeleted = false } = {}) {
-  const { token, user, clear } = useSessionStore.getState();
+  const { token, clear } = useSessionStore.getState();
+  // After account deletion, a 401 of another request may have cleared the session already.
+  const { userId } = useWriteQueueStore.getState();
   const { files, images } = getAdapters();
   await Promise.all([...signOutListeners].map((listener) => listener({ isAccountDeleted })));
   await clear();
@@ -54,7 +57,7 @@ export async function endSession({ isAccountDeleted = false } = {}) {
     images.clearCache(),
   ]);
   if (isAccountDeleted) {
-    removeSubjectHues(user.id);
+    removeSubjectHues(userId);
     return;
   }
   try {

@@ -147,6 +147,15 @@ test("a write made by a sign-out listener is kept for the next sign-in", async (
   expect(getWrites()).toMatchObject([{ kind: "rename", status: "queued" }]);
 });
 
+test("account deletion completes after a 401 has already ended the session", async () => {
+  await startTestApp();
+  await getSession().expire();
+
+  await endSession({ isAccountDeleted: true });
+
+  expect(getSession()).toMatchObject({ status: "signedOut", hasExpired: false });
+});
+
 test("account deletion also deletes unsent writes", async () => {
   await startTestApp({ isOnline: false });
   await enqueueWrite(WRITE);

@@ -9,6 +9,7 @@ const SIGNED_OUT_STATE = {
   token: null,
   user: null,
   mustChangePassword: false,
+  hasExpired: false,
   /** Kept in memory only, so that the forced password change need not ask for it again. */
   temporaryPassword: null,
 };
@@ -29,7 +30,6 @@ export const useSessionStore = create((set, get) => ({
   ...SIGNED_OUT_STATE,
   /** @type {"restoring" | "signedOut" | "signedIn"} */
   status: "restoring",
-  hasExpired: false,
   /** The deep link to open after sign-in. */
   pendingPath: null,
 
@@ -49,17 +49,14 @@ export const useSessionStore = create((set, get) => ({
     });
   },
 
-  async clear() {
-    set(SIGNED_OUT_STATE);
+  async clear({ hasExpired = false } = {}) {
+    set({ ...SIGNED_OUT_STATE, hasExpired });
     await sessionStorage.removeItem(PROFILE_KEY);
     await getAdapters().tokenStorage.deleteToken();
   },
 
   /** The server refused the token. The user's cache and queue stay for their next sign-in. */
-  async expire() {
-    set({ hasExpired: true });
-    await get().clear();
-  },
+  expire: () => get().clear({ hasExpired: true }),
 
   setPendingPath: (pendingPath) => set({ pendingPath }),
 }));

@@ -17,7 +17,7 @@ import { Column, Row } from "../Layout";
 import { Touchable } from "../Touchable";
 import { CameraPermissionScreen } from "./CameraPermissionScreen";
 
-function CaptureScreen({ files, onCapture, onClose }) {
+function CaptureScreen({ files, maxCount, onCapture, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation("uploads");
   const { Viewfinder } = useAdapters().camera;
@@ -25,7 +25,7 @@ function CaptureScreen({ files, onCapture, onClose }) {
   const [isReady, setIsReady] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const isFull = files.length >= MAX_PAGE_COUNT;
+  const isFull = files.length >= maxCount;
   const lastPhoto = files.findLast(isPhoto);
   const showCameraError = () => showToast(t("camera.failed"), "error");
 
@@ -53,9 +53,11 @@ function CaptureScreen({ files, onCapture, onClose }) {
           label={t("common:close")}
           onPress={onClose}
         />
-        <AppText isTabular variant="label" color="onSolid" maxScale={1.5}>
-          {files.length} / {MAX_PAGE_COUNT}
-        </AppText>
+        {maxCount > 1 && (
+          <AppText isTabular variant="label" color="onSolid" maxScale={1.5}>
+            {files.length} / {maxCount}
+          </AppText>
+        )}
         <IconButton
           isPlain
           role="switch"
@@ -107,7 +109,7 @@ function CaptureScreen({ files, onCapture, onClose }) {
 }
 
 /** Takes page after page until it is closed. `files` is the draft that the photos are added to. */
-export function PageCamera({ files, onCapture, onClose }) {
+export function PageCamera({ files, maxCount = MAX_PAGE_COUNT, onCapture, onClose }) {
   const [permission, requestPermission] = useAdapters().camera.usePermission();
 
   useEffect(() => {
@@ -127,7 +129,9 @@ export function PageCamera({ files, onCapture, onClose }) {
       />
     );
   }
-  return <CaptureScreen files={files} onCapture={onCapture} onClose={onClose} />;
+  return (
+    <CaptureScreen files={files} maxCount={maxCount} onCapture={onCapture} onClose={onClose} />
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
