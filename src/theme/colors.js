@@ -51,7 +51,7 @@ export const HIGH_CONTRAST_COLORS = {
 // prettier-ignore
 const HUES = {
   blue:    ["#2563EB", "#EFF6FF", "#DBEAFE", "#BFDBFE", "#1E40AF", "#14233F", "#1B3260", "#27468A", "#9CC3FD"],
-  teal:    ["#0F766E", "#F0FDFA", "#CCFBF1", "#A7E8DC", "#115E59", "#0F2A2E", "#12403F", "#1A5A56", "#5EEAD4"],
+  teal:    ["#0F766E", "#F0FDFA", "#D2F3EC", "#A7E8DC", "#115E59", "#0F2A2E", "#12403F", "#1A5A56", "#5EEAD4"],
   indigo:  ["#4F46E5", "#EEF2FF", "#E0E7FF", "#C7D2FE", "#3730A3", "#1C2046", "#2A2D68", "#3D3F94", "#B4BFFD"],
   violet:  ["#7C3AED", "#F5F3FF", "#EDE9FE", "#DDD6FE", "#5B21B6", "#241C45", "#372668", "#523596", "#CBBDFD"],
   sky:     ["#0369A1", "#F0F9FF", "#E0F2FE", "#BAE6FD", "#075985", "#0F263B", "#113A57", "#17547B", "#7DD3FC"],
