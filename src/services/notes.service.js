@@ -1,4 +1,5 @@
 import { apiClient } from "./apiClient";
+import { STUDY_PROGRESS_KEYS } from "./quizzes.service";
 import { enqueueWrite, submitWrite } from "./writeQueue";
 
 /**
@@ -7,9 +8,8 @@ import { enqueueWrite, submitWrite } from "./writeQueue";
  */
 
 const SEARCH_PAGE_SIZE = 20;
-const NOTES_KEY = ["notes"];
-// Deleting or correcting a note also changes its questions and the statistics built on them.
-const ALL_QUERIES_KEY = [];
+// A change to a note also changes its questions and what is built on them.
+export const NOTE_CHANGE_KEYS = [["notes"], ["threads"], ...STUDY_PROGRESS_KEYS];
 
 async function getData(url, { signal, ...params } = {}) {
   return (await apiClient.get(url, { params, signal })).data;
@@ -77,7 +77,7 @@ export function updateNote(note, changes) {
       key: changes.title ? "notes:writes.rename" : "notes:writes.move",
       values: { title: note.title },
     },
-    invalidates: [NOTES_KEY],
+    invalidates: NOTE_CHANGE_KEYS,
   });
 }
 
@@ -87,7 +87,7 @@ export function deleteNote(note) {
     payload: { note: getLabels(note) },
     request: { method: "delete", url: `/notes/${note.id}` },
     description: { key: "notes:writes.delete", values: { title: note.title } },
-    invalidates: [ALL_QUERIES_KEY],
+    invalidates: NOTE_CHANGE_KEYS,
   });
 }
 
@@ -98,7 +98,7 @@ export function correctSection(note, sectionId, correction) {
     payload: { sectionId, correction },
     request: { method: "put", url: `/notes/${note.id}/sections/${sectionId}`, data: correction },
     description: { key: "notes:writes.correct", values: { title: note.title } },
-    invalidates: [ALL_QUERIES_KEY],
+    invalidates: NOTE_CHANGE_KEYS,
   });
 }
 

@@ -52,7 +52,7 @@ function NoteLabelSheet({ note, form, title, onClose, children }) {
 function LabelField({ form, name, names = [], ...props }) {
   const { t } = useTranslation("notes");
   const value = useWatch({ control: form.control, name });
-  const validate = (text) => text.trim() !== "" || t("validation:required");
+  const validate = (text) => text.trim() !== "" || t("common:validation.required");
 
   return (
     <>

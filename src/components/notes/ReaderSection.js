@@ -81,7 +81,7 @@ function SectionFooter({ note, section }) {
       />
       <IconButton
         isPlain
-        icon="pencil-outline"
+        icon="create-outline"
         color="textSecondary"
         label={t("correct.labelFor", { heading })}
         onPress={() => openSectionEditor(note.id, section.id)}

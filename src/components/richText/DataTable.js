@@ -3,23 +3,34 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { createStylesHook, RADIUS, SPACING, useTheme } from "../../theme";
 
-const CELL_PADDING = SPACING.md;
-const CHARACTER_WIDTH = 7;
-const MIN_COLUMN_LENGTH = 5;
-const MAX_COLUMN_LENGTH = 24;
-// A column wraps at this many characters at the narrowest; beyond that the table scrolls.
-const WRAP_LENGTH = 11;
+const CELL_PADDING = 10;
+const CHARACTER_WIDTH = 7.2;
+// In characters. A column wraps down to WRAP_LENGTH or its longest word; then the table scrolls.
+const MIN_LENGTH = 3;
+const WRAP_LENGTH = 9;
+const MAX_LENGTH = 24;
 
-/** Counts Hangul and Hanja twice, as they are twice as wide as Latin letters. */
+/** Estimates width in Latin letters: Hangul and Hanja count twice, and a TeX command once. */
 function getDisplayLength(text) {
-  return text.replace(/[\u1100-\uFFFF]/g, "..").length;
+  return text
+    .replace(/\\[a-z]+/gi, ".")
+    .replace(/[$*{}^_]/g, "")
+    .replace(/[\u1100-\uFFFF]/g, "..").length;
 }
 
-function getColumnLengths(textRows) {
-  return textRows[0].map((_, columnIndex) => {
-    const lengths = textRows.map((row) => getDisplayLength(row[columnIndex] ?? ""));
-    return Math.min(MAX_COLUMN_LENGTH, Math.max(MIN_COLUMN_LENGTH, ...lengths));
-  });
+function getColumnStyle(texts, characterWidth) {
+  const getMaxLength = (parts) =>
+    Math.min(MAX_LENGTH, Math.max(MIN_LENGTH, ...parts.map(getDisplayLength)));
+  const convertToWidth = (length) => length * characterWidth + 2 * CELL_PADDING;
+  const textLength = getMaxLength(texts);
+  const wordLength = getMaxLength(texts.join(" ").match(/\$[^$]+\$|\S+/g) ?? []);
+
+  return {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: convertToWidth(textLength),
+    minWidth: convertToWidth(Math.max(wordLength, Math.min(textLength, WRAP_LENGTH))),
+  };
 }
 
 /** `rows` are arrays of cell elements, the header first. `textRows` has their text, for sizing. */
@@ -29,11 +40,11 @@ export function DataTable({ rows, textRows, scale = 1 }) {
   const { fontScale } = useWindowDimensions();
   const [frameWidth, setFrameWidth] = useState(0);
   const characterWidth = CHARACTER_WIDTH * textScale * fontScale * scale;
-  const columnStyles = getColumnLengths(textRows).map((length) => ({
-    flexGrow: length,
-    flexBasis: Math.min(length, WRAP_LENGTH) * characterWidth + 2 * CELL_PADDING,
-  }));
-  const minWidth = columnStyles.reduce((sum, column) => sum + column.flexBasis, 0);
+  const columnStyles = textRows[0].map((_, columnIndex) => {
+    const texts = textRows.map((row) => row[columnIndex] ?? "");
+    return getColumnStyle(texts, characterWidth);
+  });
+  const minWidth = columnStyles.reduce((sum, column) => sum + column.minWidth, 0);
 
   return (
     <View style={styles.frame}>

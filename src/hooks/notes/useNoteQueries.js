@@ -44,6 +44,7 @@ export function useNote(noteId) {
   const query = useQuery({
     queryKey: ["notes", "detail", noteId],
     queryFn: ({ signal }) => fetchNote({ noteId, signal }),
+    enabled: noteId !== undefined,
   });
   return usePendingWrites(query, NOTE_REDUCERS);
 }

@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import {
   createShareLink,
   fetchSharedNote,
+  NOTE_CHANGE_KEYS,
   revokeShareLink,
   saveSharedNote,
 } from "../../services/notes.service";
@@ -33,6 +34,7 @@ export function useSaveSharedNote(token) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => saveSharedNote(token),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ["notes"] }),
+    onSettled: () =>
+      Promise.all(NOTE_CHANGE_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
   });
 }

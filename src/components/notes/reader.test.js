@@ -1,0 +1,201 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Clipboard from "expo-clipboard";
+
+import SectionEditorRoute from "../../../app/student/notes/[id]/edit";
+import ReaderRoute from "../../../app/student/notes/[id]/index";
+import { buildNote, buildSection, NOTE_ID } from "../../../testing/noteFactories";
+import { pressButton } from "../../../testing/interactions";
+import { mockApi, renderRoutes } from "../../../testing/render";
+import { resetMemory } from "../../../testing/testApp";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
+
+const NOTE_PATH = `/notes/${NOTE_ID}`;
+const SHARE_URL = "https://bellnote.test/shared/token";
+const ROUTES = {
+  "student/notes/[id]/index": ReaderRoute,
+  "student/notes/[id]/edit": SectionEditorRoute,
+};
+
+const listRequests = (method) => mockApi.history[method].map(({ url }) => url);
+
+async function openReader(note, options) {
+  mockApi.onGet(NOTE_PATH).reply(200, note);
+  const view = await renderRoutes(ROUTES, { initialUrl: `/student${NOTE_PATH}`, ...options });
+  await screen.findByText(note.title);
+  return view;
+}
+
+async function goToSection4() {
+  await pressButton("Contents 1/5");
+  await pressButton("4. Topic 4");
+}
+
+describe("reading position", () => {
+  test("acceptance 12: a note read to section 4 reopens there, also offline", async () => {
+    const view = await openReader(buildNote(), { isOnline: false });
+    await goToSection4();
+    await act(() => jest.advanceTimersByTimeAsync(10));
+    view.unmount();
+    resetMemory();
+    mockApi.onGet(NOTE_PATH).networkError();
+
+    await renderRoutes(ROUTES, { initialUrl: `/student${NOTE_PATH}`, isOnline: false });
+
+    expect(await screen.findByText("Contents 4/5")).toBeOnTheScreen();
+  });
+
+  test("is sent to the server after a pause", async () => {
+    mockApi.onPut(`${NOTE_PATH}/position`).reply(204);
+    await openReader(buildNote());
+    await goToSection4();
+
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    const sectionIds = mockApi.history.put.map(({ data }) => JSON.parse(data).sectionId);
+    expect(sectionIds).toEqual(["section-4"]);
+  });
+
+  test("comes from the server on a new phone", async () => {
+    const position = { sectionId: "section-3", offset: 0, readAt: "2027-03-02T10:00:00Z" };
+
+    await openReader(buildNote({ position }));
+
+    expect(screen.getByText("Contents 3/5")).toBeOnTheScreen();
+  });
+});
+
+test("reading mode shows one section a page", async () => {
+  await openReader(buildNote());
+
+  fireEvent.press(screen.getByRole("switch", { name: "Reading mode" }));
+  await pressButton("Next");
+
+  expect(screen.getAllByText(/^Body of topic/)).toHaveLength(1);
+  expect(screen.getByText("Body of topic 2.")).toBeOnTheScreen();
+});
+
+test("a bookmark applies at once while offline", async () => {
+  await openReader(buildNote(), { isOnline: false });
+
+  fireEvent.press(screen.getByRole("checkbox", { name: "Bookmark: Topic 2" }));
+
+  await waitFor(() => expect(screen.getByLabelText("Bookmark: Topic 2")).toBeChecked());
+});
+
+describe("sentence selection", () => {
+  async function selectTwoSentences() {
+    const body = "First one. Second **one**. Third one.";
+    const view = await openReader(buildNote({ sections: [buildSection(1, { body })] }));
+    fireEvent(screen.getByText("Second one."), "longPress");
+    fireEvent.press(screen.getByText("Third one."));
+    return view;
+  }
+
+  test("opens the tutor with the quote", async () => {
+    const view = await selectTwoSentences();
+
+    await pressButton("Ask tutor");
+
+    expect(view.getPathname()).toBe("/student/tutor/new");
+    expect(view.getSearchParams()).toMatchObject({
+      noteId: NOTE_ID,
+      quote: "Second one. Third one.",
+    });
+  });
+
+  test("copies the sentences", async () => {
+    await selectTwoSentences();
+
+    await pressButton("Copy");
+
+    await screen.findByText("Copied");
+    expect(Clipboard.setStringAsync).toHaveBeenCalledWith("Second one. Third one.");
+  });
+});
+
+test("each section has a button that asks the tutor about it", async () => {
+  const view = await openReader(buildNote());
+
+  await pressButton("Ask tutor: Topic 2");
+
+  expect(view.getSearchParams().quote).toBe("Topic 2\nBody of topic 2.");
+});
+
+describe("correction", () => {
+  async function submitCorrection() {
+    await pressButton("Correct section: Topic 1");
+    fireEvent.changeText(await screen.findByLabelText("Text"), "Corrected.");
+    await pressButton("Save");
+  }
+
+  test("shows in the reader while offline", async () => {
+    await openReader(buildNote(), { isOnline: false });
+
+    await submitCorrection();
+
+    expect(await screen.findByText("Corrected.")).toBeOnTheScreen();
+  });
+
+  test("keeps the typed text when the server refuses it", async () => {
+    mockApi.onPut().reply(404, { code: "note_not_found" });
+    await openReader(buildNote());
+
+    await submitCorrection();
+
+    await screen.findByText("This note is no longer in your library");
+    expect(screen.getByDisplayValue("Corrected.")).toBeOnTheScreen();
+  });
+
+  test("sends the tables, flow and exam points unchanged", async () => {
+    const content = {
+      tables: [{ headers: ["A", "B"], rows: [["1", ""]] }],
+      flow: ["One", "Two"],
+      examPoints: ["Point"],
+    };
+    mockApi.onPut().reply(204);
+    await openReader(buildNote({ sections: [buildSection(1, content)] }));
+
+    await submitCorrection();
+
+    await screen.findByText("Saved");
+    const request = mockApi.history.put.find(({ url }) => url.includes("/sections/"));
+    expect(JSON.parse(request.data)).toEqual({
+      heading: "Topic 1",
+      body: "Corrected.",
+      ...content,
+    });
+  });
+});
+
+describe("sharing", () => {
+  test("sends the link through the share sheet", async () => {
+    const { adapters } = await openReader(buildNote({ shareUrl: SHARE_URL }));
+
+    await pressButton("Share note");
+    await pressButton("Send link");
+
+    expect(adapters.shareSheet.shareText).toHaveBeenCalledWith({
+      title: "Respiration",
+      message: `Respiration\n${SHARE_URL}`,
+    });
+  });
+
+  test("does not revoke the link when the dialog is cancelled", async () => {
+    await openReader(buildNote({ shareUrl: SHARE_URL }));
+
+    await pressButton("Share note");
+    await pressButton("Stop sharing");
+    await pressButton("Cancel");
+
+    expect(listRequests("delete")).toEqual([]);
+  });
+
+  test("cannot create a link offline", async () => {
+    await openReader(buildNote(), { isOnline: false });
+
+    await pressButton("Share note");
+
+    expect(screen.getByRole("button", { name: "Create link" })).toBeDisabled();
+  });
+});
