@@ -13,10 +13,16 @@ LIST_MARKER = re.compile(r"^\s*(?:[-*>]|\d+\.)\s+")
 BOLD_TERM = re.compile(r"\*\*(.+?)\*\*")
 FORMULA = re.compile(r"(?<!\\)\$.+?(?<!\\)\$")
 QUANTITY = re.compile(r"(?<![\w.,-])[1-9]\d{0,3}(?=%|년|명|개|배|억|만|시간|주| [a-z]{3,}s\b)")
-# A word is taken for a noun when an object or possessive particle, or an article, marks it.
-KOREAN_NOUN = re.compile(r"(?<![가-힣])([가-힣]{2,6})(?:을|를|의)(?![가-힣])")
+# A word is taken for a noun when a particle, an article or a preposition marks it.
+KOREAN_NOUN = re.compile(r"(?<![가-힣])([가-힣]{2,6})(?<![과와서로에])(?:을|를|의)(?![가-힣])")
 ENGLISH_NOUN = re.compile(
-    r"\b(?:[Tt]he|[Aa]n?) (?:[a-z]+ )??([a-z]{5,})(?=[.,;:]| (?:of|is|are|and|in|to|with|that)\b)"
+    r"\b(?:[Tt]he|[Aa]n?|with|of|in|add) (?:[a-z]+ )??([a-z]{4,})(?<!ed|ly)"
+    r"(?=[.,;:]| (?:of|is|are|and|in|to|with|that)\b)"
+)
+GENERIC_TERM = re.compile(
+    r"remarks?|notes?|examples?|tip|following|which|them|this|that|each|half"
+    r"|참고|예|기존|이상|이하|다음|대량|별도|각각|우리|이것|그것",
+    re.IGNORECASE,
 )
 KOREAN_PARTICLE = r"(?:으로|에서|[을를의은는이가에와과로도])?"
 
@@ -63,12 +69,13 @@ def parse_section(text: str) -> SectionFacts:
 
 
 def is_complete(sentence: str) -> bool:
-    """False for a sentence that only introduces a list or a formula that the note lacks."""
-    return not sentence.endswith((":", ")*")) and sentence.count("**") % 2 == 0
+    """False for a sentence that only introduces a list, a formula or its variables."""
+    is_introduction = sentence.endswith((":", ")*")) or "**: Let " in sentence
+    return not is_introduction and sentence.count("**") % 2 == 0
 
 
 def find_bold_terms(sentence: str) -> list[str]:
-    terms = BOLD_TERM.findall(sentence)
+    terms = [term for term in BOLD_TERM.findall(sentence) if not GENERIC_TERM.fullmatch(term)]
     return [term for term in terms if len(term) <= MAX_TERM_LENGTH and "$" not in term]
 
 
@@ -78,7 +85,8 @@ def find_quantities(sentence: str) -> list[str]:
 
 def find_nouns(text: str) -> list[str]:
     prose = FORMULA.sub(" ", remove_bold(text))
-    return KOREAN_NOUN.findall(prose) + ENGLISH_NOUN.findall(prose)
+    nouns = KOREAN_NOUN.findall(prose) + ENGLISH_NOUN.findall(prose)
+    return [noun for noun in nouns if not GENERIC_TERM.fullmatch(noun)]
 
 
 def contains_noun(sentence: str, noun: str) -> bool:

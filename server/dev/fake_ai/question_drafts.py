@@ -1,7 +1,6 @@
 """Turns a section's sentences, tables and flows into questions."""
 
 import zlib
-from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
 from difflib import SequenceMatcher
@@ -51,19 +50,19 @@ class Vocabulary:
     """What the whole note offers as distractors."""
 
     sentences_by_bold_term: dict[str, str]
-    noun_counts: Counter[str]
+    # The longest first, since those tend to be the subject's own terms.
+    nouns: list[str]
 
 
 def build_vocabulary(sections: list[SectionFacts]) -> Vocabulary:
     sentences = [sentence for section in sections for sentence in section.sentences]
-    text = " ".join(sentences)
     return Vocabulary(
         {
             term: sentence
             for sentence in reversed(sentences)
             for term in note_facts.find_bold_terms(sentence)
         },
-        Counter({noun: text.count(noun) for noun in note_facts.find_nouns(text)}),
+        sorted(dict.fromkeys(note_facts.find_nouns(" ".join(sentences))), key=len, reverse=True),
     )
 
 
@@ -141,7 +140,7 @@ def can_blank(sentence: str, term: str) -> bool:
 def draft_sentence_questions(
     sentence: str, vocabulary: Vocabulary, section_text: str
 ) -> Iterator[Draft]:
-    """Blank the sentence's bold terms and quantities, or failing those its most used noun."""
+    """Blank the sentence's bold terms and quantities, or failing those its longest noun."""
     bold_terms = [
         term for term in note_facts.find_bold_terms(sentence) if can_blank(sentence, term)
     ]
@@ -155,10 +154,9 @@ def draft_sentence_questions(
             yield draft_cloze(sentence, quantity, vary_quantity(quantity), "")
     if bold_terms:
         return
-    nouns = [noun for noun, _ in vocabulary.noun_counts.most_common()]
-    for noun in nouns:
+    for noun in vocabulary.nouns:
         if note_facts.contains_noun(sentence, noun) and can_blank(sentence, noun):
-            distractors = rank_distractors(noun, nouns, sentence, section_text)
+            distractors = rank_distractors(noun, vocabulary.nouns, sentence, section_text)
             yield draft_cloze(sentence, noun, distractors, "")
             return
 

@@ -1,0 +1,70 @@
+import pytest
+
+from bellnote.ai.questions import (
+    GeneratedQuestion,
+    QuestionsRequest,
+    ShortAnswer,
+    SolveRequest,
+    SourceSection,
+    UnsolvedQuestion,
+)
+from dev.fake_ai.questions import FakeQuestionWriter
+
+SENTENCES = (
+    "**소화계**는 음식물 속의 영양소를 흡수한다. **호흡계**는 공기 중의 산소를 받아들인다. "
+    "**순환계**는 물질을 온몸의 세포로 운반한다. **배설계**는 노폐물을 몸 밖으로 내보낸다."
+)
+TABLE = "| Stage | Site |\n| --- | --- |\n| Glycolysis | Cytoplasm |\n| Krebs cycle | Matrix |"
+FLOW = "Egg → Larva → Pupa → Adult"
+
+
+async def write_questions(text: str) -> list[GeneratedQuestion]:
+    section = SourceSection("Overview", text, {"code": "Statement"}, question_count=8)
+    return await FakeQuestionWriter().write_questions(QuestionsRequest("과학", "몸", [section], []))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_answers"),
+    [
+        (SENTENCES, ["소화계", "호흡계", "순환계", "배설계"]),
+        (TABLE, ["Glycolysis – Cytoplasm"]),
+        (FLOW, [FLOW]),
+        ("Green plants store the energy of sunlight.", ["sunlight"]),
+    ],
+)
+async def test_answers_come_from_the_notes_own_text(text: str, expected_answers: list[str]) -> None:
+    assert [question.answer for question in await write_questions(text)] == expected_answers
+
+
+async def test_distractors_are_the_notes_other_terms() -> None:
+    question = next(item for item in await write_questions(SENTENCES) if item.type == "mcq")
+
+    assert {question.answer, *question.distractors} == {"소화계", "호흡계", "순환계", "배설계"}
+
+
+async def test_solver_follows_the_note_that_it_is_given() -> None:
+    question, *_ = await write_questions(SENTENCES)
+    changed_text = SENTENCES.replace("소화계", "근육계")
+
+    solutions = await FakeQuestionWriter().solve_questions(
+        SolveRequest([changed_text], [UnsolvedQuestion(question.stem, None)])
+    )
+
+    assert solutions == ["근육계"]
+
+
+@pytest.mark.parametrize(
+    ("model_answer", "response", "is_correct"),
+    [
+        ("간", "간에서", True),
+        ("동화 작용", "이화 작용", False),
+        ("chloroplast", "the chloroplastt", True),
+        ("mitosis", "meiosis", False),
+    ],
+)
+async def test_judge_allows_particles_and_typos_but_not_other_terms(
+    model_answer: str, response: str, is_correct: bool
+) -> None:
+    answer = ShortAnswer("Stem", model_answer, response)
+
+    assert await FakeQuestionWriter().judge_answers([answer]) == [is_correct]
