@@ -1,10 +1,11 @@
-"""A plan for the next exam of the calendar."""
+"""A plan for the next exam of the calendar, over the subjects with the most wrong answers."""
 
 from datetime import timedelta
 
 from sqlalchemy import func, select
 
 from bellnote.notes.models import Note
+from bellnote.quizzes.models import WrongItem
 from bellnote.reviews.exams import list_calendar_exams, save_exam
 from bellnote.reviews.schemas import ExamInput, ExamSubjectPlan
 from bellnote.users.models import User
@@ -17,9 +18,10 @@ async def plan_next_exam(context: SeedContext, student: User) -> None:
     exam, *_ = await list_calendar_exams(context.session, student, context.today)
     rows = await context.session.execute(
         select(Note.subject, func.array_agg(Note.unit.distinct()))
+        .outerjoin(WrongItem, WrongItem.note_id == Note.id)
         .where(Note.user_id == student.id)
         .group_by(Note.subject)
-        .order_by(func.count().desc(), Note.subject)
+        .order_by(func.count(WrongItem.note_id).desc(), Note.subject)
         .limit(PLANNED_SUBJECT_COUNT)
     )
     subjects = [

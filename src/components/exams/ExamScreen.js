@@ -16,7 +16,7 @@ import { openQuiz } from "../quizzes/quizRoutes";
 import { Screen } from "../Screen";
 import { navigateBack } from "../ScreenHeader";
 import { Sheet } from "../Sheet";
-import { openExamList } from "./examRoutes";
+import { returnToExamList } from "./examRoutes";
 import { ExamScope } from "./ExamScope";
 import { ExamSheet } from "./ExamSheet";
 import { ExamSummaryCard } from "./ExamSummaryCard";
@@ -73,7 +73,7 @@ function ExamDetail({ exam, refetchExams }) {
               onPress={() => setSheetName("edit")}
             />
           )}
-          <IconButton icon="list" label={t("exam.listTitle")} onPress={openExamList} />
+          <IconButton icon="list" label={t("exam.listTitle")} onPress={returnToExamList} />
         </>
       }
       onRefresh={() => Promise.all([refetchExams(), unitsQuery.refetch()])}
@@ -116,7 +116,7 @@ export function ExamScreen({ examId }) {
             tone="exam"
             title={t("errors.exam_not_found")}
             actionLabel={t("exam.listTitle")}
-            onAction={openExamList}
+            onAction={returnToExamList}
           />
         )}
       </QueryState>

@@ -7,3 +7,8 @@ export function openExam(exam) {
 export function openExamList() {
   router.push("/student/exams");
 }
+
+/** Leaves an exam for the list, without stacking a second list on one that opened the exam. */
+export function returnToExamList() {
+  router.dismissTo("/student/exams");
+}

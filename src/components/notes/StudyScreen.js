@@ -6,7 +6,12 @@ import { useLibrary } from "../../hooks/notes/useNoteQueries";
 import { FloatingButton } from "../FloatingButton";
 import { IconButton } from "../IconButton";
 import { QueryState } from "../QueryState";
+import { UnfinishedQuizCard } from "../quizzes/UnfinishedQuizCard";
+import { WeakStandardsTile } from "../quizzes/WeakStandardsTile";
+import { WrongAnswersTile } from "../quizzes/WrongAnswersTile";
+import { ReviewCard } from "../reviews/ReviewCard";
 import { Screen } from "../Screen";
+import { TileRow } from "../Tile";
 import { ActiveUploads } from "../uploads/ActiveUploads";
 import { ContinueReadingCard } from "./ContinueReadingCard";
 import { openUpload } from "./noteRoutes";
@@ -51,6 +56,12 @@ export function StudyScreen() {
     >
       <ActiveUploads />
       {lastReadNote && <ContinueReadingCard note={lastReadNote} />}
+      <UnfinishedQuizCard />
+      <TileRow>
+        <WrongAnswersTile />
+        <WeakStandardsTile />
+      </TileRow>
+      <ReviewCard />
       <QueryState query={libraryQuery}>{() => <SubjectList subjects={subjects} />}</QueryState>
     </Screen>
   );

@@ -19,6 +19,17 @@ export function getStatTone({ isWeak, hasEnoughData }) {
   return isWeak ? "exam" : "timetable";
 }
 
+function LegendEntry({ color, height, label }) {
+  return (
+    <Row gap="xs">
+      <View style={[styles.swatch, { height, backgroundColor: color }]} />
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
 /** Bars for the first `stats` that fit, numbered like the list below, which is their text form. */
 export function AccuracyChart({ stats, threshold }) {
   const { t } = useTranslation("quizzes");
@@ -31,18 +42,9 @@ export function AccuracyChart({ stats, threshold }) {
 
   return (
     <Card>
-      <Row justify="space-between" wrap>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {t("standards.chartTitle")}
-        </AppText>
-        <Row gap="xs">
-          <View style={[styles.legendLine, { backgroundColor: tones.exam.accent }]} />
-          <View style={[styles.legendLine, { backgroundColor: tones.exam.accent }]} />
-          <AppText variant="caption" color="textSecondary">
-            {thresholdLabel}
-          </AppText>
-        </Row>
-      </Row>
+      <AppText role="heading" aria-level={2} variant="heading">
+        {t("standards.chartTitle")}
+      </AppText>
       <View accessible role="img" aria-label={t("standards.chartLabel")} style={styles.chart}>
         <BarChart
           data={shownStats.map((stat, index) => ({
@@ -74,19 +76,24 @@ export function AccuracyChart({ stats, threshold }) {
           referenceLine1Config={{
             color: tones.exam.accent,
             thickness: 2,
-            dashWidth: 6,
-            dashGap: 4,
+            type: "solid",
             width: plotWidth,
           }}
           disableScroll
           disablePress
         />
       </View>
+      <Row wrap gap="md" justify="center">
+        <LegendEntry color={tones.exam.accent} height={2} label={thresholdLabel} />
+        {shownStats.some((stat) => !stat.hasEnoughData) && (
+          <LegendEntry color={colors.track} height={12} label={t("standards.notEnoughData")} />
+        )}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { overflow: "hidden", paddingTop: SPACING.xs, pointerEvents: "none" },
-  legendLine: { width: 6, height: 2 },
+  swatch: { width: 14, borderRadius: 3 },
 });

@@ -58,7 +58,7 @@ export function AnswerExplanation({ item, result }) {
         )}
         <AnswerLine
           isMarkdown
-          label={t(item.type === "mcq" ? "explanation.answer" : "explanation.modelAnswer")}
+          label={t(result === "pending" ? "explanation.modelAnswer" : "explanation.answer")}
           result="correct"
           text={item.answer}
         />
@@ -102,6 +102,6 @@ export function QuestionLinks({ item, canAskTutor }) {
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: RADIUS.iconSquare },
-  label: { minWidth: 64 },
+  label: { minWidth: 72 },
   links: { marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { getFieldConstraints } from "../../services/fieldRules";
 import { SPACING } from "../../theme";
 import { Card } from "../Card";
+import { Column } from "../Layout";
 import { SegmentedControl } from "../SegmentedControl";
 import { Stepper } from "../Stepper";
 
@@ -15,14 +16,16 @@ export function QuestionCountPicker({ value, onChange }) {
 
   return (
     <Card style={{ gap: SPACING.lg }}>
-      <Stepper
-        label={t("setup.count")}
-        value={value}
-        valueText={t("questionCount", { count: value })}
-        min={minimum}
-        max={maximum}
-        onChange={onChange}
-      />
+      <Column align="center">
+        <Stepper
+          label={t("setup.count")}
+          value={value}
+          valueText={t("questionCount", { count: value })}
+          min={minimum}
+          max={maximum}
+          onChange={onChange}
+        />
+      </Column>
       <SegmentedControl
         label={t("setup.count")}
         options={PRESET_COUNTS.map((count) => ({ value: count, label: String(count) }))}

@@ -84,7 +84,6 @@ export function QuizSetupScreen({ initialNoteId, isInitiallyWeakOnly }) {
           title={t("kinds.weak")}
           subtitle={describeWeakStandards(t, weakStandardCount)}
           isSelected={isWeakOnly}
-          disabled={weakStandardCount === 0}
           onPress={() => setIsWeakOnly(true)}
         />
       </ListGroup>

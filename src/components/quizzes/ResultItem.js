@@ -4,10 +4,13 @@ import { StyleSheet } from "react-native";
 
 import { splitStem } from "../../domain/questions";
 import { SPACING } from "../../theme";
+import { AppText } from "../AppText";
 import { Icon } from "../Icon";
+import { IconSquare } from "../IconSquare";
 import { Column } from "../Layout";
-import { ListRow } from "../ListRow";
 import { getPlainText } from "../richText/markdownParser";
+import { RichText } from "../richText/RichText";
+import { Touchable } from "../Touchable";
 import { AnswerExplanation, QuestionLinks } from "./AnswerExplanation";
 import { DecisionButtons } from "./DecisionButtons";
 import { QuestionStem } from "./QuestionStem";
@@ -21,21 +24,28 @@ export function ResultItem({ item, number }) {
   const { prompt, passage } = splitStem(item.stem);
   const [page] = item.source.sourcePages;
   const location = page ? t("results.notePage", { page }) : item.source.sectionHeading;
+  const title = isExpanded ? t("results.number", { number }) : `${number}. ${passage || prompt}`;
+  const subtitle = isExpanded ? location : `${t("results.showExplanation")} · ${location}`;
 
   return (
     <Column>
-      <ListRow
-        icon={mark}
-        tone={tone}
-        title={`${number}. ${getPlainText(passage || prompt)}`}
-        titleLineCount={isExpanded ? 1 : 2}
-        subtitle={`${t("results.showExplanation")} · ${location}`}
-        trailing={
-          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textSecondary" />
-        }
+      <Touchable
+        aria-label={`${getPlainText(title)} ${subtitle}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-      />
+        style={styles.header}
+      >
+        <IconSquare icon={mark} tone={tone} />
+        <Column grow>
+          <RichText isInline weight="semibold">
+            {title}
+          </RichText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </Column>
+        <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="textSecondary" />
+      </Touchable>
       {isExpanded && (
         <Column gap="md" style={styles.detail}>
           <QuestionStem stem={item.stem} />
@@ -49,5 +59,12 @@ export function ResultItem({ item, number }) {
 }
 
 const styles = StyleSheet.create({
-  detail: { padding: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
+  detail: { paddingHorizontal: 14, paddingBottom: SPACING.md },
 });

@@ -26,7 +26,11 @@ function ResultGroup({ result, items }) {
   }
   return (
     <>
-      <SectionHeader title={t(`results.groups.${result}`)} />
+      <SectionHeader
+        title={t(`results.groups.${result}`)}
+        actionLabel={result === "wrong" && t("common:seeAll")}
+        onAction={openWrongAnswers}
+      />
       <ListGroup>
         {groupItems.map((item) => (
           <ResultItem key={item.id} item={item} number={items.indexOf(item) + 1} />
