@@ -1,4 +1,6 @@
 import { getISODay } from "date-fns/getISODay";
+import { nextWednesday } from "date-fns/nextWednesday";
+import { parse } from "date-fns/parse";
 import { parseISO } from "date-fns/parseISO";
 
 import { expect, test } from "../support/fixtures";
@@ -86,6 +88,21 @@ test("acceptance 4: a saved allergy marks today's dish", async ({ app, page }) =
 
   const name = `Soybean allergy warning. ${findSoybeanAndWheatDish(day).name}`;
   await expect(page.getByRole("listitem", { name }).getByText("Soybean")).toBeVisible();
+});
+
+test("a student without a school builds a timetable during onboarding", async ({ app, page }) => {
+  await app.signIn(NEW_STUDENT);
+  await app.setClock(nextWednesday(parse("10:05", "HH:mm", new Date())));
+  await app.open();
+
+  await app.getButton("onboarding:class.manual").click();
+  await app.getButton("timetable:bells.confirmEstimate").click();
+  await addElective(app, "Physics");
+  await getCell(app, "Wednesday", 2, "checkbox").click();
+  await app.getButton("common:next").click();
+  await app.getButton("onboarding:finish").click();
+
+  await expect(page.getByRole("heading", { name: "Physics" })).toBeVisible();
 });
 
 test("an offline edit survives a restart and joins another phone's edit", async ({ app }) => {

@@ -1,7 +1,5 @@
 import { useTheme } from "../../theme";
-import { Row } from "../Layout";
 import { DAY_KIND_ICONS, getDayKindText, joinParts } from "../timetable/slotText";
-import { HeroBadge } from "./HeroCard";
 import { RestHero } from "./RestHero";
 import { SessionHero } from "./SessionHero";
 
@@ -15,24 +13,18 @@ function getGradient(schoolDay, progress, { tones, hues }) {
   return schoolDay.kind === "exam" ? [tones.exam.solid, hues.orange.solid] : undefined;
 }
 
+function listNotices(schoolDay) {
+  const eventNotices = schoolDay.events.map((text) => ({ icon: "megaphone", text }));
+  const examText = joinParts([getDayKindText(schoolDay), schoolDay.label]);
+  return schoolDay.kind === "exam"
+    ? [{ icon: DAY_KIND_ICONS.exam, text: examText }, ...eventNotices]
+    : eventNotices;
+}
+
 /** Today's state, with the exam status and the school's events. */
 export function DayHero({ schoolDay, progress, nextSchoolDay }) {
   const gradient = getGradient(schoolDay, progress, useTheme());
-  const isExamDay = schoolDay.kind === "exam";
-  const dayBadges = (isExamDay || schoolDay.events.length > 0) && (
-    <Row wrap gap="xs">
-      {isExamDay && (
-        <HeroBadge
-          icon={DAY_KIND_ICONS.exam}
-          label={joinParts([getDayKindText(schoolDay), schoolDay.label])}
-        />
-      )}
-      {schoolDay.events.map((event) => (
-        <HeroBadge key={event} icon="megaphone" label={event} />
-      ))}
-    </Row>
-  );
-  const heroProps = { schoolDay, gradient, dayBadges };
+  const heroProps = { schoolDay, gradient, notices: listNotices(schoolDay) };
 
   if (progress.end === null) {
     return <RestHero {...heroProps} kind={progress.kind} nextSchoolDay={nextSchoolDay} />;

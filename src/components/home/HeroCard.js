@@ -6,8 +6,11 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Row } from "../Layout";
 
-/** The gradient card at the top of Home. `watermarkIcon` decorates a state without a countdown. */
-export function HeroCard({ gradient, watermarkIcon, children }) {
+/**
+ * The gradient card at the top of Home, headed by the day's `notices` ({icon, text}).
+ * `watermarkIcon` decorates a state without a countdown.
+ */
+export function HeroCard({ gradient, notices, watermarkIcon, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
 
@@ -18,10 +21,19 @@ export function HeroCard({ gradient, watermarkIcon, children }) {
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      {watermarkIcon && (
-        <Icon name={watermarkIcon} size={84} color="onSolid" style={styles.watermark} />
+      {notices.length > 0 && (
+        <View style={styles.notices}>
+          {notices.map((notice) => (
+            <HeroDetail key={notice.text} weight="semibold" {...notice} />
+          ))}
+        </View>
       )}
-      {children}
+      <View style={styles.body}>
+        {watermarkIcon && (
+          <Icon name={watermarkIcon} size={84} color="onSolid" style={styles.watermark} />
+        )}
+        {children}
+      </View>
     </LinearGradient>
   );
 }
@@ -39,11 +51,13 @@ export function HeroBadge({ icon, label }) {
   );
 }
 
-export function HeroDetail({ icon, text }) {
+export function HeroDetail({ icon, text, weight }) {
   return (
     <Row gap="xs">
       <Icon name={icon} size={15} color="onSolidMuted" />
-      <AppText color="onSolidMuted">{text}</AppText>
+      <AppText weight={weight} color="onSolidMuted">
+        {text}
+      </AppText>
     </Row>
   );
 }
@@ -54,7 +68,14 @@ export function HeroFooter({ children }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { overflow: "hidden", gap: SPACING.md, padding: 18, borderRadius: 20 },
+  card: { overflow: "hidden", borderRadius: 20 },
+  notices: {
+    gap: SPACING.xs,
+    paddingHorizontal: 18,
+    paddingVertical: 10,
+    backgroundColor: colors.onSolidShade,
+  },
+  body: { gap: SPACING.md, padding: 18 },
   watermark: {
     position: "absolute",
     top: 4,

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { selectPreviewDishes } from "../../domain/allergyMatch";
 import { formatDate } from "../../i18n/format";
-import { SPACING } from "../../theme";
+import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -54,17 +54,16 @@ export function findLunch(schoolDay) {
 
 export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
   const { t } = useTranslation("home");
+  const { isLargeText } = useTheme();
   const lunch = findLunch(schoolDay);
-  const title = isToday
-    ? t("lunch.today")
-    : t("lunch.onDay", { day: formatDate(schoolDay.date, "dayWeekday") });
+  const title = isToday ? t("lunch.today") : t("lunch.onDay", { day: formatDate(schoolDay.date) });
 
   return (
     <Card style={styles.card}>
-      <Row wrap justify="space-between">
+      <Row wrap={isLargeText} justify="space-between">
         <Row style={styles.title}>
           <IconSquare icon="restaurant" tone="success" size={32} />
-          <Row wrap align="baseline" style={styles.title}>
+          <Row wrap align="baseline" style={styles.titleText}>
             <AppText role="heading" aria-level={2} variant="heading">
               {title}
             </AppText>
@@ -74,7 +73,7 @@ export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
         <Button
           isCompact
           variant="plain"
-          label={t("lunch.week")}
+          label={t(isToday ? "lunch.week" : "common:seeAll")}
           onPress={() => router.push("/student/lunch")}
           style={styles.link}
         />
@@ -94,6 +93,7 @@ export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
-  title: { flexShrink: 1, rowGap: 0 },
-  link: { marginVertical: -6, marginRight: -SPACING.xs },
+  title: { flexShrink: 1 },
+  titleText: { flexShrink: 1, gap: 0, columnGap: SPACING.sm },
+  link: { flexShrink: 0, marginVertical: -6, marginRight: -SPACING.xs },
 });

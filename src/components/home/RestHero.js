@@ -43,19 +43,18 @@ function NextDayPreview({ today, schoolDay }) {
 }
 
 /** Home's card when no bell is ahead: a holiday, a weekend, a day without classes, after school. */
-export function RestHero({ schoolDay, kind, nextSchoolDay, gradient, dayBadges }) {
+export function RestHero({ schoolDay, kind, nextSchoolDay, gradient, notices }) {
   const { t } = useTranslation("home");
   const holidayLabel = kind === "holiday" ? schoolDay.label : null;
 
   return (
-    <HeroCard gradient={gradient} watermarkIcon={STATE_ICONS[kind]}>
+    <HeroCard gradient={gradient} notices={notices} watermarkIcon={STATE_ICONS[kind]}>
       <Column gap="xs">
         <AppText role="heading" aria-level={2} variant="figure" color="onSolid">
           {t(`states.${kind}`)}
         </AppText>
         <HeroDetail icon={STATE_ICONS[kind]} text={holidayLabel ?? t(`messages.${kind}`)} />
       </Column>
-      {dayBadges}
       {nextSchoolDay && <NextDayPreview today={schoolDay.date} schoolDay={nextSchoolDay} />}
     </HeroCard>
   );

@@ -4,7 +4,9 @@ import { getRegularBells, hasTimetable } from "../../domain/timetablePlan";
 import { useLastBellMinute } from "../../hooks/timetable/useLastBellMinute";
 import { useCurrentUser } from "../../store/session.store";
 import { Card } from "../Card";
+import { ExamTile } from "../exams/ExamTile";
 import { NoticesTile } from "../notices/NoticesTile";
+import { ReviewTile } from "../reviews/ReviewTile";
 import { TileRow } from "../Tile";
 import { BellEstimateNotice } from "../timetable/BellEstimateNotice";
 import { TimetableSetup } from "../timetable/TimetableSetup";
@@ -54,6 +56,8 @@ export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
         />
       )}
       <TileRow>
+        <ReviewTile />
+        <ExamTile />
         <NoticesTile />
       </TileRow>
       <CaptureCard lessons={listFinishedLessons(schoolDay, lastBellMinute)} />

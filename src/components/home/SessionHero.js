@@ -8,7 +8,7 @@ import { formatPeriod, formatTimeRange, joinParts } from "../timetable/slotText"
 import { BellCountdown, BellProgressBar } from "./BellCountdown";
 import { HeroBadge, HeroCard, HeroDetail, HeroFooter } from "./HeroCard";
 
-const LONG_TITLE_LENGTH = 11;
+const LONG_TITLE_LENGTH = 10;
 const INTERVAL_ICONS = { beforeSchool: "partly-sunny", break: "cafe", lunch: "restaurant" };
 
 function describePeriod(schoolDay, slot, t) {
@@ -68,7 +68,7 @@ function NextLesson({ slot }) {
 }
 
 /** Home's card from before the first bell until the last: the state, its countdown and what is next. */
-export function SessionHero({ schoolDay, progress, gradient, dayBadges }) {
+export function SessionHero({ schoolDay, progress, gradient, notices }) {
   const { t } = useTranslation("home");
   const { isLargeText } = useTheme();
   const { kind, start, end, currentSlot, nextSlot } = progress;
@@ -78,14 +78,13 @@ export function SessionHero({ schoolDay, progress, gradient, dayBadges }) {
   const estimateText = schoolDay.bellSource === "estimate" && t("estimated");
 
   return (
-    <HeroCard gradient={gradient}>
+    <HeroCard gradient={gradient} notices={notices}>
       <Row wrap justify="space-between">
         <HeroBadge icon={icon} label={badge} />
         <AppText isTabular variant="caption" color="onSolidMuted">
           {joinParts([formatTimeRange(progress), estimateText])}
         </AppText>
       </Row>
-      {dayBadges}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
         <Column gap="xs" grow={!isLargeText}>
           <AppText

@@ -11,6 +11,7 @@ import { showToast } from "../../store/overlay.store";
 import { useCurrentUser } from "../../store/session.store";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
+import { IconButton } from "../IconButton";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 import { QueryState } from "../QueryState";
@@ -37,7 +38,7 @@ function SchoolClassForm({ school, control, onChangeSchool }) {
           title={school.name}
           subtitle={school.address}
           trailing={
-            <Button isCompact variant="plain" label={t("school.change")} onPress={onChangeSchool} />
+            <IconButton icon="search" label={t("school.change")} onPress={onChangeSchool} />
           }
         />
       </ListGroup>

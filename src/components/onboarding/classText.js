@@ -5,10 +5,12 @@ export function formatClass({ grade, className, department }) {
   return department ? `${department} ${classText}` : classText;
 }
 
-/** Returns the user's school and class, or null without a school. */
+/** Returns the user's school and class in one line, or null without a school. */
 export function formatSchoolAndClass(user) {
   if (!user?.schoolName) {
     return null;
   }
-  return user.className ? `${user.schoolName} ${formatClass(user)}` : user.schoolName;
+  return user.className
+    ? `${user.schoolName} ${formatClass({ ...user, department: null })}`
+    : user.schoolName;
 }

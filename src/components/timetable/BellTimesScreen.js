@@ -27,7 +27,7 @@ function BellSourceBanner({ plan, onConfirmEstimate, onUseSchoolBells }) {
       >
         <Button
           isCompact
-          variant="outline"
+          variant="tinted"
           tone="exam"
           label={t("bells.confirmEstimate")}
           onPress={onConfirmEstimate}
@@ -43,7 +43,7 @@ function BellSourceBanner({ plan, onConfirmEstimate, onUseSchoolBells }) {
       <Banner icon="school" tone="timetable" message={t("bells.ownMessage")}>
         <Button
           isCompact
-          variant="outline"
+          variant="tinted"
           tone="timetable"
           label={t("bells.useSchoolBells")}
           onPress={onUseSchoolBells}

@@ -27,9 +27,7 @@ function CancelledContent({ slot }) {
         </GridText>
       )}
       <Icon name="close-circle" size={13} color="danger" />
-      <GridText weight="semibold" color="danger">
-        {t("cancelled")}
-      </GridText>
+      <GridText color="danger">{t("cancelled")}</GridText>
     </>
   );
 }
@@ -107,7 +105,6 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   cell: {
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 1,
     borderRadius: RADIUS.iconSquare,
   },
   free: { borderWidth: 1, borderStyle: "dashed", borderColor: tones.neutral.border },

@@ -145,7 +145,6 @@ const useStyles = createStylesHook(({ tones }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.xs,
-    paddingHorizontal: 2,
     borderRadius: RADIUS.iconSquare,
     backgroundColor: tones.neutral.fill,
   },

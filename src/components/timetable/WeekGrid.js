@@ -1,9 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "../../theme";
 import { GridColumn } from "./GridColumn";
 import { GRID_GAP, GRID_HEADER_HEIGHT, useGridRowHeight } from "./gridMetrics";
 import { GridText } from "./GridText";
+
+const NARROW_SCREEN_WIDTH = 360;
 
 function listRowPeriodNumbers(schoolDays, periods) {
   const numbers = [
@@ -26,10 +28,11 @@ function listRowPeriodNumbers(schoolDays, periods) {
  */
 export function WeekGrid({ schoolDays, periods, today, ...columnProps }) {
   const rowHeight = useGridRowHeight();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const periodNumbers = listRowPeriodNumbers(schoolDays, periods);
 
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isNarrow && styles.narrowGrid]}>
       <View aria-hidden style={styles.axis}>
         {periodNumbers.map((period) => (
           <View key={period} style={[styles.axisLabel, { height: rowHeight }]}>
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.sm,
     marginTop: -SPACING.xs,
   },
+  narrowGrid: { gap: 2, marginHorizontal: -SPACING.md },
   axis: { gap: GRID_GAP, paddingTop: GRID_HEADER_HEIGHT + GRID_GAP },
-  axisLabel: { minWidth: 34, justifyContent: "center" },
+  axisLabel: { minWidth: 32, justifyContent: "center" },
 });

@@ -33,7 +33,7 @@ describe("the week", () => {
 
     await renderStudentScreen(<TimetableScreen />);
 
-    expect(await findButton(/^Wednesday Period 2, Algebra.*Now$/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Wednesday Period 2, Algebra.*Now$/)).toBeOnTheScreen();
   });
 
   test("labels a cancelled cell", async () => {
@@ -41,7 +41,9 @@ describe("the week", () => {
 
     await renderStudentScreen(<TimetableScreen />);
 
-    expect(await findButton(/^Wednesday Period 3, Cancelled, English/)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Wednesday Period 3, Cancelled, English/),
+    ).toBeOnTheScreen();
   });
 
   test("says which days of the next week are not published", async () => {
@@ -58,8 +60,8 @@ describe("the week", () => {
 
     await renderStudentScreen(<TimetableScreen />, { isScreenReaderEnabled: true });
 
-    expect(await findButton(/^Wednesday Period 1/)).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /^Monday Period 1/ })).toBeNull();
+    expect(await screen.findByLabelText(/^Wednesday Period 1/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Monday Period 1/)).toBeNull();
   });
 });
 
@@ -68,7 +70,7 @@ describe("the cell sheet", () => {
     mockSchoolDays({ plan });
     mockApi.onPut().reply(204);
     const view = await renderStudentScreen(<TimetableScreen />);
-    await pressButton(/^Wednesday Period 5/);
+    fireEvent.press(await screen.findByLabelText(/^Wednesday Period 5/));
     return view;
   }
 
@@ -91,7 +93,7 @@ describe("the cell sheet", () => {
     fireEvent.changeText(screen.getByLabelText("Subject"), "Debate");
     await pressButton("Save");
 
-    expect(await findButton(/^Wednesday Period 5, Debate/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Wednesday Period 5, Debate/)).toBeOnTheScreen();
     expect(listPutRequests()).toEqual([]);
   });
 
@@ -110,7 +112,7 @@ describe("the cell sheet", () => {
 
     await pressButton("Restore lesson");
 
-    expect(await findButton(/^Wednesday Period 5, Music/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Wednesday Period 5, Music/)).toBeOnTheScreen();
   });
 
   test("cancels one date's period without changing the weekly cell", async () => {
@@ -143,7 +145,7 @@ test("a personal holiday replaces the day's cells", async () => {
   await pressButton("Save");
 
   expect(await findButton("Thu 18, Holiday")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: /^Thursday Period/ })).toBeNull();
+  expect(screen.queryByLabelText(/^Thursday Period/)).toBeNull();
 });
 
 describe("electives", () => {
@@ -157,11 +159,9 @@ describe("electives", () => {
   test("tapping a cell places the selected elective", async () => {
     await renderElectivesOffline();
 
-    fireEvent.press(screen.getByRole("checkbox", { name: /^Monday Period 1/ }));
+    fireEvent.press(screen.getByLabelText(/^Monday Period 1/));
 
-    expect(
-      await screen.findByRole("checkbox", { name: /^Monday Period 1, Chemistry, Lab 1/ }),
-    ).toBeChecked();
+    expect(await screen.findByLabelText(/^Monday Period 1, Chemistry, Lab 1/)).toBeChecked();
   });
 
   test("editing an elective changes its cells", async () => {
@@ -171,9 +171,7 @@ describe("electives", () => {
     fireEvent.changeText(screen.getByLabelText("Room"), "Lab 3");
     await pressButton("Save");
 
-    expect(
-      await screen.findByRole("checkbox", { name: /^Wednesday Period 5, Chemistry, Lab 3/ }),
-    ).toBeChecked();
+    expect(await screen.findByLabelText(/^Wednesday Period 5, Chemistry, Lab 3/)).toBeChecked();
   });
 
   test("a second elective with the same name is refused", async () => {
