@@ -104,6 +104,7 @@ async def test_owner_reaches_every_record_with_the_same_requests(
     """Shows that the refusals above come from ownership and not from an invalid request."""
     # A request that removes or revokes something runs after those that need it.
     final_prefixes = [
+        "POST /assessments/",
         "PUT /questions/",
         "PUT /notes/{note_id}/sections/",
         "PUT /exams/",

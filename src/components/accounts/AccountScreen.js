@@ -101,8 +101,12 @@ function AccountDetails({ account }) {
   return (
     <>
       <ListGroup>
-        <BadgeRow title={t("filters.status")} badge={getStatusBadge(account)} />
-        <ListRow title={t("fields.loginId")} value={account.loginId} />
+        <BadgeRow
+          leading={<IconSquare icon="person" tone="school" size={48} />}
+          title={account.loginId}
+          subtitle={t("fields.loginId")}
+          badge={getStatusBadge(account)}
+        />
         <ListRow
           title={t("detail.lastSignIn")}
           value={lastSignInAt ? formatDate(lastSignInAt, "yearMonthDay") : t("detail.never")}

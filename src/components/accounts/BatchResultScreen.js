@@ -14,6 +14,7 @@ import { Card } from "../Card";
 import { IconSquare } from "../IconSquare";
 import { Column, Row } from "../Layout";
 import { ListRow } from "../ListRow";
+import { ProgressBar } from "../ProgressBar";
 import { ProgressRing } from "../ProgressRing";
 import { joinLabels } from "../school/labels";
 import { Screen, useContentPadding } from "../Screen";
@@ -48,9 +49,14 @@ function BatchOutcome({ run }) {
   if (run.status === "failed") {
     const counts = { completedCount: run.completedCount, totalCount: run.totalCount };
     return (
-      <Banner tone="danger" title={t("run.stopped", counts)} message={getErrorMessage(run.error)}>
-        <Button isCompact tone="danger" icon="play" label={t("run.resume")} onPress={run.resume} />
-      </Banner>
+      <Card style={styles.card}>
+        <Banner tone="danger" title={t("run.stopped")} message={getErrorMessage(run.error)} />
+        <AppText weight="semibold" isTabular>
+          {t("run.progress", counts)}
+        </AppText>
+        <ProgressBar tone="school" value={run.completedCount / run.totalCount} />
+        <Button tone="school" icon="play" label={t("run.resume")} onPress={run.resume} />
+      </Card>
     );
   }
   return (
@@ -181,5 +187,6 @@ export function BatchResultScreen({ title, run }) {
 
 const styles = StyleSheet.create({
   progress: { flexGrow: 1, justifyContent: "center" },
+  card: { gap: SPACING.md },
   header: { marginBottom: SPACING.md },
 });

@@ -6,6 +6,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { getErrorMessage } from "../../i18n/errors";
 import { getFieldConstraints } from "../../services/fieldRules";
 import { showToast } from "../../store/overlay.store";
+import { SPACING } from "../../theme";
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -52,7 +53,7 @@ export function RosterSourceScreen({ text, onChangeText, previewing }) {
       }
     >
       <ConnectionBanner />
-      <Card tone="school">
+      <Card tone="school" style={styles.card}>
         <Row gap="md">
           <IconSquare icon="document-text" tone="school" size={44} />
           <Column grow>
@@ -89,5 +90,6 @@ export function RosterSourceScreen({ text, onChangeText, previewing }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
   input: { height: 200 },
 });
