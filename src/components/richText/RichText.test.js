@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
+import { getFormulaSvg } from "./formulaSvg";
 import { getPlainText, listSentences } from "./markdownParser";
 import { RichText } from "./RichText";
 
@@ -31,6 +32,7 @@ describe("RichText", () => {
     ["Pay $5 for $x$ apples.", ["x"]],
     ["So \\(a_1*b_1\\) and $a_2*b_2$.", ["a_1*b_1", "a_2*b_2"]],
     ["Sum:\n$$\na\n+ b\n$$\nDone.", ["a\n+ b"]],
+    ["$$x=1 \\tag{2}$$", ["x=1 \\tag{2}"]],
     ["\\[\\frac{1}{2}\\]", ["\\frac{1}{2}"]],
   ])("typesets the formulas of %j", (markdown, expectedFormulas) => {
     renderMarkdown(markdown);
@@ -44,10 +46,15 @@ describe("RichText", () => {
     expect(screen.getByText("다음 문단")).toBeOnTheScreen();
   });
 
-  test("shows the source of an invalid formula", () => {
-    renderMarkdown("$\\frac{a}{b$");
+  test.each([
+    ["is invalid", "\\frac{a}{b"],
+    ["makes MathJax throw", "\\unicode{x110000}"],
+    ["would load an image", '\\mmlToken{mglyph}[src="a.png" width="1" height="1"]{}'],
+    ["is too large to draw", "\\rule{900em}{900em}"],
+  ])("shows the source of a formula that %s", (_, tex) => {
+    renderMarkdown(`$${tex}$`);
 
-    expect(screen.getByText("\\frac{a}{b")).toBeOnTheScreen();
+    expect(screen.getByText(tex)).toBeOnTheScreen();
   });
 
   test("numbers a list from its first marker", () => {
@@ -91,4 +98,10 @@ describe("listSentences", () => {
 
 test("getPlainText removes emphasis marks", () => {
   expect(getPlainText("1. **ATP** is *spent*")).toBe("1. ATP is spent");
+});
+
+test("the frame of an array is an outline and not a filled box", () => {
+  const { xml } = getFormulaSvg("\\begin{array}{|c|}\\hline a\\\\\\hline\\end{array}", true);
+
+  expect(xml).toContain('<rect fill="none" stroke-width="70"');
 });

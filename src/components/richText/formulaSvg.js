@@ -3,23 +3,38 @@ const UNITS_PER_EM = 1000;
 // TeX can ask for any size, and Android draws an SVG into a bitmap of that size.
 const MAX_SIZE_EM = 80;
 const MAX_CACHE_SIZE = 500;
+// An error message, or an element that would load or open an address.
+const REJECTED_OUTPUT_PATTERN = /data-mjx-error|<image|<a |url\(/;
+// MathJax styles the rules of an array in a stylesheet that a standalone SVG does not have.
+const ARRAY_RULE_PATTERN = / data-(?:line|frame)="\w+"/g;
+// An equation number makes MathJax lay the formula out over an unknown line width.
+const TAG_PATTERN = /\\tag\{([^{}]*)\}/g;
+
 const svgCache = new Map();
 
-function typesetFormula(tex) {
+function convertToSvg(tex) {
   // Evaluating MathJax takes hundreds of milliseconds, so it is deferred to the first formula.
   const { texToSvg } = require("react-native-mathjax-svg");
-  const svg = texToSvg(tex);
-  const viewBox = svg.match(/viewBox="([^"]+)"/);
-  if (!viewBox || svg.includes("data-mjx-error")) return null;
+  try {
+    return texToSvg(tex.replace(TAG_PATTERN, "\\qquad($1)"));
+  } catch {
+    // MathJax reports most invalid TeX in its output but throws for some, such as deep nesting.
+    return null;
+  }
+}
+
+function typesetFormula(tex) {
+  const svg = convertToSvg(tex);
+  const viewBox = svg?.match(/^<svg[^>]* viewBox="([^"]+)"[^>]*>/);
+  if (!viewBox || REJECTED_OUTPUT_PATTERN.test(svg)) return null;
 
   const [, top, width, height] = viewBox[1].split(" ").map((value) => value / UNITS_PER_EM);
   if (![width, height].every((size) => size > 0 && size <= MAX_SIZE_EM)) return null;
-  return {
-    xml: svg.replace(/^<svg[^>]*>/, `<svg ${viewBox[0]}>`).replace(/ data-[\w-]+="[^"]*"/g, ""),
-    width,
-    height,
-    depth: top + height,
-  };
+  const xml = svg
+    .replace(viewBox[0], `<svg viewBox="${viewBox[1]}">`)
+    .replace(ARRAY_RULE_PATTERN, ' fill="none" stroke-width="70"')
+    .replace(/ (?:data-[\w-]+|class)="[^"]*"/g, "");
+  return { xml, width, height, depth: top + height };
 }
 
 /**
