@@ -46,7 +46,9 @@ export const screens = [
       await chooseOption(app, "calendar:status.levels.class");
       await chooseOption(app, "onboarding:class.grade", { grade: 2 });
       await chooseOption(app, "onboarding:class.name", { className: "3" });
-      await app.page.getByLabel(app.t("timetable:period", { period: 6 })).click();
+      await app.page
+        .getByRole("checkbox", { name: app.t("timetable:period", { period: 6 }) })
+        .click();
     },
   }),
   createScreen("new-holiday-offline", CALENDAR_PATH, {

@@ -62,13 +62,24 @@ export function getScope({ grade, className, department }) {
   return { grade, className, department };
 }
 
-export function isSameScope(first, second) {
+function isSameScope(first, second) {
   return Object.keys(WHOLE_SCHOOL).every((field) => first[field] === second[field]);
 }
 
 export function findStatus(statuses, { date, kind, ...scope }) {
   return statuses.find(
     (status) => status.date === date && status.kind === kind && isSameScope(status, scope),
+  );
+}
+
+/** Returns the status that saving `status` replaces: a cancellation coexists with the other kinds. */
+export function findReplacedStatus(statuses, status) {
+  const isCancellation = ({ kind }) => kind === "cancelledPeriods";
+  return statuses.find(
+    (saved) =>
+      saved.date === status.date &&
+      isSameScope(saved, status) &&
+      isCancellation(saved) === isCancellation(status),
   );
 }
 

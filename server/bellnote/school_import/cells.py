@@ -13,7 +13,7 @@ YEAR_FIRST_DATE = re.compile(
     r"|(20[0-9]{2})[-./년] ?([0-9]{1,2})[-./월] ?([0-9]{1,2})[.일]?(?:[ T]0?0:00(?::00)?)?"
 )
 INTEGER = re.compile(r"([0-9]{1,3})(?:\.0+)?\s*(?:학년|교시)?")
-CODE = re.compile(r"([0-9A-Za-z]{1,10})(?:\.0+)?")
+CODE = re.compile(r"(?=.*[0-9])([0-9A-Za-z]{1,10})(?:\.0+)?")
 CALORIES = re.compile(
     r"([0-9]{1,2},[0-9]{3}|[0-9]{1,5})(?:[.,]([0-9]+))?\s*(?:kcal)?", re.IGNORECASE
 )
@@ -38,7 +38,7 @@ def read_required_text(record: Record, field: str) -> str:
 def read_code(record: Record, field: str) -> str:
     match = CODE.fullmatch(record.get_value(field))
     if match is None:
-        raise create_cell_error(record, field, "is not a code of 1 to 10 letters and digits")
+        raise create_cell_error(record, field, "is not a NEIS code such as B10 or 7000000")
     return match[1]
 
 

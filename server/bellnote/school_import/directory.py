@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.school_import.parser import ParsedSchool, SchoolKey
 from bellnote.schools.models import School
-from bellnote.schools.names import build_search_text
+from bellnote.schools.names import build_search_text, list_bigrams
 
 
 class SavedSchools(NamedTuple):
@@ -18,7 +18,8 @@ class SavedSchools(NamedTuple):
 
 
 def build_school_values(school: ParsedSchool) -> dict[str, object]:
-    return {**school._asdict(), "search_text": build_search_text(school.name, school.english_name)}
+    text = build_search_text(school.name, school.english_name)
+    return {**school._asdict(), "search_text": text, "search_bigrams": list_bigrams(text)}
 
 
 async def load_schools(

@@ -1,13 +1,13 @@
 from typing import Literal, TypedDict
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, SmallInteger, Text, UniqueConstraint
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ForeignKey, Index, SmallInteger, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column
 
 from bellnote.database import Base, Entity
-from bellnote.schools.names import build_search_text
+from bellnote.schools.names import build_search_text, list_bigrams
 
 SchoolLevel = Literal["elementary", "middle", "high", "other"]
 
@@ -23,9 +23,16 @@ def get_default_search_text(context: DefaultExecutionContext) -> str:
     return build_search_text(values["name"], values.get("english_name"))
 
 
+def get_default_search_bigrams(context: DefaultExecutionContext) -> list[str]:
+    return list_bigrams(get_default_search_text(context))
+
+
 class School(Entity):
     __tablename__ = "schools"
-    __table_args__ = (UniqueConstraint("office_code", "school_code"),)
+    __table_args__ = (
+        UniqueConstraint("office_code", "school_code"),
+        Index(None, "search_bigrams", postgresql_using="gin"),
+    )
 
     office_code: Mapped[str]
     school_code: Mapped[str]
@@ -34,6 +41,9 @@ class School(Entity):
     address: Mapped[str | None]
     level: Mapped[SchoolLevel] = mapped_column(Text, default="other")
     search_text: Mapped[str] = mapped_column(default=get_default_search_text)
+    search_bigrams: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), default=get_default_search_bigrams, deferred=True
+    )
     # Null until staff enter the bell times; NEIS does not publish them.
     bell_schedule: Mapped[list[StoredPeriod] | None] = mapped_column(JSONB(none_as_null=True))
 

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from itertools import pairwise
 
 SEPARATOR = "|"
 
@@ -33,3 +34,8 @@ def build_search_text(name: str, english_name: str | None) -> str:
     if english_name:
         forms.append(normalize_search_term(english_name))
     return SEPARATOR + SEPARATOR.join(dict.fromkeys(forms)) + SEPARATOR
+
+
+def list_bigrams(text: str) -> list[str]:
+    """Return the adjacent character pairs of `text`; a typical term is too short for trigrams."""
+    return sorted({first + second for first, second in pairwise(text)})

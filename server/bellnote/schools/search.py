@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.schools.models import School
-from bellnote.schools.names import SEPARATOR, normalize_search_term
+from bellnote.schools.names import SEPARATOR, list_bigrams, normalize_search_term
 
 MAX_RESULT_COUNT = 30
 
@@ -13,8 +13,6 @@ def match_pattern(parameter_name: str) -> ColumnElement[bool]:
     return School.search_text.like(bindparam(parameter_name))
 
 
-# The directory has about 13,000 rows and a typical term has two syllables, which is too short for
-# a trigram index, so this is a sequential scan by design.
 RANKED_SCHOOLS = (
     select(School)
     .order_by(
@@ -27,11 +25,14 @@ RANKED_SCHOOLS = (
     )
     .limit(MAX_RESULT_COUNT)
 )
-SCHOOLS_BY_NAME = RANKED_SCHOOLS.where(match_pattern("substring"))
+SCHOOLS_BY_NAME = RANKED_SCHOOLS.where(
+    School.search_bigrams.contains(bindparam("bigrams")), match_pattern("substring")
+)
 
 
-def build_patterns(term: str) -> dict[str, str]:
+def build_parameters(term: str) -> dict[str, object]:
     return {
+        "bigrams": list_bigrams(term),
         "exact": f"%{SEPARATOR}{term}{SEPARATOR}%",
         "prefix": f"%{SEPARATOR}{term}%",
         "substring": f"%{term}%",
@@ -43,10 +44,10 @@ async def search_schools(session: AsyncSession, query: str) -> Sequence[School]:
     terms = [term for word in query.split() if (term := normalize_search_term(word))]
     if not terms:
         return []
-    schools = (await session.scalars(SCHOOLS_BY_NAME, build_patterns("".join(terms)))).all()
+    schools = (await session.scalars(SCHOOLS_BY_NAME, build_parameters("".join(terms)))).all()
     if schools or len(terms) == 1:
         return schools
     statement = RANKED_SCHOOLS.where(
         *(School.search_text.contains(term) | School.address.contains(term) for term in terms)
     )
-    return (await session.scalars(statement, build_patterns(terms[-1]))).all()
+    return (await session.scalars(statement, build_parameters(terms[-1]))).all()

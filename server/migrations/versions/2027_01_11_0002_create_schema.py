@@ -36,6 +36,7 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=True),
         sa.Column("level", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_bigrams", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "bell_schedule",
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
@@ -45,6 +46,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "office_code", "school_code", name=op.f("uq_schools_office_code_school_code")
         ),
+    )
+    op.create_index(
+        op.f("ix_schools_search_bigrams"),
+        "schools",
+        ["search_bigrams"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "calendar_events",
@@ -1389,6 +1397,7 @@ def downgrade() -> None:
     op.drop_table("day_statuses")
     op.drop_table("class_lessons")
     op.drop_table("calendar_events")
+    op.drop_index(op.f("ix_schools_search_bigrams"), table_name="schools", postgresql_using="gin")
     op.drop_table("schools")
     op.drop_table("pending_media_deletions")
     op.drop_index(op.f("ix_email_codes_expires_at"), table_name="email_codes")

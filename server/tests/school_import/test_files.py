@@ -58,6 +58,14 @@ async def test_earlier_headers_are_recognised(session: AsyncSession) -> None:
     assert await get_imported_subjects(session) == ["문학"]
 
 
+async def test_whole_numbers_with_a_decimal_point_are_read(session: AsyncSession) -> None:
+    row = build_lesson_row(school_code="9900100.0", grade="2.0", class_name="3.0", period="1.0")
+
+    await import_rows(session, row)
+
+    assert await get_imported_subjects(session) == ["문학"]
+
+
 async def test_byte_order_mark_inside_the_file_is_ignored(session: AsyncSession) -> None:
     await import_rows(session, build_lesson_row(office_code="\ufeffZ10"))
 
@@ -89,6 +97,7 @@ async def test_second_import_writes_nothing(session: AsyncSession, row: NeisRow)
         (build_lesson_row(lesson_date="05/06/2026"), "시간표일자"),
         (build_lesson_row(period="첫째"), "교시"),
         (build_lesson_row(school_code=""), "행정표준코드"),
+        (build_lesson_row(school_code="NaN"), "행정표준코드"),
         (build_meal_row(meal_code="4"), "식사코드"),
         (build_meal_row(calories="많음"), "칼로리정보"),
         (build_event_row(grade_2_flag="?"), "2학년행사여부"),

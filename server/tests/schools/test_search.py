@@ -48,6 +48,11 @@ async def test_region_narrows_schools_of_one_name(
     assert await search_values(student_client, "부산 들샘중", "address") == ["부산광역시 등대길 7"]
 
 
+@pytest.mark.usefixtures("school")
+async def test_single_syllable_matches(student_client: AsyncClient) -> None:
+    assert await search_values(student_client, "솔") == ["별솔고등학교"]
+
+
 async def test_english_name_matches_in_any_case(
     session: AsyncSession, student_client: AsyncClient
 ) -> None:

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useCalendarClasses } from "../../hooks/calendar/useCalendar";
 import { useSelectedWeek } from "../../hooks/timetable/useSelectedWeek";
 import { formatDateRange } from "../../i18n/format";
+import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
-import { Icon } from "../Icon";
-import { ListGroup } from "../ListGroup";
-import { ListRow } from "../ListRow";
+import { Row } from "../Layout";
 import { QueryState } from "../QueryState";
 import { ConnectionBanner } from "../school/StaffParts";
 import { Screen } from "../Screen";
@@ -27,16 +27,20 @@ function ClassTimetable({ classList, week }) {
     <>
       {schoolClass ? (
         <>
-          <ListGroup>
-            <ListRow
-              icon="people"
+          <Row>
+            <Button
+              grow
+              isCompact
+              variant="tinted"
               tone="timetable"
-              title={formatScope(schoolClass)}
-              value={t("timetable.chooseClass")}
-              trailing={<Icon name="chevron-down" size={18} color="textSecondary" />}
+              icon="swap-vertical"
+              label={formatScope(schoolClass)}
+              aria-label={`${formatScope(schoolClass)}, ${t("timetable.chooseClass")}`}
               onPress={openClassSheet}
+              style={styles.classButton}
             />
-          </ListGroup>
+            <WeekButtons week={week} />
+          </Row>
           <ClassWeek schoolClass={schoolClass} week={week} />
         </>
       ) : (
@@ -70,7 +74,6 @@ export function ClassTimetableScreen() {
     <Screen
       title={t("timetable.title")}
       subtitle={formatDateRange(week.weekStart, week.weekEnd)}
-      actions={<WeekButtons week={week} />}
       floatingButton={!week.isCurrentWeek && <CurrentWeekButton week={week} tone="school" />}
     >
       <ConnectionBanner />
@@ -80,3 +83,5 @@ export function ClassTimetableScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ classButton: { flexShrink: 1 } });

@@ -112,7 +112,7 @@ const useStyles = createStylesHook(({ tones }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    justifyContent: "center",
+    paddingTop: 3,
     borderRadius: RADIUS.iconSquare,
     borderWidth: 2,
     borderColor: "transparent",

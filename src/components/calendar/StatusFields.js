@@ -28,7 +28,6 @@ export function KindField({ control }) {
 
   return (
     <ChipGroup
-      tone="school"
       label={t("status.kind")}
       options={options}
       value={field.value}
@@ -104,7 +103,6 @@ export function CancelledPeriodsField({ control, periods, savedPeriods }) {
         {numbers.map((number) => (
           <Chip
             key={number}
-            tone="school"
             label={formatPeriod(number)}
             isSelected={cancelled.includes(number)}
             onPress={() => field.onChange(togglePeriod(cancelled, number))}

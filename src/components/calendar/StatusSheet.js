@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { buildExamBellSchedule } from "../../domain/bellSchedule";
 import {
   findLastRepeatedDate,
-  findStatus,
+  findReplacedStatus,
   getScope,
   WHOLE_SCHOOL,
 } from "../../domain/staffCalendar";
@@ -18,6 +18,7 @@ import { formatDate, formatDateRange } from "../../i18n/format";
 import { deleteSchoolStatus, saveSchoolStatus } from "../../services/calendar.service";
 import { getFieldRules } from "../../services/fieldRules";
 import { confirmAction } from "../../store/overlay.store";
+import { Banner } from "../Banner";
 import { FormTextField } from "../FormTextField";
 import { Row } from "../Layout";
 import { QueryState } from "../QueryState";
@@ -27,7 +28,7 @@ import { Skeleton } from "../Skeleton";
 import { joinParts } from "../timetable/slotText";
 import { checkBellSchedule } from "./checkBellSchedule";
 import { EndDateField } from "./EndDateField";
-import { formatScope } from "./entryText";
+import { formatScope, getEntryTitle } from "./entryText";
 import { SaveButton } from "./SaveButton";
 import { CancelledPeriodsField, KindField, OwnBellsField, ScopeFields } from "./StatusFields";
 
@@ -52,11 +53,11 @@ function getSelectedScope({ level, grade, className, department }) {
   return level === "grade" ? { ...WHOLE_SCHOOL, grade } : WHOLE_SCHOOL;
 }
 
-function buildStatusInput(date, values, savedPeriods) {
+function buildStatusInput(date, values, savedStatus) {
   const { kind, label, to, cancelled, periods } = values;
   const common = { ...getSelectedScope(values), kind, label: label.trim() || null, from: date };
   if (kind === "cancelledPeriods") {
-    return { ...common, to: date, cancelled: cancelled ?? savedPeriods };
+    return { ...common, to: date, cancelled: cancelled ?? savedStatus.cancelled };
   }
   return { ...common, to, periods: kind === "holiday" ? null : periods };
 }
@@ -113,12 +114,11 @@ export function StatusSheet({ date, status, statuses, initialScope = WHOLE_SCHOO
   });
   const values = useWatch({ control });
   const { kind } = values;
-  const savedStatus = findStatus(statuses, { ...getSelectedScope(values), date, kind });
-  const savedPeriods = savedStatus?.cancelled ?? [];
+  const replacedStatus = findReplacedStatus(statuses, { ...getSelectedScope(values), date, kind });
   const bells = classesQuery.data && bellsQuery.data;
 
   function saveStatus(formValues) {
-    const input = buildStatusInput(date, formValues, savedPeriods);
+    const input = buildStatusInput(date, formValues, replacedStatus);
     if (!input.periods || checkBellSchedule(input.periods)) {
       saving.mutate(input);
     }
@@ -139,13 +139,22 @@ export function StatusSheet({ date, status, statuses, initialScope = WHOLE_SCHOO
       >
         {({ periods }) => (
           <>
+            {status && <DeleteButtons status={status} statuses={statuses} onDeleted={onClose} />}
             {!status && <KindField control={control} />}
             {!status && <ScopeFields control={control} classList={classesQuery.data} />}
+            {!status && replacedStatus && (
+              <Banner
+                tone="exam"
+                message={t("status.replaces", {
+                  title: getEntryTitle({ ...replacedStatus, status: replacedStatus }),
+                })}
+              />
+            )}
             {kind === "cancelledPeriods" && (
               <CancelledPeriodsField
                 control={control}
                 periods={periods}
-                savedPeriods={savedPeriods}
+                savedPeriods={replacedStatus?.cancelled ?? []}
               />
             )}
             <FormTextField
@@ -163,7 +172,6 @@ export function StatusSheet({ date, status, statuses, initialScope = WHOLE_SCHOO
                 initialPeriods={kind === "exam" ? buildExamBellSchedule(periods) : periods}
               />
             )}
-            {status && <DeleteButtons status={status} statuses={statuses} onDeleted={onClose} />}
           </>
         )}
       </QueryState>
