@@ -18,6 +18,13 @@ const MESSAGES_PATH = "/threads/*/messages";
 
 const sendProblem = (app) => sendTutorMessage(app, TEXTS[app.language].problem);
 
+async function sendProblemWithPhoto(app) {
+  await app.getButton("tutor:composer.addPhoto").click();
+  await app.getButton("tutor:composer.camera").click();
+  await app.getButton("uploads:camera.shutter").click();
+  await sendProblem(app);
+}
+
 async function findThreadPath(app, isExpected) {
   const { items } = await app.api.get("/threads");
   return `/student/tutor/${items.find(isExpected).id}`;
@@ -72,11 +79,16 @@ export const screens = [
       await page.route(API_URL + MESSAGES_PATH, (route) =>
         route.request().method() === "POST" ? undefined : route.fallback(),
       );
-      await app.getButton("tutor:composer.addPhoto").click();
-      await app.getButton("tutor:composer.camera").click();
-      await app.getButton("uploads:camera.shutter").click();
-      await sendProblem(app);
+      await sendProblemWithPhoto(app);
       await app.getText("tutor:reply.pending").waitFor();
+    },
+  },
+  {
+    ...NEW_THREAD,
+    name: "photo",
+    async steps(app) {
+      await sendProblemWithPhoto(app);
+      await app.getButton("tutor:message.photo").click();
     },
   },
   {

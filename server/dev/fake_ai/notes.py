@@ -27,6 +27,7 @@ MAX_JOINED_HEADING_COUNT = 3
 MIN_STANDARD_OVERLAP = 0.35
 MIN_RECOGNIZED_WORD_COUNT = 5
 OUTLINE_PAGE_COUNT_WITH_OCR = 2
+ALL_CAPS = re.compile(r"[A-Z\W\d]+")
 UNIT_HEADING = re.compile(r"(Chapter|Unit|Lesson)\s|제?\s?\d+\s?(장|단원)")
 SUBJECT_KEYWORDS = {
     ("수학", "Mathematics"): "확률|함수|방정식|미분|도형|probabilit|equation|theorem|variable",
@@ -123,7 +124,7 @@ def guess_subject(blocks: list[Block], language: str) -> str:
 
 
 def find_title(blocks: list[Block]) -> str | None:
-    headings = [b.text for b in blocks if b.kind == "heading" and not b.text.isupper()]
+    headings = [b.text for b in blocks if b.kind == "heading" and not ALL_CAPS.fullmatch(b.text)]
     if not headings:
         return None
     has_title_line = any(a.text in headings and not b.is_content for a, b in pairwise(blocks))

@@ -7,7 +7,9 @@ import threading
 from functools import lru_cache
 from io import BytesIO
 from itertools import groupby, pairwise
+from pathlib import Path
 from statistics import mean
+from tempfile import TemporaryDirectory
 
 from PIL import Image, ImageStat
 
@@ -23,7 +25,7 @@ UNREAD_LINE = "\ufffd"
 MIN_LINE_CONFIDENCE = 65
 CONFIDENT_WORD_SCORE = 85
 MIN_CONFIDENT_SHARE = 0.9
-SHORT_WORDS = {"a", "I", ";", ",", "."}
+SHORT_WORDS = {"a", "I", ";", ",", ".", "O", "ㅇ", "ㅁ"}
 MAX_BLANK_DEVIATION = 2
 TIMEOUT_SECONDS = 120
 process_slots = threading.Semaphore(2)
@@ -62,32 +64,41 @@ def count_confident_letters(words: list[Word]) -> int:
 
 
 def run_tesseract(page: Image.Image, languages: str, segmentation_mode: int) -> list[Word]:
-    source = BytesIO()
-    page.save(source, "PPM")
-    try:
-        result = subprocess.run(
-            [
-                "tesseract",
-                "stdin",
-                "stdout",
-                "-l",
-                languages,
-                "--psm",
-                str(segmentation_mode),
-                "tsv",
-            ],
-            input=source.getvalue(),
-            capture_output=True,
-            check=True,
-            timeout=TIMEOUT_SECONDS,
-            env=os.environ | {"OMP_THREAD_LIMIT": "1"},
-        )
-    except (FileNotFoundError, subprocess.CalledProcessError) as error:
-        raise OcrUnavailableError(f"tesseract -l {languages} did not run") from error
-    rows = csv.DictReader(
-        result.stdout.decode().splitlines(), delimiter="\t", quoting=csv.QUOTE_NONE
-    )
-    return [row for row in rows if row["text"].strip() and not is_speck(row)]
+    with TemporaryDirectory() as directory:
+        page.save(Path(directory, "page.ppm"))
+        options = ["-l", languages, "--psm", str(segmentation_mode)]
+        try:
+            subprocess.run(
+                [
+                    "tesseract",
+                    "page.ppm",
+                    "page",
+                    *options,
+                    "-c",
+                    "preserve_interword_spaces=1",
+                    "tsv",
+                    "txt",
+                ],
+                cwd=directory,
+                capture_output=True,
+                check=True,
+                timeout=TIMEOUT_SECONDS,
+                env=os.environ | {"OMP_THREAD_LIMIT": "1"},
+            )
+        except (FileNotFoundError, subprocess.CalledProcessError) as error:
+            raise OcrUnavailableError(f"tesseract -l {languages} did not run") from error
+        table = Path(directory, "page.tsv").read_text(encoding="utf-8")
+        text = Path(directory, "page.txt").read_text(encoding="utf-8")
+
+    rows = csv.DictReader(table.splitlines(), delimiter="\t", quoting=csv.QUOTE_NONE)
+    words = [row for row in rows if row["text"].strip()]
+    # The table lists many Hangul syllables as words; only the text has the real spaces.
+    offset = 0
+    for word in words:
+        start = text.find(word["text"], offset)
+        word["separator"] = " " if start > offset else ""
+        offset = start + len(word["text"])
+    return [word for word in words if not is_speck(word)]
 
 
 def join_lines(words: list[Word]) -> str:
@@ -103,16 +114,11 @@ def is_speck(word: Word) -> bool:
 
 
 def join_words(words: list[Word]) -> str:
-    """Rebuild a line from word boxes: Tesseract reports many Hangul syllables as words."""
     if mean(float(word["conf"]) for word in words) < MIN_LINE_CONFIDENCE:
         return UNREAD_LINE
     line_height = max(int(word["height"]) for word in words)
     line = words[0]["text"]
     for previous, word in pairwise(words):
         gap = int(word["left"]) - int(previous["left"]) - int(previous["width"])
-        if gap > 2 * line_height:
-            line += "\t"
-        elif gap > 0.3 * line_height or not is_korean(previous["text"] + word["text"]):
-            line += " "
-        line += word["text"]
+        line += ("\t" if gap > 2 * line_height else word["separator"]) + word["text"]
     return line

@@ -5,17 +5,18 @@ from dataclasses import dataclass, field
 from typing import Literal
 
 from dev.fake_ai.ocr import UNREAD_LINE
-from dev.fake_ai.text import HANGUL
+from dev.fake_ai.text import HANGUL, is_korean
 
 BlockKind = Literal["chapter", "heading", "bullet", "sub_bullet", "step", "paragraph", "table"]
 
 PAGE_NUMBER = re.compile(r"^[-–\s]*\d+[-–\s]*$")
 RUNNING_LINE = re.compile(r"https?://|\t\d+\t.* |^\d+\s+[A-Z][A-Z -]+$")
+CONTENTS_LINE = re.compile(r"[·.]{5,}\s*\d*\s*$|··\d+$")
 FOOTNOTE = re.compile(r"^(\d{1,2}\)) ")
 CHAPTER = re.compile(r"^([Ⅰ-Ⅻ]\.?\s|[IVX]+\.\s|(Chapter|Unit|Lesson)\s\w+|제?\s?\d+\s?(장|단원)\b)")
-BOX_MARKER = re.compile(r"^[❏❒□■▣◆◇]\s*")
+BOX_MARKER = re.compile(r"^[❏❒□■▣◆◇ㅁ]\s*")
 NUMBER_MARKER = re.compile(r"^(\d{1,2}[.)]\s+|\d{1,2}\t|[가나다라마바][.)]\s+|[①-⑳]\s*)")
-BULLET_MARKER = re.compile(r"^([❍○●◦•▪※★]\s*|[ㅇ*]+\s+|(?=Remarks?:))")
+BULLET_MARKER = re.compile(r"^([❍○●◦•▪※★]\s*|[ㅇ*]+\s+|[O0] (?=\(?[가-힣])|(?=Remarks?:))")
 SUB_BULLET_MARKER = re.compile(r"^(\u00ad|[-–·]\s+)")
 SENTENCE_END = re.compile(r"[.?!:][\"”’)]?$")
 PROSE_WORD = re.compile(
@@ -50,7 +51,8 @@ def parse_blocks(page_text: str) -> list[Block]:
     blocks: list[Block] = []
     index = 0
     while index < len(lines):
-        if rows := read_table(lines[index:]):
+        follows_irregular_row = index > 0 and "\t" in lines[index - 1]
+        if not follows_irregular_row and (rows := read_table(lines[index:])):
             blocks.append(Block("table", rows=rows))
             index += len(rows)
             continue
@@ -69,7 +71,7 @@ def parse_blocks(page_text: str) -> list[Block]:
 
 
 def remove_running_lines(lines: list[str]) -> list[str]:
-    lines = [line.lstrip() for line in lines if line.strip()]
+    lines = [line.lstrip() for line in lines if line.strip() and not CONTENTS_LINE.search(line)]
     return [
         line
         for index, line in enumerate(lines)
@@ -146,6 +148,9 @@ def is_unmarked_heading(lines: list[str], index: int, is_wrapped: bool) -> bool:
     line = lines[index]
     next_line = lines[index + 1] if index + 1 < len(lines) else ""
     is_continued = next_line[:1].islower() or SUB_BULLET_MARKER.match(next_line)
+    # A Korean outline marks all of its headings, and ends its items without punctuation.
+    if is_korean(line) and any(BOX_MARKER.match(previous) for previous in lines[:index]):
+        return False
     is_denominator = index > 0 and "×" in lines[index - 1]
     return (
         is_title(line)

@@ -22,6 +22,7 @@ PROBLEM_REQUEST = re.compile(
 FOLLOW_UP = re.compile(r"힌트|모르|답|어려|다음|hint|know|answer|stuck|tell me|next|^\W*\d", re.I)
 ANSWER_REQUEST = re.compile(r"답|알려|answer|tell me|solution", re.I)
 KEY_TERM = re.compile(r"\*\*(.+?)\*\*")
+NOUN = re.compile(r"[A-Za-z]{2,}|[가-힣]{2,}?(?=(?:이며|이다|에서|으로|[은는이가을를의에])?\b)")
 BLANK = "⬜⬜"
 MAX_TITLE_LENGTH = 40
 NO_SOURCE_TEXTS = (
@@ -157,7 +158,7 @@ def create_note_lesson(request: TutorRequest, statement: str) -> Lesson | None:
         return None
     sentence, language = sentences[0], request.student_language
     candidates = KEY_TERM.findall(sentence.text) + sorted(
-        re.findall(r"[^\W\d]{2,}", sentence.text), key=len, reverse=True
+        NOUN.findall(sentence.text), key=len, reverse=True
     )
     answer = next((term for term in candidates if measure_overlap(term, statement) == 0), None)
     if answer is None:

@@ -1,10 +1,9 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useChat } from "../../hooks/tutor/useChat";
 import { useMessageDraft } from "../../hooks/tutor/useMessageDraft";
-import { getThreadKey, useDeleteThread } from "../../hooks/tutor/useThreads";
+import { useDeleteThread } from "../../hooks/tutor/useThreads";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { getErrorMessage } from "../../i18n/errors";
@@ -20,7 +19,6 @@ import { MessageList } from "./MessageList";
 
 function DeleteThreadButton({ threadId, onDeleted }) {
   const { t } = useTranslation("tutor");
-  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const deletion = useDeleteThread();
 
@@ -35,7 +33,6 @@ function DeleteThreadButton({ threadId, onDeleted }) {
     deletion.mutate(threadId, {
       onSuccess() {
         onDeleted();
-        queryClient.removeQueries({ queryKey: getThreadKey(threadId) });
         showToast(t("delete.done"));
       },
       onError: (error) => showToast(getErrorMessage(error), "error"),
@@ -88,8 +85,8 @@ export function ChatScreen({ threadId, newThread }) {
 
   return (
     <Screen
-      title={chat.thread.title ?? t("title")}
-      subtitle={chat.thread.noteTitle}
+      title={chat.thread.title ?? t("newThread")}
+      subtitle={chat.thread.noteTitle ?? t("subtitle")}
       isScrollable={!hasMessages}
       actions={
         chat.isCreated &&

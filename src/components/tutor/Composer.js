@@ -59,9 +59,10 @@ export function Composer({ draft, isWaiting, onSend, onOpenCamera }) {
           multiline
           isLabelHidden
           label={t("composer.label")}
-          placeholder={t("composer.placeholder")}
+          placeholder={t("composer.label")}
           value={draft.text}
           maxLength={getFieldConstraints("MessageCreate", "text").maxLength}
+          numberOfLines={draft.text ? undefined : 1}
           readOnly={!isOnline}
           onChangeText={draft.setText}
           style={styles.field}

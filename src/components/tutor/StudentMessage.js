@@ -1,16 +1,14 @@
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useAdapters } from "../../device/AdapterContext";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { getErrorMessage } from "../../i18n/errors";
-import { getMessageImagePath } from "../../services/tutor.service";
 import { createStylesHook, RADIUS, SPACING } from "../../theme";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Column, Row } from "../Layout";
 import { FieldMessage } from "../TextField";
+import { MessagePhoto } from "./MessagePhoto";
 
 export function StudentMessage({
   threadId,
@@ -23,15 +21,12 @@ export function StudentMessage({
 }) {
   const styles = useStyles();
   const { t } = useTranslation("tutor");
-  const { ApiImage } = useAdapters().images;
   const isOnline = useIsOnline();
-  const imageProps = { alt: t("message.photo"), recyclingKey: message.id, style: styles.photo };
 
   return (
     <Column gap="xs" align="flex-end" style={styles.message}>
-      {message.photo && <Image source={message.photo.uri} {...imageProps} />}
-      {!message.photo && message.hasImage && (
-        <ApiImage path={getMessageImagePath(threadId, message.id)} {...imageProps} />
+      {(message.photo || message.hasImage) && (
+        <MessagePhoto threadId={threadId} message={message} />
       )}
       {Boolean(message.text) && (
         <View style={styles.bubble}>
@@ -69,7 +64,7 @@ export function StudentMessage({
   );
 }
 
-const useStyles = createStylesHook(({ colors, tones }) => ({
+const useStyles = createStylesHook(({ tones }) => ({
   message: { paddingLeft: 40 },
   bubble: {
     maxWidth: "100%",
@@ -78,13 +73,5 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     borderRadius: RADIUS.card,
     borderBottomRightRadius: SPACING.xs,
     backgroundColor: tones.tutor.solid,
-  },
-  photo: {
-    width: 200,
-    height: 200,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceMuted,
   },
 }));

@@ -6,6 +6,7 @@ import { useThreads } from "../../hooks/tutor/useThreads";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import { formatRelativeTime } from "../../i18n/format";
+import { useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Card } from "../Card";
@@ -28,10 +29,12 @@ function getThreadAppearance(thread) {
 }
 
 function ThreadRow({ thread, now }) {
+  const { isLargeText } = useTheme();
+
   return (
     <Card onPress={() => router.push(`/student/tutor/${thread.id}`)} style={styles.card}>
       <Row gap="md" align="flex-start">
-        <IconSquare size={40} {...getThreadAppearance(thread)} />
+        {!isLargeText && <IconSquare size={40} {...getThreadAppearance(thread)} />}
         <Column grow gap="xs">
           <AppText variant="label" numberOfLines={2}>
             {thread.title}

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { removeCachedQueries } from "../../services/queryClient";
 import {
   deleteThread,
   fetchMessages,
@@ -48,6 +49,9 @@ export function useDeleteThread() {
 
   return useMutation({
     mutationFn: deleteThread,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: THREAD_LIST_KEY }),
+    async onSuccess(_response, threadId) {
+      await queryClient.invalidateQueries({ queryKey: THREAD_LIST_KEY });
+      await removeCachedQueries(getThreadKey(threadId));
+    },
   });
 }
