@@ -102,5 +102,5 @@ def _cut_snippet(text: str, match: re.Match[str]) -> Snippet:
     if len(before) > SNIPPET_PREFIX_LENGTH:
         before = "…" + before[-SNIPPET_PREFIX_LENGTH:].split(" ", 1)[-1]
     if len(after) > SNIPPET_SUFFIX_LENGTH:
-        after = after[:SNIPPET_SUFFIX_LENGTH].rsplit(" ", 1)[0] + "…"
+        after = after[:SNIPPET_SUFFIX_LENGTH].rsplit(" ", 1)[0].rstrip(".,") + "…"
     return Snippet(before=before, match=match[0], after=after)
