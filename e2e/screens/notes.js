@@ -1,3 +1,4 @@
+import { API_URL } from "../support/environment";
 import { copySeedNote, getSeedNote, shareSeedNote } from "../support/noteSteps";
 
 const NEW_STUDENT = { kind: "personal" };
@@ -32,6 +33,12 @@ function describeSearch(name, textByLanguage, getResult) {
 export const screens = [
   { name: "study", login: "student", path: "/student/study" },
   { name: "study-empty", login: NEW_STUDENT, path: "/student/study" },
+  {
+    name: "study-error",
+    login: NEW_STUDENT,
+    arrange: (app) => app.stubApi("/library", { code: "internal_error" }, 500),
+    path: "/student/study",
+  },
   { name: "subject", login: "student", path: getSubjectPath },
   { name: "subject-empty", login: NEW_STUDENT, path: "/student/subjects/Music" },
   { name: "bookmarks", login: "student", path: "/student/bookmarks" },
@@ -44,6 +51,24 @@ export const screens = [
     app.getText("notes:search.emptyMessage"),
   ),
   describeReaderState("reader"),
+  {
+    name: "reader-loading",
+    login: "student",
+    arrange: (app) => app.page.route(`${API_URL}/notes/*`, () => {}),
+    path: getReaderPath,
+    isLoading: true,
+  },
+  {
+    name: "reader-offline",
+    login: "student",
+    path: "/student/study",
+    async steps(app) {
+      const note = await getSeedNote(app, "logarithms");
+      await app.setOffline(true);
+      await app.navigate(`/student/notes/${note.id}`);
+      await app.getText("common:states.offlineTitle").first().waitFor();
+    },
+  },
   {
     name: "reader-formulas",
     login: "student",

@@ -12,6 +12,7 @@ import { WrongAnswersTile } from "../quizzes/WrongAnswersTile";
 import { ReviewCard } from "../reviews/ReviewCard";
 import { Screen } from "../Screen";
 import { TileRow } from "../Tile";
+import { TutorTile } from "../tutor/TutorTile";
 import { ActiveUploads } from "../uploads/ActiveUploads";
 import { ContinueReadingCard } from "./ContinueReadingCard";
 import { openUpload } from "./noteRoutes";
@@ -20,6 +21,20 @@ import { SubjectList } from "./SubjectList";
 function formatLibraryCounts(t, subjects) {
   const noteCount = subjects.reduce((sum, subject) => sum + subject.noteCount, 0);
   return `${t("noteCount", { count: noteCount })} · ${t("subjectCount", { count: subjects.length })}`;
+}
+
+function StudyProgress() {
+  return (
+    <>
+      <UnfinishedQuizCard />
+      <TileRow>
+        <WrongAnswersTile />
+        <WeakStandardsTile />
+        <TutorTile />
+      </TileRow>
+      <ReviewCard />
+    </>
+  );
 }
 
 export function StudyScreen() {
@@ -56,12 +71,7 @@ export function StudyScreen() {
     >
       <ActiveUploads />
       {lastReadNote && <ContinueReadingCard note={lastReadNote} />}
-      <UnfinishedQuizCard />
-      <TileRow>
-        <WrongAnswersTile />
-        <WeakStandardsTile />
-      </TileRow>
-      <ReviewCard />
+      {subjects && <StudyProgress />}
       <QueryState query={libraryQuery}>{() => <SubjectList subjects={subjects} />}</QueryState>
     </Screen>
   );
