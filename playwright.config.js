@@ -43,8 +43,7 @@ const servers = [
     timeout: 180_000,
   },
   {
-    // Metro's cache ignores EXPO_PUBLIC_ variables, hence --clear.
-    command: `npx expo export dev --platform web --clear && npx serve --single --no-clipboard --no-request-logging --listen tcp://${new URL(APP_URL).host} dev/dist`,
+    command: `npx expo export dev --platform web && npx serve --single --no-clipboard --no-request-logging --listen tcp://${new URL(APP_URL).host} dev/dist`,
     url: APP_URL,
     env: { EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: "1" },
     timeout: 600_000,

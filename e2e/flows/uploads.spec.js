@@ -24,7 +24,7 @@ test("acceptance 5: a 3-page PDF becomes a note with exam points under its unit"
   await app.getButton("common:close").click();
   await page.getByRole("button", { name: /^Biology/ }).click();
   await expect(page.getByRole("heading", { name: note.unit })).toBeVisible();
-  await page.getByRole("button", { name: note.title }).click();
+  await page.getByRole("button", { name: note.title }).first().click();
   await expect(page.getByText("Exam point").first()).toBeVisible();
 });
 

@@ -1,36 +1,55 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import { useTheme } from "../theme";
 
-/** While mounted, shows a dialog on Android and an inline picker on iOS. */
-function Picker({ mode, value, label, minimumDate, maximumDate, onChange, onClose }) {
+// The library's component would reopen the dialog, and reset its selection, on every render.
+function AndroidDialogPicker({ mode, value, minimumDate, maximumDate, onChange, onClose }) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      is24Hour: true,
+      onDismiss: onClose,
+      onValueChange(event, date) {
+        onClose();
+        onChange(date);
+      },
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+function IosInlinePicker({ mode, value, label, minimumDate, maximumDate, onChange }) {
   const { i18n } = useTranslation();
   const { isDark } = useTheme();
-  const isDialog = Platform.OS === "android";
-  const inlineDisplay = mode === "date" ? "inline" : "spinner";
-
-  function handleValueChange(event, date) {
-    if (isDialog) onClose();
-    onChange(date);
-  }
 
   return (
     <DateTimePicker
-      is24Hour
       accessibilityLabel={label}
       mode={mode}
-      display={isDialog ? "default" : inlineDisplay}
+      display={mode === "date" ? "inline" : "spinner"}
       value={value}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       locale={i18n.language}
       themeVariant={isDark ? "dark" : "light"}
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onValueChange={(event, date) => onChange(date)}
     />
   );
 }
 
-export const dateTimePicker = { Picker };
+/** `Picker` is open while it is mounted. */
+export const dateTimePicker = {
+  Picker: Platform.OS === "android" ? AndroidDialogPicker : IosInlinePicker,
+};
