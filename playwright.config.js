@@ -38,12 +38,13 @@ const servers = [
       // The tests need the fake AI client and the fake mailer, whatever the shell has set.
       BELLNOTE_AI_API_KEY: "",
       BELLNOTE_SMTP_URL: "",
+      BELLNOTE_LOG_LEVEL: "WARNING",
     },
     gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
     timeout: 180_000,
   },
   {
-    command: `npx expo export dev --platform web && npx serve --single --no-clipboard --no-request-logging --listen tcp://${new URL(APP_URL).host} dev/dist`,
+    command: `npx expo export dev --platform web && npx serve --single --no-clipboard --no-compression --no-request-logging --listen tcp://${new URL(APP_URL).host} dev/dist`,
     url: APP_URL,
     env: { EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: "1" },
     timeout: 600_000,

@@ -52,7 +52,9 @@ function Viewfinder({ ref, onReady, style }) {
     },
   }));
 
-  return <Image source={uri} alt="" contentFit="contain" onLoad={onReady} style={style} />;
+  return (
+    <Image source={uri} accessibilityLabel="" contentFit="contain" onLoad={onReady} style={style} />
+  );
 }
 
 function usePermission() {

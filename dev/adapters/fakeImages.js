@@ -5,7 +5,7 @@ import { images } from "../../src/device/images";
 import { apiClient } from "../../src/services/apiClient";
 
 /** An `<img>` cannot send the Authorization header, so the image is fetched into an object URL. */
-function ApiImage({ path, onError, ...imageProps }) {
+function ApiImage({ path, alt, onError, ...imageProps }) {
   const { data: uri } = useQuery({
     queryKey: ["devImages", path],
     async queryFn({ signal }) {
@@ -21,7 +21,8 @@ function ApiImage({ path, onError, ...imageProps }) {
     meta: { persist: false },
   });
 
-  return <Image source={uri} {...imageProps} />;
+  // In a browser expo-image ignores `alt`, which on a phone is an alias of this prop.
+  return <Image source={uri} accessibilityLabel={alt} {...imageProps} />;
 }
 
 // Sign-out already clears the query cache, which holds this adapter's images.

@@ -25,7 +25,7 @@ function FileSummary({ file, name, onPreview }) {
         onPress={onPreview}
         style={styles.summary}
       >
-        <Image source={file.uri} alt="" style={styles.thumbnail} />
+        <Image source={file.uri} accessibilityLabel="" style={styles.thumbnail} />
         <AppText variant="label">{name}</AppText>
       </Touchable>
     );
@@ -98,7 +98,7 @@ export function DraftFileList({ files, onMove, onRemove }) {
         <Sheet title={preview.name} onClose={() => setPreview(null)}>
           <Image
             source={preview.uri}
-            alt={preview.name}
+            accessibilityLabel={preview.name}
             contentFit="contain"
             style={[styles.preview, { height: height * 0.66 }]}
           />

@@ -82,7 +82,9 @@ function CaptureScreen({ files, maxCount, onCapture, onClose }) {
       </AppText>
       <Row style={styles.controls}>
         <Column grow align="flex-start">
-          {lastPhoto && <Image source={lastPhoto.uri} alt="" style={styles.thumbnail} />}
+          {lastPhoto && (
+            <Image source={lastPhoto.uri} accessibilityLabel="" style={styles.thumbnail} />
+          )}
         </Column>
         <Touchable
           aria-label={t("camera.shutter")}
