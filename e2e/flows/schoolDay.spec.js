@@ -11,6 +11,7 @@ import {
   getCell,
   isOrdinaryDay,
   NEW_STUDENT,
+  SCHOOL_STUDENT,
   setClockToSeededDay,
 } from "../support/schoolDaySteps";
 
@@ -52,7 +53,7 @@ test("acceptance 2: an elective shows in my view and not in the class view", asy
   app,
   page,
 }) => {
-  await app.signIn(CLASS_STUDENT);
+  await app.signIn(SCHOOL_STUDENT);
   const day = await setClockToSeededDay(app, isOrdinaryWednesday, "10:05");
   await app.open("/student/timetable");
 
@@ -78,7 +79,7 @@ test("acceptance 3: a holiday has no periods and no countdown", async ({ app, pa
 });
 
 test("acceptance 4: a saved allergy marks today's dish", async ({ app, page }) => {
-  await app.signIn(CLASS_STUDENT);
+  await app.signIn(SCHOOL_STUDENT);
   const day = await setClockToSeededDay(app, findSoybeanAndWheatDish, "10:05");
   await app.open();
 
@@ -106,7 +107,7 @@ test("a student without a school builds a timetable during onboarding", async ({
 });
 
 test("an offline edit survives a restart and joins another phone's edit", async ({ app }) => {
-  await app.signIn(CLASS_STUDENT);
+  await app.signIn(SCHOOL_STUDENT);
   await setClockToSeededDay(app, isOrdinaryWednesday, "10:05");
   await app.open("/student/timetable");
   await getCell(app, "Wednesday", 1).click();

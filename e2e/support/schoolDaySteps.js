@@ -8,6 +8,8 @@ const SEARCH_DAY_COUNT = 34;
 export const NEW_STUDENT = { kind: "personal", joinsSchool: false, onboardingCompleted: false };
 export const CLASS_STUDENT = { kind: "personal", joinsSchool: true, onboardingCompleted: true };
 export const MANUAL_STUDENT = { kind: "personal", joinsSchool: false, onboardingCompleted: true };
+// Unlike a personal account, it is not asked for a new class when the clock is set past 1 March.
+export const SCHOOL_STUDENT = { kind: "school", joinsSchool: true, onboardingCompleted: true };
 
 export function isOrdinaryDay(day) {
   return day.status.kind === "normal" && day.isPublished;
