@@ -18,7 +18,7 @@ export async function answerAllQuestions(app, { skipsFirst = false } = {}) {
     await app.getButton(number < questionCount ? "common:next" : "quizzes:question.submit").click();
   }
   if (skipsFirst) {
-    await app.getText("quizzes:question.blankMessage").waitFor();
-    await app.getButton("quizzes:question.submit").last().click();
+    const name = app.t("quizzes:question.submit");
+    await app.page.getByRole("alertdialog").getByRole("button", { name }).click();
   }
 }

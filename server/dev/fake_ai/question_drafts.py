@@ -27,10 +27,10 @@ TEMPLATES = {
     "write": ("Write the term that fills the blank.", "빈칸에 들어갈 말을 쓰세요."),
     "contrast": ("Don't mix it up with this: {0}", "헷갈리기 쉬운 내용도 함께 봐요. {0}"),
     "cell": ("For ‘{0}’, what belongs under ‘{1}’?", "‘{0}’의 ‘{1}’에 해당하는 것은?"),
-    "pair": ("{0}: which ‘{1}’ pair is correct?", "{0}에서 ‘{1}’의 짝으로 알맞은 것은?"),
+    "pair": ("Which ‘{1}’ pair is correct? ({0})", "{0}에서 ‘{1}’의 짝으로 알맞은 것은?"),
     "column": ("Compare them by {0}.\n\n{1}", "‘{0}’ 기준으로 비교해 봐요.\n\n{1}"),
-    "order": ("{0}: which order is correct?", "‘{0}’의 순서로 알맞은 것은?"),
-    "next": ("{0}: what comes right after ‘{1}’?", "{0}에서 ‘{1}’ 바로 다음 단계는?"),
+    "order": ("Which order is correct? ({0})", "‘{0}’의 순서로 알맞은 것은?"),
+    "next": ("What comes right after ‘{1}’? ({0})", "{0}에서 ‘{1}’ 바로 다음 단계는?"),
     "flow": ("The order is {0}.", "{0} 순서로 진행돼요."),
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { useExams } from "../../hooks/reviews/useReviewQueries";
 import { useToday } from "../../hooks/useToday";
-import { Badge } from "../Badge";
 import { EmptyState } from "../EmptyState";
 import { FloatingButton } from "../FloatingButton";
 import { ListGroup } from "../ListGroup";
@@ -27,7 +26,7 @@ function ExamRow({ exam }) {
         tone="exam"
         title={getExamName(exam)}
         subtitle={`${formatExamDates(exam)} · ${scope}`}
-        trailing={<Badge tone="exam" label={formatCountdown(exam.startDate, today)} />}
+        value={formatCountdown(exam.startDate, today)}
         onPress={() => openExam(exam)}
       />
     </ListGroup>

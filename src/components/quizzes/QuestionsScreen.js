@@ -70,7 +70,7 @@ export function QuestionsScreen({ title, questions, target, draftId, notice, ren
       actions={<ReportButton questionId={question.id} />}
       scrollRef={scrollRef}
       footer={
-        <Row align="stretch">
+        <Row wrap align="stretch">
           <Button
             grow={1}
             variant="outline"

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useProgress } from "../../hooks/quizzes/useQuizQueries";
+import { useTheme } from "../../theme";
 import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
 import { Row } from "../Layout";
@@ -64,6 +65,7 @@ function Results({ results: { items, standards }, isRetry }) {
 
 function ResultsFooter({ isRetry }) {
   const { t } = useTranslation("quizzes");
+  const { isLargeText } = useTheme();
   const hasWeakStandards = useProgress().data?.weakStandardCount > 0;
 
   if (isRetry) {
@@ -71,13 +73,15 @@ function ResultsFooter({ isRetry }) {
   }
   return (
     <Row wrap align="stretch">
-      <Button
-        grow
-        variant="outline"
-        tone="neutral"
-        label={t("notebook.shortTitle")}
-        onPress={openWrongAnswers}
-      />
+      {!isLargeText && (
+        <Button
+          grow
+          variant="outline"
+          tone="neutral"
+          label={t("notebook.shortTitle")}
+          onPress={openWrongAnswers}
+        />
+      )}
       <Button
         grow={2}
         tone="notes"
