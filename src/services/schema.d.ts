@@ -3578,8 +3578,6 @@ export interface components {
             weakAccuracyThreshold: number;
             /** Minattemptcount */
             minAttemptCount: number;
-            /** Masterystreak */
-            masteryStreak: number;
         };
         /**
          * QuestionItem

@@ -183,4 +183,3 @@ class ProgressSummary(ApiModel):
     weak_standard_count: int
     weak_accuracy_threshold: float
     min_attempt_count: int
-    mastery_streak: int

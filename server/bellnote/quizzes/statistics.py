@@ -64,5 +64,4 @@ async def get_progress_summary(session: AsyncSession, user_id: UUID) -> Progress
         weak_standard_count=weak_standard_count,
         weak_accuracy_threshold=rules.WEAK_ACCURACY_THRESHOLD,
         min_attempt_count=rules.MIN_ATTEMPT_COUNT,
-        mastery_streak=rules.MASTERY_STREAK,
     )

@@ -20,10 +20,11 @@ ENGLISH_NOUN = re.compile(
     r"(?=[.,;:]| (?:of|is|are|and|in|to|with|that)\b)"
 )
 GENERIC_TERM = re.compile(
-    r"remarks?|notes?|examples?|tip|following|which|them|this|that|each|half"
-    r"|참고|예|기존|이상|이하|다음|대량|별도|각각|우리|이것|그것",
+    r"remarks?|notes?|examples?|tip|following|which|them|this|that|each|half|above|place"
+    r"|참고|예|기존|이상|이하|다음|대량|별도|각각|우리|이것|그것|하나",
     re.IGNORECASE,
 )
+INTRODUCTION = re.compile(r"(?:^|: )(?:Let|Here) ")
 KOREAN_PARTICLE = r"(?:으로|에서|[을를의은는이가에와과로도])?"
 
 
@@ -70,7 +71,7 @@ def parse_section(text: str) -> SectionFacts:
 
 def is_complete(sentence: str) -> bool:
     """False for a sentence that only introduces a list, a formula or its variables."""
-    is_introduction = sentence.endswith((":", ")*")) or "**: Let " in sentence
+    is_introduction = sentence.endswith((":", ")*")) or INTRODUCTION.search(sentence)
     return not is_introduction and sentence.count("**") % 2 == 0
 
 

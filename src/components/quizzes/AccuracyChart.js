@@ -79,6 +79,7 @@ export function AccuracyChart({ stats, threshold }) {
             type: "solid",
             width: plotWidth,
           }}
+          allowFontScaling={false}
           disableScroll
           disablePress
         />
