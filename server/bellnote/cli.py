@@ -14,6 +14,9 @@ from bellnote.migrate import upgrade_database
 from bellnote.schools.commands import commands as school_commands
 from bellnote.standards.commands import commands as standard_commands
 
+# Uvicorn's default of 5 s kills API processes that are still importing on a busy machine.
+PROCESS_START_TIMEOUT_SECONDS = 60
+
 app = typer.Typer(
     help="Run and administer a Bellnote server.",
     no_args_is_help=True,
@@ -45,7 +48,8 @@ def serve_api(
         host=settings.host,
         port=settings.port,
         workers=process_count,
-        log_config=build_log_config(),
+        timeout_worker_healthcheck=PROCESS_START_TIMEOUT_SECONDS,
+        log_config=build_log_config(settings.log_level),
     )
 
 
@@ -61,5 +65,5 @@ def start_worker(
     from bellnote.worker import run_worker
 
     with exit_on_expected_error():
-        worker = create_production_worker()
-    run_worker(worker, build_log_config(), with_beat=with_beat)
+        settings = load_settings(ProductionSettings)
+    run_worker(create_production_worker(), build_log_config(settings.log_level), with_beat=with_beat)

@@ -40,6 +40,7 @@ class Settings(DatabaseSettings):
     media_directory: Path
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=0, le=65535)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     database_pool_size: int = Field(default=10, ge=1)
 
     smtp_url: SmtpUrlText | None = Field(default=None, repr=False)

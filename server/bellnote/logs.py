@@ -57,7 +57,7 @@ class RedactingFormatter(logging.Formatter):
 
 
 def build_log_config(
-    formatter_class: type[logging.Formatter] = RedactingFormatter,
+    level: str, formatter_class: type[logging.Formatter] = RedactingFormatter,
 ) -> dict[str, Any]:
     return {
         "version": 1,
@@ -66,8 +66,8 @@ def build_log_config(
         "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "default"}},
         "root": {"level": "WARNING", "handlers": ["stderr"]},
         "loggers": {
-            "bellnote": {"level": "INFO"},
-            "uvicorn.error": {"level": "INFO"},
+            "bellnote": {"level": level},
+            "uvicorn.error": {"level": level},
             # These print IP addresses and URLs, or fragments of the uploaded file.
             "uvicorn.access": {"level": "CRITICAL"},
             "pypdf": {"level": "CRITICAL"},

@@ -1,5 +1,6 @@
 import logging
 from pathlib import Path
+from typing import Any
 
 from pydantic import SecretStr
 
@@ -16,8 +17,6 @@ from dev.fake_ai import create_fake_ai_client
 from dev.fake_mailer import FakeMailer
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
-# Unlike production, development prints exception messages.
-DEV_LOG_CONFIG = build_log_config(logging.Formatter)
 
 
 class DevSettings(Settings):
@@ -25,6 +24,11 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("insecure-key-for-development-only")
     public_url: str = ""
     media_directory: Path = SERVER_DIRECTORY / ".data" / "media"
+
+
+def build_dev_log_config(settings: Settings) -> dict[str, Any]:
+    """Unlike production, development prints exception messages."""
+    return build_log_config(settings.log_level, logging.Formatter)
 
 
 def create_dev_adapters() -> Adapters:

@@ -24,13 +24,16 @@ from bellnote.users.note_markdown import render_note
 
 EXPORT_LIMIT = RateLimit("data_export", 10, timedelta(hours=1))
 
-# Credentials and derived data. Every other table that cascades from `users` is exported.
+# Credentials, derived data and the answers that the tutor withholds. Every other table that
+# cascades from `users` is exported.
 EXCLUDED_TABLES = {
     "auth_sessions",
+    "chat_problems",
     "idempotency_records",
     "note_search_documents",
     "rate_limit_counters",
     "upload_batches",
+    "upload_pages",
 }
 EXCLUDED_COLUMNS = {
     "password_hash",

@@ -32,10 +32,10 @@ async def test_export_has_notes_as_markdown_and_records_as_json(used_account: Us
         assert json.loads(files[f"records/{name}.json"])
 
 
-async def test_export_has_no_credentials(used_account: UsedAccount) -> None:
+async def test_export_has_no_credentials_or_withheld_answers(used_account: UsedAccount) -> None:
     files = await download_export(used_account.client)
 
-    assert "records/auth_sessions.json" not in files
+    assert not {"records/auth_sessions.json", "records/chat_problems.json"} & files.keys()
     assert "passwordHash" not in files["records/users.json"]
     assert used_account.ids["token"] not in files["records/notes.json"]
 
