@@ -12,6 +12,7 @@ import {
 } from "../../services/accounts.service";
 import { confirmAction, showToast } from "../../store/overlay.store";
 import { useCurrentUser } from "../../store/session.store";
+import { useTheme } from "../../theme";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
 import { IconSquare } from "../IconSquare";
@@ -137,7 +138,11 @@ export function AccountScreen({ id }) {
   const isOwnAccount = useCurrentUser()?.id === id;
   const [credential, setCredential] = useState(null);
   const [isEditing, setIsEditing] = useState(false);
+  const { isLargeText } = useTheme();
   const account = query.data;
+  const accountActions = account && !isOwnAccount && (
+    <AccountActions account={account} onReset={setCredential} />
+  );
 
   function finishEditing() {
     setIsEditing(false);
@@ -158,12 +163,11 @@ export function AccountScreen({ id }) {
           />
         )
       }
-      footer={
-        account && !isOwnAccount && <AccountActions account={account} onReset={setCredential} />
-      }
+      footer={!isLargeText && accountActions}
     >
       <ConnectionBanner />
       {credential && <CredentialCard credential={credential} />}
+      {isLargeText && accountActions}
       <QueryState query={query}>{(data) => <AccountDetails account={data} />}</QueryState>
       {isEditing && (
         <StudentFormSheet

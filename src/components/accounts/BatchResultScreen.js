@@ -18,6 +18,7 @@ import { ProgressBar } from "../ProgressBar";
 import { ProgressRing } from "../ProgressRing";
 import { joinLabels } from "../school/labels";
 import { Screen, useContentPadding } from "../Screen";
+import { copyCredential } from "./CredentialCard";
 import { formatPosition } from "./labels";
 import { GroupedItem } from "./ListParts";
 
@@ -97,17 +98,22 @@ function BatchOutcome({ run }) {
   );
 }
 
-function CredentialRow({ credential: { account, temporaryPassword } }) {
+function CredentialRow({ credential }) {
+  const { t } = useTranslation("accounts");
+  const { account, temporaryPassword } = credential;
+
   return (
     <ListRow
       title={account.displayName}
       subtitle={formatPosition(account)}
+      accessibilityHint={t("slips.copy")}
+      onPress={() => copyCredential(credential)}
       trailing={
         <Column align="flex-end">
-          <AppText selectable weight="semibold" maxScale={1.2} isTabular>
+          <AppText weight="semibold" maxScale={1.2} isTabular>
             {account.loginId}
           </AppText>
-          <AppText selectable color="textSecondary" maxScale={1.2} isTabular>
+          <AppText color="textSecondary" maxScale={1.2} isTabular>
             {temporaryPassword}
           </AppText>
         </Column>

@@ -2,6 +2,7 @@ import * as Clipboard from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 
 import { useCredentialExport } from "../../hooks/accounts/useCredentialExport";
+import { i18n } from "../../i18n";
 import { showToast } from "../../store/overlay.store";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
@@ -10,29 +11,31 @@ import { Column, Row } from "../Layout";
 import { joinLabels } from "../school/labels";
 import { formatPosition } from "./labels";
 
+function listFields({ account, temporaryPassword }) {
+  return [
+    { label: i18n.t("accounts:fields.loginId"), value: account.loginId },
+    { label: i18n.t("accounts:fields.password"), value: temporaryPassword },
+  ];
+}
+
+export async function copyCredential(credential) {
+  const lines = listFields(credential).map(({ label, value }) => `${label}: ${value}`);
+  await Clipboard.setStringAsync(lines.join("\n"));
+  showToast(i18n.t("accounts:slips.copied"));
+}
+
 /** One account's login ID and temporary password, shown once. */
 export function CredentialCard({ credential }) {
   const { t } = useTranslation("accounts");
   const { printing } = useCredentialExport([credential]);
-  const { account, temporaryPassword } = credential;
-  const fields = [
-    { label: t("fields.loginId"), value: account.loginId },
-    { label: t("fields.password"), value: temporaryPassword },
-  ];
-
-  async function copyCredential() {
-    await Clipboard.setStringAsync(
-      fields.map(({ label, value }) => `${label}: ${value}`).join("\n"),
-    );
-    showToast(t("slips.copied"));
-  }
+  const { account } = credential;
 
   return (
     <Card tone="school">
       <AppText role="alert" variant="label" color="school">
         {joinLabels(account.displayName, formatPosition(account))}
       </AppText>
-      {fields.map(({ label, value }) => (
+      {listFields(credential).map(({ label, value }) => (
         <Column key={label}>
           <AppText variant="caption" color="textSecondary">
             {label}
@@ -52,7 +55,7 @@ export function CredentialCard({ credential }) {
           tone="school"
           icon="copy"
           label={t("slips.copy")}
-          onPress={copyCredential}
+          onPress={() => copyCredential(credential)}
         />
         <Button
           grow
