@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { getErrorMessage } from "../../i18n/errors";
-import { retryWrite } from "../../services/writeQueue";
+import { discardWrite, retryWrite } from "../../services/writeQueue";
 import { EmptyState } from "../EmptyState";
 import { Screen } from "../Screen";
 import { navigateBack } from "../ScreenHeader";
@@ -12,16 +12,22 @@ function GradingState({ write }) {
   const { t } = useTranslation("quizzes");
   const isOnline = useIsOnline();
 
+  async function discardAnswers() {
+    await discardWrite(write.id);
+    navigateBack();
+  }
+
   if (write.status === "failed") {
+    // The note of these questions was deleted, so no retry can succeed.
+    const isGone = write.error.status === 404;
     return (
       <EmptyState
         icon="alert-circle"
         tone="exam"
         title={t("grading.failedTitle")}
         message={getErrorMessage(write.error)}
-        actionLabel={t("common:retry")}
-        actionIcon="refresh"
-        onAction={() => retryWrite(write.id)}
+        actionLabel={t(isGone ? "common:confirm" : "common:retry")}
+        onAction={isGone ? discardAnswers : () => retryWrite(write.id)}
       />
     );
   }

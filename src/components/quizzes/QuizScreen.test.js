@@ -10,6 +10,7 @@ import {
 } from "../../../testing/quizFixtures";
 import { mockApi, renderScreen, setOnline } from "../../../testing/render";
 import { resetMemory } from "../../../testing/testApp";
+import { getWrites } from "../../store/writeQueue.store";
 import { QuizScreen } from "./QuizScreen";
 import { QuizSetupScreen } from "./QuizSetupScreen";
 
@@ -86,6 +87,16 @@ test("keeps answers given offline and grades them on reconnect", async () => {
   await setOnline(true);
 
   expect(await screen.findByText("1 miss is in your notebook")).toBeOnTheScreen();
+});
+
+test("lets the student drop the answers of a quiz whose note was deleted", async () => {
+  mockApi.onPost("/attempts").reply(404, { code: "quiz_not_found" });
+  await renderQuiz();
+  await answerBothQuestions();
+
+  await pressControl("button", "OK");
+
+  expect(getWrites()).toEqual([]);
 });
 
 test("returns to the first unanswered question instead of submitting when asked", async () => {
