@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { getErrorMessage } from "../../i18n/errors";
-import { SPACING } from "../../theme";
+import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -26,6 +26,7 @@ export function AuthFormScreen({
 }) {
   const { t } = useTranslation("auth");
   const isOnline = useIsOnline();
+  const { isLargeText } = useTheme();
 
   return (
     <Screen
@@ -36,7 +37,7 @@ export function AuthFormScreen({
       {...screenProps}
     >
       <Row gap="md" align="flex-start" style={styles.introduction}>
-        <IconSquare icon={icon} tone={tone} size={52} />
+        {!isLargeText && <IconSquare icon={icon} tone={tone} size={52} />}
         <Column grow>
           <AppText role="heading" aria-level={2} variant="title">
             {heading}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { useSessionStore } from "../../store/session.store";
-import { SPACING } from "../../theme";
+import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { IconSquare } from "../IconSquare";
@@ -21,17 +21,20 @@ const ACCOUNT_CHOICES = [
 export function WelcomeScreen() {
   const { t } = useTranslation("auth");
   const { height } = useWindowDimensions();
+  const { isLargeText } = useTheme();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const hasPendingLink = useSessionStore((state) => state.pendingPath !== null);
 
   return (
     <Screen>
       <Column align="center" gap="sm" style={styles.hero}>
-        <WelcomeIllustration style={[styles.illustration, { height: height * 0.33 }]} />
+        <WelcomeIllustration
+          style={[styles.illustration, { height: height * (isLargeText ? 0.18 : 0.33) }]}
+        />
         <AppText role="heading" variant="display" align="center" style={styles.name}>
           {t("common:appName")}
         </AppText>
-        <AppText variant="note" color="textSecondary" align="center" maxScale={1.5}>
+        <AppText variant="note" color="textSecondary" align="center" maxScale={1.3}>
           {t("welcome.tagline")}
         </AppText>
       </Column>

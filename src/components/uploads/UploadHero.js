@@ -1,14 +1,16 @@
 import { StyleSheet } from "react-native";
 
-import { SPACING } from "../../theme";
+import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Column } from "../Layout";
 import { PagesIllustration } from "./PagesIllustration";
 
 export function UploadHero({ title, message, icon, tone }) {
+  const { isLargeText } = useTheme();
+
   return (
     <Column gap="xs" style={styles.hero}>
-      <PagesIllustration icon={icon} tone={tone} />
+      {!isLargeText && <PagesIllustration icon={icon} tone={tone} />}
       <AppText
         isTabular
         role="heading"
