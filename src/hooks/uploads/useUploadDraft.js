@@ -31,7 +31,8 @@ export function useUploadDraft() {
     try {
       addFile(await images.downscaleImage(photo));
     } catch {
-      setDraft((current) => refuseFile(current, photo, "file_damaged"));
+      // The server decodes more formats than some phones (HEIC), and gives the reason if it cannot.
+      addFile(photo);
     }
   }
 
