@@ -7,6 +7,7 @@ import charset_normalizer
 
 from bellnote.tabular.errors import TabularError
 
+# In order of preference: accented UTF-8 text is often valid CP949 too, but rarely the reverse.
 SUPPORTED_ENCODINGS = ["utf_8", "utf_16", "cp949"]
 ENCODING_SAMPLE_SIZE = 256 * 1024
 UNSUPPORTED_ENCODING_MESSAGE = "the file is not UTF-8, UTF-16 or CP949 text"
@@ -25,11 +26,12 @@ def read_encoding_sample(stream: BinaryIO) -> bytes:
 @contextmanager
 def open_text(stream: BinaryIO) -> Iterator[TextIO]:
     """Decode a seekable `stream` incrementally, without its BOM. `stream` stays open."""
-    match = charset_normalizer.from_bytes(
+    matches = charset_normalizer.from_bytes(
         read_encoding_sample(stream), cp_isolation=SUPPORTED_ENCODINGS, threshold=1.0
-    ).best()
-    if match is None:
+    )
+    if not matches:
         raise TabularError("unreadable_file", UNSUPPORTED_ENCODING_MESSAGE)
+    match = min(matches, key=lambda candidate: SUPPORTED_ENCODINGS.index(candidate.encoding))
     encoding = "utf_8_sig" if match.encoding == "utf_8" else match.encoding
     text = io.TextIOWrapper(stream, encoding=encoding, newline="")
     try:

@@ -49,6 +49,13 @@ def test_file_larger_than_the_encoding_sample_is_decoded(encoding: str) -> None:
     assert students == [("김하늘", "2")] * row_count
 
 
+@pytest.mark.parametrize("name", ["Guë Némé-Nuçgébö", "Zoé Han", "王明", "Mina"])
+def test_utf8_wins_when_the_bytes_are_also_valid_cp949(name: str) -> None:
+    stream = io.BytesIO(f"Name,Grade\n{name},2\nChloe Bae,2\nEthan Choi,1\n".encode())
+
+    assert read_students(read_file_rows(stream))[0] == (name, "2")
+
+
 @pytest.mark.parametrize("delimiter", [",", "\t", ";", "|"])
 def test_delimiter_is_detected(delimiter: str) -> None:
     text = "이름,학년\n김하늘,2".replace(",", delimiter)
