@@ -88,7 +88,7 @@ function DeleteButtons({ status, statuses, onDeleted }) {
           key={to}
           grow
           isCompact
-          variant="tinted"
+          variant="plain"
           tone="danger"
           icon="trash"
           write={deletion}
@@ -139,7 +139,6 @@ export function StatusSheet({ date, status, statuses, initialScope = WHOLE_SCHOO
       >
         {({ periods }) => (
           <>
-            {status && <DeleteButtons status={status} statuses={statuses} onDeleted={onClose} />}
             {!status && <KindField control={control} />}
             {!status && <ScopeFields control={control} classList={classesQuery.data} />}
             {!status && replacedStatus && (
@@ -172,6 +171,7 @@ export function StatusSheet({ date, status, statuses, initialScope = WHOLE_SCHOO
                 initialPeriods={kind === "exam" ? buildExamBellSchedule(periods) : periods}
               />
             )}
+            {status && <DeleteButtons status={status} statuses={statuses} onDeleted={onClose} />}
           </>
         )}
       </QueryState>

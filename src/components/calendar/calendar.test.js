@@ -52,7 +52,7 @@ describe("the month", () => {
   test("cancels a period for one class", async () => {
     await renderStaffScreen(<CalendarScreen />);
 
-    await pressControl("button", "Add to calendar");
+    await pressControl("button", "Add entry");
     await pressControl("radio", "Class");
     await pressControl("radio", "Grade 2");
     await pressControl("radio", "Class 3");
@@ -67,7 +67,7 @@ describe("the month", () => {
     const statuses = [createStatus({ kind: "cancelledPeriods", cancelled: [2] })];
     await renderStaffScreen(<CalendarScreen />, { statuses });
 
-    await pressControl("button", "Add to calendar");
+    await pressControl("button", "Add entry");
     await pressControl("checkbox", "Period 6");
 
     expect(await saveAndListRequests()).toMatchObject([{ cancelled: [2, 6] }]);
@@ -76,7 +76,7 @@ describe("the month", () => {
   test("refuses a cancellation without a period", async () => {
     await renderStaffScreen(<CalendarScreen />);
 
-    await pressControl("button", "Add to calendar");
+    await pressControl("button", "Add entry");
     await pressControl("button", "Save");
 
     expect(await screen.findByText("Choose at least one period.")).toBeOnTheScreen();
@@ -85,7 +85,7 @@ describe("the month", () => {
   test("saves a school-wide exam after another scope was left incomplete", async () => {
     await renderStaffScreen(<CalendarScreen />);
 
-    await pressControl("button", "Add to calendar");
+    await pressControl("button", "Add entry");
     await pressControl("radio", "Class");
     await pressControl("radio", "School");
     await pressControl("radio", "Exam");
@@ -99,7 +99,7 @@ describe("the month", () => {
   test("requires a class after the grade scope was shown", async () => {
     await renderStaffScreen(<CalendarScreen />);
 
-    await pressControl("button", "Add to calendar");
+    await pressControl("button", "Add entry");
     await pressControl("radio", "Holiday");
     await pressControl("radio", "Grade");
     await pressControl("radio", "Class");
@@ -126,7 +126,7 @@ describe("the month", () => {
   test("cannot save without a connection", async () => {
     await renderStaffScreen(<CalendarScreen />, { isOnline: false });
 
-    await pressControl("button", "Add to calendar");
+    await pressControl("button", "Add entry");
 
     expect(await screen.findByRole("button", { name: "Save" })).toBeDisabled();
   });
