@@ -2,6 +2,12 @@ import { SUBMISSION_FILES } from "../support/submissionFiles";
 
 const NEW_STUDENT = { kind: "school", joinsSchool: true };
 const EMPTY_PAGE = { items: [], nextCursor: null };
+const LARGE_SCHOOL_CLASSES = Array.from({ length: 24 }, (_, index) => ({
+  grade: Math.floor(index / 8) + 1,
+  className: String((index % 8) + 1),
+  department: null,
+  studentCount: 27,
+}));
 const MISSING_ID = "00000000-0000-4000-8000-000000000000";
 
 /** Returns a catalogue `path`: the screen of the first item in the list `apiPath` that matches. */
@@ -29,7 +35,10 @@ const studentScreens = [
   {
     name: "notices-empty",
     path: "/student/school",
-    arrange: (app) => app.stubApi("/notices", EMPTY_PAGE),
+    async arrange(app) {
+      await app.stubApi("/notices", EMPTY_PAGE);
+      await app.stubApi("/notices/unread", { noticeIds: [] });
+    },
   },
   {
     name: "notices-no-match",
@@ -93,6 +102,7 @@ const staffScreens = [
   {
     name: "staff-audience",
     path: "/staff/notices/new",
+    arrange: (app) => app.stubApi("/staff/audience-classes", { items: LARGE_SCHOOL_CLASSES }),
     async steps(app, page) {
       await app.getButton("notices:audience.label").click();
       await page.getByRole("checkbox").last().click();

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { hasDeadlinePassed } from "../../domain/deadlines";
@@ -7,11 +8,11 @@ import { useUnsentWrite } from "../../hooks/school/useUnsentWrite";
 import { useNow } from "../../hooks/useNow";
 import { SUBMISSION_WRITE } from "../../services/assessments.service";
 import { confirmAction } from "../../store/overlay.store";
-import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { Divider, ListGroup } from "../ListGroup";
 import { DetailState } from "../school/DetailState";
+import { LinkedText } from "../school/LinkedText";
 import { UnsentBanner } from "../school/RecordParts";
 import { Screen } from "../Screen";
 import { SectionHeader } from "../SectionHeader";
@@ -68,23 +69,35 @@ function AssessmentDetail({ assessment, onRefresh }) {
   const { submission, instructions } = assessment;
   const isOverdue = hasDeadlinePassed(assessment.dueAt, now);
   const isResubmission = Boolean(submission);
-  const canSubmit = !unsentWrite && !(isResubmission && isOverdue);
-  const hasFooter = canSubmit && (!isResubmission || draft.files.length > 0);
+  const hasDraftFiles = draft.files.length > 0;
+  // Chosen files can be sent after the deadline on this phone's clock, since the server's decides.
+  const canSubmit = !unsentWrite && (hasDraftFiles || !isResubmission || !isOverdue);
+  const hasFooter = canSubmit && (hasDraftFiles || !isResubmission);
+  const scrollRef = useRef(null);
+  const unsentWriteId = unsentWrite?.id;
+
+  // The banner that says whether the files have arrived is at the top.
+  useEffect(() => {
+    if (unsentWriteId) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [unsentWriteId]);
 
   return (
     <Screen
       title={t("title")}
+      scrollRef={scrollRef}
       onRefresh={onRefresh}
       footer={hasFooter && <SubmitButton draft={draft} isResubmission={isResubmission} />}
     >
       {unsentWrite && <UnsentBanner namespace="assessments" write={unsentWrite} />}
       {submission && <ReceiptBanner submission={submission} />}
-      {canSubmit && isOverdue && <Banner tone="exam" icon="alarm" message={t("overdue")} />}
+      {canSubmit && isOverdue && !isResubmission && (
+        <Banner tone="exam" icon="alarm" message={t("overdue")} />
+      )}
       <AssessmentSummary assessment={assessment} caption={assessment.authorName} now={now}>
         {Boolean(instructions) && (
           <>
             <Divider />
-            <AppText selectable>{instructions}</AppText>
+            <LinkedText text={instructions} />
           </>
         )}
       </AssessmentSummary>

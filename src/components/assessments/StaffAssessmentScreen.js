@@ -12,9 +12,9 @@ import { useNow } from "../../hooks/useNow";
 import { deleteAssessment, getArchiveDownload } from "../../services/assessments.service";
 import { useTheme } from "../../theme";
 import { Button } from "../Button";
-import { ChipGroup } from "../Chip";
 import { EmptyState } from "../EmptyState";
-import { Column } from "../Layout";
+import { Icon } from "../Icon";
+import { Column, Row } from "../Layout";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 import { PagedList } from "../PagedList";
@@ -22,6 +22,7 @@ import { DetailState } from "../school/DetailState";
 import { formatAudience, formatStudentClass, joinLabels } from "../school/labels";
 import { ConnectionBanner, RecordMenu } from "../school/StaffParts";
 import { Screen } from "../Screen";
+import { SegmentedControl } from "../SegmentedControl";
 import { AssessmentSummary, SubmissionBadge } from "./AssessmentParts";
 import { SubmissionProgress } from "./StaffAssessmentList";
 
@@ -41,7 +42,12 @@ function RosterRow({ student, submission }) {
           submission && t("fileCount", { count: submission.files.length }),
           submission?.comment && t("comment.badge"),
         )}
-        trailing={isLargeText ? null : <Column>{badge}</Column>}
+        trailing={
+          <Row gap="xs">
+            {!isLargeText && <Column>{badge}</Column>}
+            {submission && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+          </Row>
+        }
         onPress={submission ? () => router.push(`/staff/submissions/${submission.id}`) : undefined}
       >
         {isLargeText && badge}
@@ -54,13 +60,11 @@ function StatusFilter({ assessment, value, onChange }) {
   const { t } = useTranslation("assessments");
   const options = STATUSES.map((status) => ({
     value: status,
-    label: `${t(`status.${status}`)} ${assessment[`${status}Count`]}`,
+    label: `${t(`filter.${status}`)} ${assessment[`${status}Count`]}`,
   }));
 
   return (
-    <ChipGroup
-      isScrollable
-      tone="school"
+    <SegmentedControl
       label={t("filter.status")}
       options={[{ value: null, label: t("common:all") }, ...options]}
       value={value}

@@ -2,6 +2,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useSubmission } from "../../hooks/assessments/useStaffAssessments";
+import { useCloseScreen } from "../../hooks/school/useCloseScreen";
 import { useStaffAction } from "../../hooks/school/useStaffAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -14,7 +15,6 @@ import { DetailState } from "../school/DetailState";
 import { formatStudentClass } from "../school/labels";
 import { ConnectionBanner } from "../school/StaffParts";
 import { Screen } from "../Screen";
-import { navigateBack } from "../ScreenHeader";
 import { SectionHeader } from "../SectionHeader";
 import { ReceiptBanner } from "./AssessmentParts";
 import { SubmittedFiles } from "./FileRows";
@@ -26,6 +26,7 @@ function SubmissionReview({ student, submission }) {
     values: { comment: submission.comment ?? "" },
     resetOptions: { keepDirtyValues: true },
   });
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(formState.isDirty);
   const saving = useStaffAction(
     "assessments",
@@ -33,7 +34,7 @@ function SubmissionReview({ student, submission }) {
     () => {
       showToast(t("common:saved"));
       allowLeave();
-      navigateBack();
+      closeScreen();
     },
   );
 

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { getClubStyle } from "../../domain/clubStyle";
 import { getClubAvailability } from "../../domain/deadlines";
 import { formatDate } from "../../i18n/format";
 import { SPACING, useTheme } from "../../theme";
@@ -18,9 +19,9 @@ export const APPLICATION_STYLES = {
   unsent: { icon: "cloud-upload", tone: "exam" },
 };
 
-function useClubHue({ id }) {
-  const hues = Object.values(useTheme().hues);
-  return hues[parseInt(id.slice(0, 4), 16) % hues.length];
+function useClubStyle({ name }) {
+  const { icon, hueName } = getClubStyle(name);
+  return { icon, tone: useTheme().hues[hueName] };
 }
 
 export function AvailabilityBadge({ club, now }) {
@@ -40,7 +41,7 @@ function SeatBar({ club }) {
     <CountBar
       count={acceptedCount}
       total={capacity}
-      tone={useClubHue(club)}
+      tone={useClubStyle(club).tone}
       label={t("seats", { acceptedCount, capacity })}
     />
   );
@@ -53,12 +54,7 @@ export function ClubCard({ club, onPress, children }) {
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <RecordTitle
-        icon="people"
-        tone={useClubHue(club)}
-        title={club.name}
-        caption={t("applyBy", { time })}
-      />
+      <RecordTitle {...useClubStyle(club)} title={club.name} caption={t("applyBy", { time })} />
       <Row wrap gap="xs">
         {children}
       </Row>
@@ -76,8 +72,7 @@ export function ClubSummary({ club, now, children }) {
     <Card style={styles.card}>
       <RecordTitle
         isHeading
-        icon="people"
-        tone={useClubHue(club)}
+        {...useClubStyle(club)}
         title={club.name}
         caption={formatAudience(club.audience)}
       />

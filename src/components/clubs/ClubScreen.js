@@ -18,6 +18,7 @@ import { Card } from "../Card";
 import { FormTextField } from "../FormTextField";
 import { Divider } from "../ListGroup";
 import { DetailState } from "../school/DetailState";
+import { LinkedText } from "../school/LinkedText";
 import { UnsentBanner } from "../school/RecordParts";
 import { Screen } from "../Screen";
 import { SectionHeader } from "../SectionHeader";
@@ -90,7 +91,7 @@ function ClubDetail({ club, onRefresh }) {
         {Boolean(club.description) && (
           <>
             <Divider />
-            <AppText selectable>{club.description}</AppText>
+            <LinkedText text={club.description} />
           </>
         )}
       </ClubSummary>

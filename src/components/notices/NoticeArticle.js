@@ -8,6 +8,7 @@ import { Card } from "../Card";
 import { Column } from "../Layout";
 import { Divider } from "../ListGroup";
 import { joinLabels } from "../school/labels";
+import { LinkedText } from "../school/LinkedText";
 import { NoticeBadges } from "./NoticeCard";
 
 export function NoticeArticle({ notice }) {
@@ -26,9 +27,7 @@ export function NoticeArticle({ notice }) {
         </AppText>
       </Column>
       <Divider />
-      <AppText selectable variant="note">
-        {notice.body}
-      </AppText>
+      <LinkedText variant="note" text={notice.body} />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ export function DeadlineBadge({ deadline, now }) {
   const count = countDaysUntil(deadline, now);
 
   if (hasDeadlinePassed(deadline, now)) {
-    return <Badge icon="lock-closed" label={t("deadline.passed")} />;
+    return <Badge icon="time" label={t("deadline.passed")} />;
   }
   return (
     <Badge

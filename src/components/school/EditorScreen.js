@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useCloseScreen } from "../../hooks/school/useCloseScreen";
 import { useStaffAction } from "../../hooks/school/useStaffAction";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -9,13 +10,13 @@ import { showToast } from "../../store/overlay.store";
 import { SPACING } from "../../theme";
 import { Button } from "../Button";
 import { Screen } from "../Screen";
-import { navigateBack } from "../ScreenHeader";
 import { ConnectionBanner } from "./StaffParts";
 
 /** Saves the react-hook-form `form` as the record `id` of `resource`, or as a new one. */
 export function EditorScreen({ resource, id, form, createRecord, updateRecord, children }) {
   const { t } = useTranslation(resource);
   const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const [idempotencyKey] = useState(randomUUID);
   const attemptCountRef = useRef(0);
@@ -31,7 +32,7 @@ export function EditorScreen({ resource, id, form, createRecord, updateRecord, c
   const saving = useStaffAction(resource, saveRecord, () => {
     showToast(t(id ? "common:saved" : "editor.created"));
     allowLeave();
-    navigateBack();
+    closeScreen();
   });
 
   return (

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { getErrorMessage } from "../../i18n/errors";
 import { discardWrite, retryWrite } from "../../services/writeQueue";
 import { confirmAction } from "../../store/overlay.store";
-import { useTheme } from "../../theme";
+import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
@@ -47,7 +48,7 @@ export function FactRow({ icon, children }) {
 export function CountBar({ count, total, label, tone = "school" }) {
   return (
     <Row gap="md" wrap>
-      <ProgressBar value={count / total} tone={tone} height={6} style={{ flex: 1, minWidth: 80 }} />
+      <ProgressBar value={count / total} tone={tone} height={6} style={styles.bar} />
       <AppText isTabular variant="caption" weight="semibold" color="textSecondary">
         {label}
       </AppText>
@@ -80,7 +81,7 @@ export function UnsentBanner({ namespace, write }) {
       {write.status === "sending" && (
         <ProgressBar tone="exam" value={write.progress} label={t("unsent.sending")} />
       )}
-      <Row wrap>
+      <Row wrap style={styles.actions}>
         {isFailed && (
           <Button
             isCompact
@@ -100,3 +101,8 @@ export function UnsentBanner({ namespace, write }) {
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, minWidth: 80 },
+  actions: { marginTop: SPACING.xs },
+});

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useCurrentUser } from "../../store/session.store";
-import { GUTTER } from "../../theme";
+import { GUTTER, SPACING } from "../../theme";
 import { AssessmentList } from "../assessments/AssessmentList";
 import { ClubList } from "../clubs/ClubList";
 import { NoticeList } from "../notices/NoticeList";
@@ -44,5 +44,5 @@ export function SchoolScreen() {
 }
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: GUTTER, paddingTop: GUTTER },
+  sections: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: SPACING.xs },
 });

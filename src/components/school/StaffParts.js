@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useCloseScreen } from "../../hooks/school/useCloseScreen";
 import { useStaffAction } from "../../hooks/school/useStaffAction";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { confirmAction, showToast } from "../../store/overlay.store";
@@ -11,7 +12,6 @@ import { Banner } from "../Banner";
 import { FloatingButton } from "../FloatingButton";
 import { IconButton } from "../IconButton";
 import { Screen } from "../Screen";
-import { navigateBack } from "../ScreenHeader";
 
 /** The tab of `resource` ("notices", "assessments" or "clubs"); `children` is its PagedList. */
 export function StaffTabScreen({ resource, icon, children }) {
@@ -55,9 +55,10 @@ export function ConnectionBanner() {
 export function RecordMenu({ resource, id, title, deleteRecord, extraActions = [] }) {
   const { t } = useTranslation(resource);
   const [isOpen, setIsOpen] = useState(false);
+  const closeScreen = useCloseScreen();
   const deletion = useStaffAction(resource, deleteRecord, () => {
     showToast(t("deletion.done"));
-    navigateBack();
+    closeScreen();
   });
 
   async function confirmDeletion() {
