@@ -53,3 +53,28 @@ test("a submission queued offline survives a restart and is then received", asyn
   const { submission } = await app.api.get(`/assessments/${id}`);
   expect(submission.files.map(({ name }) => name)).toEqual(["탐구 보고서.hwpx", "graph.pdf"]);
 });
+
+test("a teacher edits, pins and deletes a notice", async ({ app, page }) => {
+  const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
+  const chooseAction = (name) => pressButton("More").then(() => pressButton(name));
+  await app.signIn({ kind: "staff", hasNewSchool: true });
+  await app.api.post("/staff/notices", { title: "Trip", body: "Meet at 8.", audience: [] });
+  await app.open("/staff/notices");
+  await page.getByRole("button", { name: /Trip/ }).click();
+
+  await chooseAction("Edit");
+  await app.getField("notices:editor.body").fill("Meet at 9.");
+  await pressButton("Save");
+  await expect(app.getText("notices:edited")).toBeVisible();
+
+  await chooseAction("Pin to top");
+  await expect(app.getText("notices:pin.pinned")).toBeVisible();
+  expect((await app.api.get("/notices")).items).toMatchObject([
+    { body: "Meet at 9.", isPinned: true },
+  ]);
+
+  await chooseAction("Delete");
+  await expect(app.getText("notices:deletion.title")).toBeVisible();
+  await pressButton("Delete");
+  await expect(app.getText("notices:empty.title")).toBeVisible();
+});

@@ -32,7 +32,9 @@ afterEach(() => {
 });
 
 test("delivers an event whose bytes are split inside a Korean character", async () => {
-  const bytes = Buffer.from(': ping\n\nevent: notice.posted\ndata: {"title":"공지"}\n\n');
+  const bytes = new TextEncoder().encode(
+    ': ping\n\nevent: notice.posted\ndata: {"title":"공지"}\n\n',
+  );
   mockStream([bytes.subarray(0, -8), bytes.subarray(-8)], { staysOpen: true });
   const listener = jest.fn();
   push.onMessage(listener);

@@ -1,13 +1,14 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useStaffAssessments } from "../../hooks/assessments/useStaffAssessments";
 import { useNow } from "../../hooks/useNow";
 import { Badge } from "../Badge";
 import { Chip } from "../Chip";
 import { EmptyState } from "../EmptyState";
-import { Row } from "../Layout";
+import { Column, Row } from "../Layout";
 import { PagedList } from "../PagedList";
 import { DeadlineBadge } from "../school/DeadlineBadge";
 import { formatAudience } from "../school/labels";
@@ -48,7 +49,9 @@ export function StaffAssessmentList() {
       query={query}
       header={
         <Row wrap justify="space-between">
-          <DeadlineFilter value={deadline} onChange={setDeadline} />
+          <Column style={styles.deadlineFilter}>
+            <DeadlineFilter value={deadline} onChange={setDeadline} />
+          </Column>
           <Chip
             tone="school"
             icon="person-outline"
@@ -70,3 +73,7 @@ export function StaffAssessmentList() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  deadlineFilter: { maxWidth: "100%" },
+});

@@ -37,7 +37,7 @@ export function RecordTitle({ icon, tone, title, caption, isHeading = false }) {
 
 export function FactRow({ icon, children }) {
   return (
-    <Row>
+    <Row style={styles.fact}>
       <Icon name={icon} size={17} color="textSecondary" />
       <AppText isTabular>{children}</AppText>
     </Row>
@@ -103,6 +103,7 @@ export function UnsentBanner({ namespace, write }) {
 }
 
 const styles = StyleSheet.create({
+  fact: { maxWidth: "100%" },
   bar: { flex: 1, minWidth: 80 },
   actions: { marginTop: SPACING.xs },
 });

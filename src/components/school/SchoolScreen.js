@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useCurrentUser } from "../../store/session.store";
-import { GUTTER, SPACING } from "../../theme";
+import { GUTTER, SPACING, useTheme } from "../../theme";
 import { AssessmentList } from "../assessments/AssessmentList";
+import { ChipGroup } from "../Chip";
 import { ClubList } from "../clubs/ClubList";
 import { NoticeList } from "../notices/NoticeList";
 import { Screen } from "../Screen";
@@ -21,6 +22,8 @@ export function SchoolScreen() {
   const params = useLocalSearchParams();
   const section = SECTIONS.includes(params.section) ? params.section : "notices";
   const SectionList = SECTION_LISTS[section];
+  // Segments stack at large text sizes, which would leave little height for the list.
+  const SectionControl = useTheme().isLargeText ? ChipGroup : SegmentedControl;
 
   return (
     <Screen
@@ -31,7 +34,9 @@ export function SchoolScreen() {
       subtitle={joinLabels(user?.schoolName, user?.grade && formatTarget(user))}
     >
       <View style={styles.sections}>
-        <SegmentedControl
+        <SectionControl
+          isScrollable
+          tone="school"
           label={t("tabs.school")}
           options={SECTIONS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
           value={section}
