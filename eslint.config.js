@@ -22,9 +22,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ["*.config.js", "dev/*.config.js", "e2e/**", "scripts/**", "testing/**"],
+    files: ["*.config.js", "dev/*.config.js", "e2e/**", "scripts/**"],
     languageOptions: { globals: globals.node },
   },
   // Playwright's fixture callback is named `use`, which the rule mistakes for React's.
