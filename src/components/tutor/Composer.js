@@ -37,7 +37,11 @@ export function Composer({ draft, isWaiting, onSend, onOpenCamera }) {
       )}
       {draft.photo && (
         <Row gap="xs">
-          <Image source={draft.photo.uri} alt={t("message.photo")} style={styles.thumbnail} />
+          <Image
+            source={draft.photo.uri}
+            accessibilityLabel={t("message.photo")}
+            style={styles.thumbnail}
+          />
           <IconButton
             isPlain
             icon="close-circle"

@@ -18,7 +18,7 @@ export function MessagePhoto({ threadId, message }) {
 
   function renderPhoto(props) {
     return message.photo ? (
-      <Image source={message.photo.uri} alt={label} {...props} />
+      <Image source={message.photo.uri} accessibilityLabel={label} {...props} />
     ) : (
       <ApiImage path={getMessageImagePath(threadId, message.id)} alt={label} {...props} />
     );
