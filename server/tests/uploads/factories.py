@@ -78,8 +78,9 @@ def get_batch_pages(request: ReceivedRequest) -> list[int]:
 
 
 def create_valid_response(request: ReceivedRequest) -> Reply:
-    """One section a page. Requests of other jobs, such as the first quiz, are rejected."""
+    """One section a page. The note's first question set, which follows, gets no questions."""
     if pages := get_batch_pages(request):
         sections = [build_section([page]) for page in pages]
         return create_reply({"sections": sections, "skipped_pages": []})
-    return create_reply(build_outline()) if "courses" in request.documents[0] else Reply(status=400)
+    is_outline_request = "courses" in request.documents[0]
+    return create_reply(build_outline() if is_outline_request else {"questions": []})
