@@ -66,4 +66,6 @@ def start_worker(
 
     with exit_on_expected_error():
         settings = load_settings(ProductionSettings)
-    run_worker(create_production_worker(), build_log_config(settings.log_level), with_beat=with_beat)
+    run_worker(
+        create_production_worker(), build_log_config(settings.log_level), with_beat=with_beat
+    )

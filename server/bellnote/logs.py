@@ -57,7 +57,8 @@ class RedactingFormatter(logging.Formatter):
 
 
 def build_log_config(
-    level: str, formatter_class: type[logging.Formatter] = RedactingFormatter,
+    level: str,
+    formatter_class: type[logging.Formatter] = RedactingFormatter,
 ) -> dict[str, Any]:
     return {
         "version": 1,

@@ -15,7 +15,7 @@ from bellnote.adapters import Adapters
 from bellnote.config import ConfigurationError
 from bellnote.main import create_app
 from bellnote.migrate import upgrade_database
-from dev.adapters import build_dev_log_config, SERVER_DIRECTORY, create_dev_adapters
+from dev.adapters import SERVER_DIRECTORY, build_dev_log_config, create_dev_adapters
 from dev.databases import create_database_if_missing, drop_database
 from dev.router import router
 from dev.seed import seed_database_once
