@@ -9,6 +9,11 @@ import { API_URL, APP_URL, usesRunningServers } from "./e2e/support/environment"
 process.env.TZ = "Asia/Seoul";
 
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const CHROMIUM_ARGUMENTS = [
+  "--disable-background-networking",
+  // Each new context would otherwise start two renderers for the address bar's popup.
+  "--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+];
 const DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432/bellnote_dev";
 
 function findChromium() {
@@ -69,7 +74,7 @@ export default defineConfig({
     timezoneId: "Asia/Seoul",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--disable-background-networking"] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: "flows", testMatch: "flows/*.spec.js" },
