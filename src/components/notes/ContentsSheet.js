@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { formatSectionHeading } from "../../domain/reading";
+import { useTheme } from "../../theme";
 import { Badge } from "../Badge";
 import { Icon } from "../Icon";
 import { Row } from "../Layout";
@@ -10,6 +11,8 @@ import { Sheet } from "../Sheet";
 
 function ContentsRow({ title, isCurrent, isBookmarked, onPress }) {
   const { t } = useTranslation("notes");
+  const { isLargeText } = useTheme();
+  const badge = isCurrent && <Badge tone="notes" icon="eye" label={t("reader.current")} />;
   const states = [isCurrent && t("reader.current"), isBookmarked && t("bookmarks.state")];
 
   return (
@@ -19,12 +22,14 @@ function ContentsRow({ title, isCurrent, isBookmarked, onPress }) {
       aria-label={[title, ...states.filter(Boolean)].join(", ")}
       trailing={
         <Row>
-          {isCurrent && <Badge tone="notes" icon="eye" label={t("reader.current")} />}
+          {!isLargeText && badge}
           {isBookmarked && <Icon name="bookmark" size={18} color="notes" />}
         </Row>
       }
       onPress={onPress}
-    />
+    >
+      {isLargeText && badge}
+    </ListRow>
   );
 }
 

@@ -2,16 +2,18 @@ import * as Clipboard from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "../../store/overlay.store";
+import { useTheme } from "../../theme";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
 import { Row } from "../Layout";
 import { openQuizSetup, openTutor } from "./noteRoutes";
 
-function AskTutorButton(props) {
-  const { t } = useTranslation("notes");
-  return (
-    <Button grow tone="tutor" icon="chatbubble-ellipses" label={t("reader.askTutor")} {...props} />
-  );
+/** Shrinks to its icon at large text sizes, where a second row of buttons would hide the note. */
+function SecondaryButton({ icon, label, tone, onPress }) {
+  if (useTheme().isLargeText) {
+    return <IconButton icon={icon} label={label} color={tone} onPress={onPress} />;
+  }
+  return <Button grow variant="outline" icon={icon} label={label} tone={tone} onPress={onPress} />;
 }
 
 function QuizButton({ noteId }) {
@@ -28,9 +30,16 @@ function QuizButton({ noteId }) {
 }
 
 export function StudyFooter({ noteId }) {
+  const { t } = useTranslation("notes");
+
   return (
     <Row wrap>
-      <AskTutorButton variant="outline" onPress={() => openTutor(noteId)} />
+      <SecondaryButton
+        tone="tutor"
+        icon="chatbubble-ellipses"
+        label={t("reader.askTutor")}
+        onPress={() => openTutor(noteId)}
+      />
       <QuizButton noteId={noteId} />
     </Row>
   );
@@ -76,8 +85,13 @@ export function SelectionFooter({ noteId, sentenceSelection }) {
   return (
     <Row wrap>
       <IconButton icon="close" label={t("reader.clearSelection")} onPress={clearSelection} />
-      <Button variant="outline" tone="neutral" label={t("reader.copy")} onPress={copySelection} />
-      <AskTutorButton onPress={askTutor} />
+      <SecondaryButton
+        tone="neutral"
+        icon="copy-outline"
+        label={t("reader.copy")}
+        onPress={copySelection}
+      />
+      <Button grow={2} tone="tutor" label={t("reader.askTutor")} onPress={askTutor} />
     </Row>
   );
 }

@@ -13,7 +13,7 @@ export function AiGeneratedLabel() {
   return (
     <Row gap="xs">
       <Icon name="sparkles" size={13} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" maxScale={1.3}>
+      <AppText variant="caption" color="textSecondary" maxScale={1.1}>
         {t("reader.aiGenerated")}
       </AppText>
     </Row>
@@ -28,7 +28,7 @@ export function ReaderToolbar({ index, sectionCount, onOpenContents, onOpenMenu 
     <Row gap="xs" style={styles.toolbar}>
       <Touchable style={styles.contents} onPress={onOpenContents}>
         <Icon name="list" size={18} color="notes" />
-        <AppText weight="semibold" color="notes" maxScale={1.15} numberOfLines={1} isTabular>
+        <AppText weight="semibold" color="notes" maxScale={1.1} numberOfLines={1} isTabular>
           {t("reader.contentsButton", { number: index + 1, total: sectionCount })}
         </AppText>
       </Touchable>
