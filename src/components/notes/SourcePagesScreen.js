@@ -38,7 +38,8 @@ function PageImage({ uploadId, pageNumber, zoom }) {
       <ZoomableView zoom={zoom}>
         <images.ApiImage
           path={getPageImagePath(uploadId, pageNumber)}
-          alt={t("pages.image", { number: pageNumber })}
+          accessible
+          accessibilityLabel={t("pages.image", { number: pageNumber })}
           contentFit="contain"
           allowDownscaling={false}
           style={styles.image}

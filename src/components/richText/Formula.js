@@ -2,6 +2,7 @@ import { useContext } from "react";
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
+import { useIsScreenReaderEnabled } from "../../hooks/useIsScreenReaderEnabled";
 import { getTextMetrics, SPACING, useColor, useTheme } from "../../theme";
 import { getFormulaSvg } from "./formulaSvg";
 import { TextStyleContext } from "./RichTextContext";
@@ -11,6 +12,12 @@ import { TextBlock } from "./TextBlock";
 const FORMULA_SIZE_RATIO = 1.08;
 // An inline formula cannot wrap, so it shrinks to at most this share of the window's width.
 const MAX_INLINE_WIDTH_RATIO = 0.68;
+const MAX_LINE_HEIGHT_EM = 1.6;
+
+/** Whether the inline formula `tex`, such as a matrix, is taller than a line of text. */
+export function isTallFormula(tex) {
+  return getFormulaSvg(tex, false)?.height > MAX_LINE_HEIGHT_EM;
+}
 
 function useEmSize() {
   const { variant, scale } = useContext(TextStyleContext);
@@ -34,12 +41,16 @@ function FormulaImage({ tex, svg, emSize, style }) {
 export function InlineFormula({ tex }) {
   const { width: windowWidth } = useWindowDimensions();
   const preferredEmSize = useEmSize();
+  // A phone's screen reader skips a view that is nested in text, so it gets the source instead.
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const svg = getFormulaSvg(tex, false);
-  if (!svg) return <Text>{tex}</Text>;
+  if (!svg || isScreenReaderEnabled) return <Text>{tex}</Text>;
 
   const emSize = Math.min(preferredEmSize, (windowWidth * MAX_INLINE_WIDTH_RATIO) / svg.width);
   // A view inside text stands on the baseline, so its descent has to be moved below it.
-  const baselineShift = { transform: [{ translateY: svg.depth * emSize }] };
+  // A tall formula stays there, as its descent would cover the next line.
+  const descent = isTallFormula(tex) ? 0 : svg.depth * emSize;
+  const baselineShift = { transform: [{ translateY: descent }] };
   return <FormulaImage tex={tex} svg={svg} emSize={emSize} style={baselineShift} />;
 }
 

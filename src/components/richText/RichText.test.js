@@ -1,10 +1,19 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
+import { createTestAdapters } from "../../../testing/createTestAdapters";
+import { AdapterProvider } from "../../device/AdapterContext";
 import { getFormulaSvg } from "./formulaSvg";
 import { getPlainText, listSentences } from "./markdownParser";
 import { RichText } from "./RichText";
 
-const renderMarkdown = (markdown, props) => render(<RichText {...props}>{markdown}</RichText>);
+function renderMarkdown(markdown, { isScreenReaderEnabled, ...props } = {}) {
+  render(
+    <AdapterProvider value={createTestAdapters({ isScreenReaderEnabled })}>
+      <RichText {...props}>{markdown}</RichText>
+    </AdapterProvider>,
+  );
+}
+
 const getFormulas = () => screen.queryAllByRole("img").map((image) => image.props["aria-label"]);
 
 describe("RichText", () => {
@@ -55,6 +64,19 @@ describe("RichText", () => {
     renderMarkdown(`$${tex}$`);
 
     expect(screen.getByText(tex)).toBeOnTheScreen();
+  });
+
+  test("gives a screen reader an inline formula as part of its sentence", () => {
+    renderMarkdown("Solve $x+1=3$ first.", { isScreenReaderEnabled: true });
+
+    expect(screen.getByText("Solve x+1=3 first.")).toBeOnTheScreen();
+  });
+
+  test("has no fixed line height in a paragraph with a tall formula", () => {
+    renderMarkdown("Plain $x$\n\nTall $\\dfrac{a}{b}$");
+
+    expect(screen.getByText(/^Plain/)).toHaveStyle({ lineHeight: 22 });
+    expect(screen.getByText(/^Tall/)).not.toHaveStyle({ lineHeight: 22 });
   });
 
   test("numbers a list from its first marker", () => {

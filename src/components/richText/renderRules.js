@@ -5,7 +5,7 @@ import { createStylesHook, FONT_FAMILIES, RADIUS, SPACING } from "../../theme";
 import { Column, Row } from "../Layout";
 import { Divider } from "../ListGroup";
 import { DataTable } from "./DataTable";
-import { BlockFormula, InlineFormula } from "./Formula";
+import { BlockFormula, InlineFormula, isTallFormula } from "./Formula";
 import { SentenceContext } from "./RichTextContext";
 import { TextBlock } from "./TextBlock";
 
@@ -40,6 +40,12 @@ function Sentence({ index, children }) {
 
 function getNodeText(node) {
   return node.content + node.children.map(getNodeText).join("");
+}
+
+function hasTallFormula(node) {
+  return node.type === "formula_inline"
+    ? isTallFormula(node.content)
+    : node.children.some(hasTallFormula);
 }
 
 function getListMarker(item, list) {
@@ -77,7 +83,7 @@ function renderHeading(node, children) {
 function renderTextGroup(node, children, parents) {
   const isBold = parents.some(({ type }) => type === "th" || type.startsWith("heading"));
   return (
-    <TextBlock key={node.key}>
+    <TextBlock key={node.key} hasTallContent={hasTallFormula(node)}>
       {isBold ? <Span kind="strong">{children}</Span> : children}
     </TextBlock>
   );
