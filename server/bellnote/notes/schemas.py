@@ -3,8 +3,9 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
+from bellnote.focus.schemas import PhoneTime
 from bellnote.schemas import ApiModel
 
 MAX_SUBJECT_LENGTH = 40
@@ -91,7 +92,7 @@ class NoteSection(SharedSection):
 class ReadingPosition(ApiModel):
     section_id: UUID
     offset: float = Field(ge=0, le=1)
-    read_at: AwareDatetime
+    read_at: PhoneTime
 
 
 class NoteLabels(ApiModel):

@@ -95,3 +95,13 @@ async def test_removed_bookmark_leaves_the_note(student_client: AsyncClient, not
 
     body = (await student_client.get(f"/notes/{note.id}")).json()
     assert body["bookmarkedSectionIds"] == [str(note.sections[1].id)]
+
+
+async def test_position_with_an_impossible_date_is_refused(
+    student_client: AsyncClient, note: Note
+) -> None:
+    response = await put_position(
+        student_client, note, 0, datetime.fromisoformat("0001-01-01T00:00:00+09:00")
+    )
+
+    assert response.status_code == 422
