@@ -23,6 +23,8 @@ export function createTestNotifications() {
     hasPermission: jest.fn(async () => true),
     requestPermission: jest.fn(async () => true),
     openPermissionSettings: jest.fn(),
+    needsExactAlarmOptIn: true,
+    openExactAlarmSettings: jest.fn(),
     replaceReminders: jest.fn(),
     onReminderOpen: jest.fn(() => jest.fn()),
   };

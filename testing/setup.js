@@ -15,5 +15,9 @@ jest.mock(
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 // FlashList renders only what fits its measured size, and nothing is measured under Jest.
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+  __esModule: true,
+  default: require("./MockModal").MockModal,
+}));
 
 beforeEach(() => AsyncStorage.clear());

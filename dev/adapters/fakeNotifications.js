@@ -7,6 +7,8 @@ export const fakeNotifications = {
   hasPermission: async () => true,
   requestPermission: async () => true,
   openPermissionSettings: async () => {},
+  needsExactAlarmOptIn: true,
+  openExactAlarmSettings: async () => {},
   replaceReminders: async (reminders) => useFakeNotificationsStore.setState({ reminders }),
   onReminderOpen(listener) {
     useFakeNotificationsStore.setState({ openReminder: listener });

@@ -1,4 +1,5 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
+import { Platform } from "react-native";
 
 import { IconSquare } from "./IconSquare";
 import { ListGroup } from "./ListGroup";
@@ -12,13 +13,16 @@ import { Sheet } from "./Sheet";
 export function ActionSheet({ visible, actions, onClose, ...props }) {
   const selectedActionRef = useRef(null);
 
+  const runSelectedAction = useCallback(() => {
+    const action = selectedActionRef.current;
+    selectedActionRef.current = null;
+    action?.onPress();
+  }, []);
+
+  // On iOS this effect precedes the native dismissal, so a picker would open on the closing sheet.
   useEffect(() => {
-    if (!visible && selectedActionRef.current) {
-      const action = selectedActionRef.current;
-      selectedActionRef.current = null;
-      action.onPress();
-    }
-  }, [visible]);
+    if (!visible && Platform.OS !== "ios") runSelectedAction();
+  }, [visible, runSelectedAction]);
 
   function selectAction(action) {
     selectedActionRef.current = action;
@@ -26,7 +30,7 @@ export function ActionSheet({ visible, actions, onClose, ...props }) {
   }
 
   return (
-    <Sheet visible={visible} onClose={onClose} {...props}>
+    <Sheet visible={visible} onClose={onClose} onDismiss={runSelectedAction} {...props}>
       <ListGroup>
         {actions.map((action) => (
           <ListRow

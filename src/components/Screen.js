@@ -1,9 +1,10 @@
 import { createContext, useContext } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook, GUTTER, SPACING } from "../theme";
+import { FormScrollView } from "./FormScrollView";
 import { ScreenHeader } from "./ScreenHeader";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -57,14 +58,13 @@ export function Screen({
       )}
       <View style={styles.body}>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, contentPadding, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <ContentPaddingContext value={contentPadding}>{children}</ContentPaddingContext>
         )}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Modal, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,6 +8,7 @@ import { confirmDiscard } from "../hooks/useDiscardGuard";
 import { closeDialog, useOverlayStore } from "../store/overlay.store";
 import { createStylesHook, GUTTER, RADIUS, SPACING, useTheme } from "../theme";
 import { AppText } from "./AppText";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { OverlayHost } from "./OverlayHost";
@@ -31,20 +32,52 @@ function SlidingPanel({ style, children }) {
   );
 }
 
-/** A bottom sheet for a short edit. While `isDirty`, closing it asks before discarding. */
-export function Sheet({
-  visible = true,
-  title,
-  subtitle,
-  isDirty = false,
-  onClose,
-  footer,
-  children,
-}) {
+function SheetContent({ title, subtitle, footer, onRequestClose, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      onAccessibilityEscape={onRequestClose}
+      style={styles.scrim}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onRequestClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <SlidingPanel
+        style={[styles.panel, { marginTop: insets.top + SPACING.xl, paddingBottom: insets.bottom }]}
+      >
+        <Row align="flex-start" style={styles.header}>
+          <Column grow style={styles.titles}>
+            <AppText role="heading" aria-level={2} variant="title" maxScale={1.4}>
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="textSecondary" maxScale={1.4}>
+                {subtitle}
+              </AppText>
+            )}
+          </Column>
+          <IconButton icon="close" label={t("close")} onPress={onRequestClose} />
+        </Row>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </SlidingPanel>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A bottom sheet for a short edit. While `isDirty`, closing it asks before discarding.
+ * `onDismiss` is that of React Native's Modal, which Android does not call.
+ */
+export function Sheet({ visible = true, title, isDirty = false, onClose, onDismiss, ...props }) {
   async function requestClose() {
     if (useOverlayStore.getState().dialog) {
       closeDialog(false);
@@ -53,55 +86,21 @@ export function Sheet({
     }
   }
 
-  if (!visible) {
-    return null;
-  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={visible}
       aria-label={title}
       onRequestClose={requestClose}
+      onDismiss={onDismiss}
     >
-      <OverlayHost>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.scrim}
-        >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={requestClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <SlidingPanel
-            style={[
-              styles.panel,
-              { marginTop: insets.top + SPACING.xl, paddingBottom: insets.bottom },
-            ]}
-          >
-            <Row align="flex-start" style={styles.header}>
-              <Column grow style={styles.titles}>
-                <AppText role="heading" aria-level={2} variant="title" maxScale={1.4}>
-                  {title}
-                </AppText>
-                {Boolean(subtitle) && (
-                  <AppText variant="caption" color="textSecondary" maxScale={1.4}>
-                    {subtitle}
-                  </AppText>
-                )}
-              </Column>
-              <IconButton icon="close" label={t("close")} onPress={requestClose} />
-            </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </SlidingPanel>
-        </KeyboardAvoidingView>
-      </OverlayHost>
+      {visible && (
+        <OverlayHost>
+          <SheetContent title={title} onRequestClose={requestClose} {...props} />
+        </OverlayHost>
+      )}
     </Modal>
   );
 }

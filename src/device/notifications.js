@@ -5,6 +5,12 @@ import { i18n } from "../i18n";
 
 const CHANNEL_ID = "reminders";
 
+// iOS rounds a trigger down to the second, and throws if that is not in the future.
+const MIN_LEAD_TIME_MS = 2000;
+
+// Android 14 stopped granting exact alarms at installation.
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
+
 /**
  * @typedef {object} Reminder
  * @property {Date} date
@@ -23,12 +29,24 @@ async function createAndroidChannel() {
   }
 }
 
+const isDue = (timestamp) => timestamp < Date.now() + MIN_LEAD_TIME_MS;
+
+// A reminder that is due may still await delivery, as Android's inexact alarms do.
+async function cancelFutureReminders() {
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!isDue(content.data.dueAt)) {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+  }
+}
+
 /** @param {Reminder[]} reminders */
 async function replaceReminders(reminders) {
-  await Notifications.cancelAllScheduledNotificationsAsync();
+  await cancelFutureReminders();
   for (const { date, title, body, path } of reminders) {
+    if (isDue(date.getTime())) continue;
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: { path } },
+      content: { title, body, data: { path, dueAt: date.getTime() } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date,
@@ -70,6 +88,10 @@ export function createNotifications() {
       return (await Notifications.requestPermissionsAsync()).granted;
     },
     openPermissionSettings: () => Linking.openSettings(),
+    needsExactAlarmOptIn:
+      Platform.OS === "android" && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL,
+    openExactAlarmSettings: () =>
+      Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM"),
     replaceReminders,
     onReminderOpen,
   };

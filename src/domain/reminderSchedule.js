@@ -28,24 +28,26 @@ function planFocusEnd({ focusSession }) {
 }
 
 function planMorningSummaries({ schoolDays, allergenCodes }) {
-  return schoolDays.flatMap((schoolDay) => {
-    const [firstLesson] = listTimedLessons(schoolDay);
-    if (!firstLesson) {
+  return schoolDays.flatMap(({ date, kind, bellSource, slots, meals }) => {
+    const listPeriods = (predicate) => slots.filter(predicate).map((slot) => slot.period);
+    // The summary must arrive before phones are handed in, even when period 1 is cancelled.
+    const firstBell = slots.find((slot) => slot.start)?.start;
+    const firstLesson = slots.find((slot) => slot.kind === "lesson" && slot.start);
+    const flaggedDishNames = meals
+      .flatMap((meal) => meal.items)
+      .filter((dish) => matchAllergens(dish, allergenCodes).isFlagged)
+      .map((dish) => dish.name);
+    if (!firstBell || (!firstLesson && flaggedDishNames.length === 0)) {
       return [];
     }
-    // The summary must arrive before phones are handed in, even when period 1 is cancelled.
-    const firstBell = schoolDay.slots.find((slot) => slot.start).start;
-    const dishes = schoolDay.meals.flatMap((meal) => meal.items);
     return {
-      date: subMinutes(combineDateAndTime(firstLesson.startsAt, firstBell), MORNING_LEAD_MINUTES),
-      slot: firstLesson.slot,
-      isExamDay: schoolDay.kind === "exam",
-      cancelledPeriods: schoolDay.slots
-        .filter((slot) => slot.kind === "cancelled")
-        .map((slot) => slot.period),
-      flaggedDishNames: dishes
-        .filter((dish) => matchAllergens(dish, allergenCodes).isFlagged)
-        .map((dish) => dish.name),
+      date: subMinutes(combineDateAndTime(parseISO(date), firstBell), MORNING_LEAD_MINUTES),
+      slot: firstLesson,
+      isExamDay: kind === "exam",
+      hasChangedBells: bellSource === "dayStatus",
+      cancelledPeriods: listPeriods((slot) => slot.kind === "cancelled"),
+      makeUpPeriods: listPeriods((slot) => slot.kind === "lesson" && slot.isMakeUp),
+      flaggedDishNames,
     };
   });
 }

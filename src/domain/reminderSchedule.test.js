@@ -72,6 +72,27 @@ test("the morning summary lists the dishes that match an allergy", () => {
   expect(summary.flaggedDishNames).toEqual(["Gratin"]);
 });
 
+test("an allergy match has a morning summary on a day without known lessons", () => {
+  const meals = [{ type: "lunch", items: [{ name: "Gratin", allergens: [2] }] }];
+  const schoolDays = [createSchoolDay({ lessons: [], isPublished: false, meals })];
+
+  const [summary] = planReminders(
+    ["morningSummary"],
+    createSources({ schoolDays, allergenCodes: [2] }),
+  );
+
+  expect(summary).toMatchObject({ date: createTime(7, 40), flaggedDishNames: ["Gratin"] });
+});
+
+test("the morning summary reports make-up lessons and the day's own bell times", () => {
+  const lessons = [{ period: 2, subject: "Algebra", room: null, isMakeUp: true }];
+  const schoolDays = [createSchoolDay({ lessons, bellSource: "dayStatus" })];
+
+  const [summary] = planReminders(["morningSummary"], createSources({ schoolDays }));
+
+  expect(summary).toMatchObject({ hasChangedBells: true, makeUpPeriods: [2] });
+});
+
 test("review reminders start on the next day with due questions", () => {
   const [reminder] = planReminders(
     ["review"],

@@ -15,12 +15,14 @@ import { QueryState } from "../QueryState";
 import { SearchField } from "../SearchField";
 import { Sheet } from "../Sheet";
 
+const NAME_COLLATOR = new Intl.Collator();
+
 function AppOptions({ apps, selectedIds, onChange }) {
   const { t } = useTranslation("focus");
   const [searchText, setSearchText] = useState("");
   const matchingApps = apps
     .filter((app) => app.name.toLowerCase().includes(searchText.trim().toLowerCase()))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
 
   function toggleApp({ id }) {
     onChange(

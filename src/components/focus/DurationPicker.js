@@ -29,8 +29,8 @@ export function DurationPicker({ minutes, onChange }) {
           onPress={() => onChange(minutes - STEP_MINUTES)}
         />
         <ProgressRing value={minutes / maximum} size={148} thickness={12}>
-          <Column accessible aria-live="polite" align="center">
-            <AppText variant="display" isTabular>
+          <Column accessible align="center">
+            <AppText aria-live="polite" variant="display" isTabular>
               {minutes}
             </AppText>
             <AppText variant="caption" color="textSecondary" maxScale={1.5}>

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { addMinutes } from "date-fns/addMinutes";
 
 import { createTestFocusLock } from "../../../testing/focusAdapters";
+import { pressControl } from "../../../testing/press";
 import { mockApi, renderScreen } from "../../../testing/render";
 import { resetMemory } from "../../../testing/testApp";
 import { endSession } from "../../services/session";
@@ -21,11 +22,6 @@ async function renderFocus({ now = START, focusLock = createTestFocusLock(), ...
   const view = await renderScreen(element, { now, adapters: { focusLock }, ...options });
   await screen.findByRole("button", { name: /Start|End early/ });
   return view.adapters;
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(control));
 }
 
 async function startTenMinuteSession() {

@@ -26,7 +26,8 @@ function SessionCompleter({ session }) {
 export function FocusSessionMonitor() {
   const session = useRunningFocusSession();
 
-  useEffect(() => addSignOutListener(endFocusSession), []);
+  // The stack can hold two student layouts, so each instance registers its own function.
+  useEffect(() => addSignOutListener(() => endFocusSession()), []);
 
   return session ? <SessionCompleter key={session.id} session={session} /> : null;
 }

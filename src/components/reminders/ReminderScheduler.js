@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { focusManager, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,16 +16,18 @@ export function ReminderScheduler() {
   const { notifications, crashReports } = useAdapters();
   const { enabledKinds, hasPermission } = useReminderKinds();
   const sources = useReminderSources();
+  const scheduledJsonRef = useRef(null);
+  const isSigningOutRef = useRef(false);
   // The scope runs replacements one at a time, so that two of them cannot interleave.
   const { mutate, mutateAsync } = useMutation({
     scope: { id: "reminders" },
     mutationFn: (reminders) => notifications.replaceReminders(reminders),
     onError: (error) => crashReports.reportError(error),
   });
-  const scheduledJsonRef = useRef(null);
 
   useEffect(() => {
-    if (!sources || !hasPermission) {
+    // Sign-out ends a running focus session, which changes the plan after it was cancelled.
+    if (!sources || !hasPermission || isSigningOutRef.current) {
       return;
     }
     const reminders = planReminders(enabledKinds, sources).map((reminder) =>
@@ -38,7 +40,19 @@ export function ReminderScheduler() {
     }
   }, [enabledKinds, sources, hasPermission, mutate, t]);
 
-  useEffect(() => addSignOutListener(() => mutateAsync([])), [mutateAsync]);
+  useEffect(() => {
+    return addSignOutListener(() => {
+      isSigningOutRef.current = true;
+      return mutateAsync([]);
+    });
+  }, [mutateAsync]);
+
+  // Scheduling again on each return to the app repairs a failure and applies the exact alarm opt-in.
+  useEffect(() => {
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) scheduledJsonRef.current = null;
+    });
+  }, []);
 
   useEffect(() => notifications.onReminderOpen((path) => router.navigate(path)), [notifications]);
 

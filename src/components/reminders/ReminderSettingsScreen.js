@@ -7,6 +7,7 @@ import { AppText } from "../AppText";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { ListGroup } from "../ListGroup";
+import { ListRow } from "../ListRow";
 import { Screen } from "../Screen";
 import { SwitchRow } from "../SwitchRow";
 
@@ -52,6 +53,17 @@ export function ReminderSettingsScreen() {
           />
         ))}
       </ListGroup>
+      {enabledKinds.length > 0 && notifications.needsExactAlarmOptIn && (
+        <ListGroup>
+          <ListRow
+            icon="alarm"
+            tone="neutral"
+            title={t("exactAlarms.label")}
+            subtitle={t("exactAlarms.hint")}
+            onPress={() => notifications.openExactAlarmSettings()}
+          />
+        </ListGroup>
+      )}
       <AppText variant="caption" color="textSecondary">
         {t("footnote")}
       </AppText>

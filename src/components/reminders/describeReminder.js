@@ -1,11 +1,15 @@
 import { formatDate } from "../../i18n/format";
 
-function describeMorningSummary({ slot, isExamDay, cancelledPeriods, flaggedDishNames }, t) {
+function describeMorningSummary(summary, t) {
+  const { slot, isExamDay, hasChangedBells, cancelledPeriods, makeUpPeriods, flaggedDishNames } =
+    summary;
   const lines = [
     isExamDay && t("morningSummary.exam"),
-    t("morningSummary.firstClass", { time: slot.start, subject: getSubject(slot) }),
+    hasChangedBells && !isExamDay && t("morningSummary.changedBells"),
+    slot && t("morningSummary.firstClass", { time: slot.start, subject: getSubject(slot) }),
     cancelledPeriods.length > 0 &&
       t("morningSummary.cancelled", { periods: cancelledPeriods.join(", ") }),
+    makeUpPeriods.length > 0 && t("morningSummary.makeUp", { periods: makeUpPeriods.join(", ") }),
     flaggedDishNames.length > 0 &&
       t("morningSummary.allergies", { dishes: flaggedDishNames.join(", ") }),
   ];

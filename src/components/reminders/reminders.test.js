@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestNotifications } from "../../../testing/focusAdapters";
+import { pressControl } from "../../../testing/press";
 import { mockApi, renderScreen } from "../../../testing/render";
 import {
   createDay,
@@ -8,8 +9,10 @@ import {
   createPlan,
   WEDNESDAY,
 } from "../../../testing/schoolDayFactories";
+import { startFocusSession } from "../../services/focusTimer";
 import { queryClient } from "../../services/queryClient";
-import { endSession } from "../../services/session";
+import { addSignOutListener, endSession } from "../../services/session";
+import { FocusSessionMonitor } from "../focus/FocusSessionMonitor";
 import { ReminderScheduler } from "./ReminderScheduler";
 import { ReminderSettingsScreen } from "./ReminderSettingsScreen";
 
@@ -23,6 +26,7 @@ async function renderReminders(notifications = createTestNotifications()) {
   const element = (
     <>
       <ReminderSettingsScreen />
+      <FocusSessionMonitor />
       <ReminderScheduler />
     </>
   );
@@ -33,11 +37,7 @@ async function renderReminders(notifications = createTestNotifications()) {
   return { notifications, getPathname: view.getPathname };
 }
 
-function turnOnNextClass() {
-  return act(async () =>
-    fireEvent.press(screen.getByRole("switch", { name: "Next class", checked: false })),
-  );
-}
+const turnOnNextClass = () => pressControl("switch", "Next class");
 
 function waitForTitles(notifications, expectedTitles) {
   return waitFor(() => {
@@ -90,6 +90,30 @@ test("signing out cancels every reminder", async () => {
   await act(() => endSession());
 
   await waitForTitles(notifications, []);
+});
+
+test("a focus session that ends during sign-out schedules no reminder again", async () => {
+  mockApi.onPut().networkError();
+  const { notifications } = await renderReminders();
+  await turnOnNextClass();
+  await pressControl("switch", "End of focus");
+  await act(() => startFocusSession(10));
+  await waitForTitles(notifications, ["You focused for 10 minutes", ...REMAINING_LESSONS]);
+  const removePendingListener = addSignOutListener(() => new Promise(() => {}));
+
+  await act(async () => void endSession());
+  removePendingListener();
+
+  await waitForTitles(notifications, []);
+});
+
+test("a phone that delays inexact alarms is offered the system setting", async () => {
+  const { notifications } = await renderReminders();
+  await turnOnNextClass();
+
+  await pressControl("button", /Get reminders on time/);
+
+  expect(notifications.openExactAlarmSettings).toHaveBeenCalled();
 });
 
 test("a tapped reminder opens its screen", async () => {

@@ -8,6 +8,9 @@ const MIN_IOS_VERSION = 18;
 // Apple refuses an interval shorter than 15 minutes, and the shortest focus session is 10.
 const BACKDATE_MINUTES = 16;
 
+// The picker stores its selection 100 ms after it changes, which can follow onDismissRequest.
+const SELECTION_SAVE_DELAY_MS = 300;
+
 const SELECTION = { activitySelectionId: "focusApps" };
 
 const PERMISSION_STATUSES = {
@@ -37,7 +40,7 @@ function SystemAppPicker({ onClose }) {
     <DeviceActivity.DeviceActivitySelectionSheetViewPersisted
       familyActivitySelectionId={SELECTION.activitySelectionId}
       includeEntireCategory
-      onDismissRequest={onClose}
+      onDismissRequest={() => setTimeout(onClose, SELECTION_SAVE_DELAY_MS)}
       style={styles.pickerAnchor}
     />
   );

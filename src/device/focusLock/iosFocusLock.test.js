@@ -1,3 +1,4 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { addMinutes } from "date-fns/addMinutes";
 import * as DeviceActivity from "react-native-device-activity";
 
@@ -5,6 +6,7 @@ import { createIosFocusLock } from "./iosFocusLock";
 
 jest.mock("react-native-device-activity", () => ({
   AuthorizationStatus: { notDetermined: 0, denied: 1, approved: 2 },
+  DeviceActivitySelectionSheetViewPersisted: "SystemPicker",
   blockSelection: jest.fn(),
   cleanUpAfterActivity: jest.fn(),
   configureActions: jest.fn(),
@@ -85,4 +87,17 @@ test.each([
   [18, "granted"],
 ])("an approved lock on iOS %d is %s", async (iosVersion, expectedStatus) => {
   expect(await createIosFocusLock(iosVersion).getPermissionStatus()).toBe(expectedStatus);
+});
+
+test("the picker closes only after the library's 100 ms delay in storing the selection", () => {
+  jest.useFakeTimers();
+  const onClose = jest.fn();
+  render(<focusLock.AppPicker onClose={onClose} />);
+
+  fireEvent(screen.root, "dismissRequest");
+  jest.advanceTimersByTime(100);
+  expect(onClose).not.toHaveBeenCalled();
+  jest.runOnlyPendingTimers();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

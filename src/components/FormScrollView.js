@@ -1,0 +1,42 @@
+import { useImperativeHandle, useRef } from "react";
+import { Platform, ScrollView, TextInput } from "react-native";
+
+// Leaves room for the hint or error below the input.
+const INPUT_CLEARANCE = 40;
+
+/**
+ * A ScrollView that keeps the focused input visible when the keyboard shrinks it. Android's
+ * ScrollView does that by itself.
+ */
+export function FormScrollView({ ref, ...props }) {
+  const scrollViewRef = useRef(null);
+  const scrollOffsetRef = useRef(0);
+  useImperativeHandle(ref, () => scrollViewRef.current);
+
+  function revealFocusedInput({ nativeEvent }) {
+    const viewportHeight = nativeEvent.layout.height;
+    const scrollView = scrollViewRef.current;
+    // measureLayout skips the callback for an input outside this view, such as one in a footer.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      scrollView.getInnerViewRef(),
+      (x, y, width, height) => {
+        const offset = Math.min(y, y + height + INPUT_CLEARANCE - viewportHeight);
+        if (offset > scrollOffsetRef.current) scrollView.scrollTo({ y: offset, animated: false });
+      },
+    );
+  }
+
+  function recordScrollOffset({ nativeEvent }) {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={Platform.OS === "ios" ? revealFocusedInput : undefined}
+      onScroll={Platform.OS === "ios" ? recordScrollOffset : undefined}
+      {...props}
+    />
+  );
+}
