@@ -49,11 +49,11 @@ const useStyles = createStylesHook(({ colors, tones, isLargeText }) => ({
   },
   segment: {
     flexGrow: 1,
-    flexBasis: isLargeText ? "auto" : 0,
+    flexShrink: 1,
     maxWidth: "100%",
     minHeight: TOUCH_TARGET - 2 * TRACK_PADDING,
     justifyContent: "center",
-    paddingHorizontal: isLargeText ? SPACING.sm : 2,
+    paddingHorizontal: isLargeText ? SPACING.sm : SPACING.xs,
     borderRadius: RADIUS.control - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
