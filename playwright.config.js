@@ -60,7 +60,7 @@ export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: usesRunningServers ? 1 : 2,
+  workers: usesRunningServers ? 1 : "100%",
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
