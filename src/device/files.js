@@ -10,7 +10,8 @@ import { ApiError } from "../services/ApiError";
  * @typedef {{storedName: string, name: string, mimeType: string, size?: number}} StoredFile
  */
 
-const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#]/g;
+// File systems refuse some of these. The others reach java.net.URI unencoded, which throws.
+const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#[\]^{}`]/g;
 
 const getQueueDirectory = () => new Directory(Paths.document, "queued-files");
 const getShareDirectory = () => new Directory(Paths.cache, "shared-files");
