@@ -25,7 +25,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length === 4 && styles.oneOfFour,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText weight="semibold" align="center" color={isSelected ? "text" : "textSecondary"}>
               {option.label}
@@ -56,5 +60,7 @@ const useStyles = createStylesHook(({ colors, tones, isLargeText }) => ({
     paddingHorizontal: isLargeText ? SPACING.sm : SPACING.xs,
     borderRadius: RADIUS.control - TRACK_PADDING,
   },
+  // Large text wraps four segments into two even rows.
+  oneOfFour: isLargeText ? { minWidth: "45%" } : {},
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

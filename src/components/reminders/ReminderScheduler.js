@@ -10,6 +10,17 @@ import { useReminderSources } from "../../hooks/reminders/useReminderSources";
 import { addSignOutListener } from "../../services/session";
 import { describeReminder } from "./describeReminder";
 
+const TAB_PATHS = ["/student/home", "/student/timetable", "/student/focus"];
+
+function openReminderPath(path) {
+  // Navigating to a tab from a screen above the tabs would push a second tab navigator.
+  if (TAB_PATHS.includes(path) && router.canDismiss()) {
+    router.dismissTo(path);
+  } else {
+    router.navigate(path);
+  }
+}
+
 /** Keeps the phone's pending notifications equal to the plan, and opens a tapped one's screen. */
 export function ReminderScheduler() {
   const { t } = useTranslation("reminders");
@@ -54,7 +65,7 @@ export function ReminderScheduler() {
     });
   }, []);
 
-  useEffect(() => notifications.onReminderOpen((path) => router.navigate(path)), [notifications]);
+  useEffect(() => notifications.onReminderOpen(openReminderPath), [notifications]);
 
   return null;
 }

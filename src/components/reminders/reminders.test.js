@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createTestNotifications } from "../../../testing/focusAdapters";
 import { pressControl } from "../../../testing/press";
-import { mockApi, renderScreen } from "../../../testing/render";
+import { mockApi, renderRoutes, renderScreen } from "../../../testing/render";
 import {
   createDay,
   createDayStatus,
@@ -122,4 +123,14 @@ test("a tapped reminder opens its screen", async () => {
   act(() => notifications.onReminderOpen.mock.lastCall[0]("/student/timetable"));
 
   expect(getPathname()).toBe("/student/timetable");
+});
+
+test("a reminder for a tab closes the screens above that tab", async () => {
+  const routes = { "student/home": ReminderScheduler, "student/lunch": () => null };
+  const { adapters } = await renderRoutes(routes, { initialUrl: "/student/home" });
+  act(() => router.push("/student/lunch"));
+
+  await act(async () => adapters.notifications.onReminderOpen.mock.lastCall[0]("/student/home"));
+
+  expect(router.canGoBack()).toBe(false);
 });
