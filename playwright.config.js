@@ -49,7 +49,8 @@ const servers = [
     timeout: 180_000,
   },
   {
-    command: `npx expo export dev --platform web && npx serve --single --no-clipboard --no-compression --no-request-logging --listen tcp://${new URL(APP_URL).host} dev/dist`,
+    // Without --clear, Metro reuses the EXPO_PUBLIC_API_URL that an earlier export inlined.
+    command: `npx expo export dev --clear --platform web && npx serve --single --no-clipboard --no-compression --no-request-logging --listen tcp://${new URL(APP_URL).host} dev/dist`,
     url: APP_URL,
     env: { EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: "1" },
     timeout: 600_000,

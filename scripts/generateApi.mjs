@@ -3,6 +3,7 @@ import { readFile, writeFile } from "node:fs/promises";
 import openapiTS, { astToString } from "openapi-typescript";
 
 const CONSTRAINT_KEYWORDS = [
+  "x-maxBytes",
   "minLength",
   "maxLength",
   "pattern",
