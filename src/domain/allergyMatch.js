@@ -3,11 +3,9 @@ import { ALLERGEN_KEYWORDS } from "./allergenKeywords";
 export const ALLERGEN_CODES = Object.keys(ALLERGEN_KEYWORDS).map(Number);
 
 function isAllergenInName(dishName, allergenCode) {
-  const { keywords, englishWords, exclusions = [] } = ALLERGEN_KEYWORDS[allergenCode];
-  const searchText = exclusions.reduce(
-    (text, exclusion) => text.replaceAll(exclusion, " "),
-    dishName.normalize("NFC").toLowerCase(),
-  );
+  const { keywords, englishWords, exclusion } = ALLERGEN_KEYWORDS[allergenCode];
+  const normalizedName = dishName.normalize("NFC").toLowerCase();
+  const searchText = exclusion ? normalizedName.replace(exclusion, " ") : normalizedName;
   const englishPattern = new RegExp(`\\b(${englishWords.join("|")})(e?s)?\\b`);
   return (
     keywords.some((keyword) => searchText.includes(keyword)) || englishPattern.test(searchText)

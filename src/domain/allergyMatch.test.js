@@ -28,11 +28,25 @@ describe("matchAllergens", () => {
     ["통밀쿠키", 6],
     ["땅콩호박과 땅콩", 4],
     ["Roasted Peanuts", 4],
+    ["야쿠르트", 2],
+    ["Cheesecake", 2],
+    ["오이맛살무침", 8],
     ["새우볶음".normalize("NFD"), 9],
   ])("reports that %s may contain allergen %i when its codes omit it", (name, code) => {
     const match = matchAllergens({ name, allergens: [] }, [code]);
 
     expect(match).toEqual({ matchedCodes: [], possibleCodes: [code], isFlagged: true });
+  });
+
+  test.each([
+    ["고소한우유", 2],
+    ["멸치땅콩호박씨볶음", 4],
+    ["돼지감자짜글이", 10],
+    ["새우삼겹볶음", 10],
+    ["치킨무스비", 15],
+    ["야채소고기죽", 16],
+  ])("an exclusion that spans two words of %s does not hide allergen %i", (name, code) => {
+    expect(matchAllergens({ name, allergens: [] }, [code]).possibleCodes).toEqual([code]);
   });
 
   test.each([
