@@ -7,10 +7,15 @@ export const WEDNESDAY_MORNING = new Date(2027, 2, 17, 10, 5);
 const WEEKEND_FIELDS = { lessons: [], isPublished: false };
 
 /** Serves ordinary weeks. `dayFields` maps a date to the fields that differ on it. */
-export function mockSchoolDays({ plan, dayFields = {}, allergenCodes = [] } = {}) {
+export function mockSchoolDays({
+  plan,
+  dayFields = {},
+  allergenCodes = [],
+  suggestions = [],
+} = {}) {
   mockApi.onGet("/timetable-plan").reply(200, createPlan(plan));
   mockApi.onGet("/allergies").reply(200, { allergenCodes });
-  mockApi.onGet("/elective-suggestions").reply(200, { items: [] });
+  mockApi.onGet("/elective-suggestions").reply(200, { items: suggestions });
   mockApi.onGet("/days").reply(({ params }) => {
     const items = Array.from({ length: 7 }, (_, index) => {
       const date = shiftDate(params.from, index);

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../src/components/Button";
 import { ClassScreen } from "../../src/components/onboarding/ClassScreen";
 import { ElectiveReviewScreen } from "../../src/components/onboarding/ElectiveReviewScreen";
+import { LeaveSchoolButton } from "../../src/components/onboarding/LeaveSchoolButton";
 import { StepIntro } from "../../src/components/onboarding/StepIntro";
 import { needsClassSelection } from "../../src/domain/schoolCalendar";
 import { dismissNewYearQuestion } from "../../src/hooks/onboarding/useDueSetupRoute";
@@ -49,6 +50,8 @@ export default function NewYearScreen() {
       intro={<StepIntro title={t("newYear.classTitle")} message={t("newYear.classMessage")} />}
       submitLabel={t("common:done")}
       onSaved={openHome}
-    />
+    >
+      <LeaveSchoolButton onLeft={openHome} />
+    </ClassScreen>
   );
 }

@@ -1,5 +1,5 @@
 const ACTIVITY_PATTERN =
-  /^(자율|진로|동아리|봉사|창체|자습|창의적|homeroom|class time|club|study hall|career)|수학여행|체험학습|체육대회|한마당|수련회|축제|(입학|방학|개학|졸업|종업)식/i;
+  /^(자율|진로)($|[\s·]*(자치|활동|학습))|^(동아리|봉사|창체|자습|창의적|homeroom|class time|club|study hall|career)|수학여행|체험학습|체육대회|한마당|수련회|축제|(입학|방학|개학|졸업|종업)식/i;
 
 // The first matching pattern decides, so the specific sciences precede "과학".
 const SUBJECT_STYLES = [

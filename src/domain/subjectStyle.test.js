@@ -1,5 +1,5 @@
 import { SUBJECT_HUE_NAMES } from "../theme/colors";
-import { chooseHueName, getSubjectKey } from "./subjectStyle";
+import { chooseHueName, getSubjectKey, isActivity } from "./subjectStyle";
 
 test("a subject takes its customary hue when that hue is unused", () => {
   expect(chooseHueName("생명과학", ["blue"], SUBJECT_HUE_NAMES)).toBe("green");
@@ -21,4 +21,8 @@ test("activities share the neutral hue", () => {
 
 test("spacing and Roman numeral characters do not change a subject's key", () => {
   expect(getSubjectKey("영어 Ⅰ")).toBe(getSubjectKey("영어I"));
+});
+
+test.each(["진로와 직업", "자율주행 기초"])("the subject %s is not an activity", (subject) => {
+  expect(isActivity(subject)).toBe(false);
 });

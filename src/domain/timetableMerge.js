@@ -46,7 +46,8 @@ function resolveStatus(day, personalStatus) {
     return label === SATURDAY_CLOSURE_LABEL ? { kind: "weekend", label: null } : { kind, label };
   }
   if (personalStatus) {
-    return { kind: personalStatus.kind, label: personalStatus.label ?? null };
+    const schoolLabel = personalStatus.kind === kind ? label : null;
+    return { kind: personalStatus.kind, label: personalStatus.label ?? schoolLabel };
   }
   if (kind === "exam") {
     return { kind, label };

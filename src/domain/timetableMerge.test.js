@@ -87,6 +87,13 @@ describe("bells", () => {
     expect(schoolDay.slots.map((slot) => slot.start)).toEqual(["09:00"]);
   });
 
+  test("a school's exam keeps its name when the student enters its bells", () => {
+    const day = createDay({ status: createDayStatus({ kind: "exam", label: "Midterms" }) });
+    const dayStatuses = [{ date: WEDNESDAY, kind: "exam", label: null, periods: EXAM_PERIODS }];
+
+    expect(mergeSchoolDay(day, createPlan({ dayStatuses })).label).toBe("Midterms");
+  });
+
   test("a personal exam day has only its own periods", () => {
     const dayStatuses = [{ date: WEDNESDAY, kind: "exam", label: null, periods: EXAM_PERIODS }];
 

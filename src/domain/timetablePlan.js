@@ -39,13 +39,14 @@ export function listElectiveCells(plan, electiveId) {
     .sort((first, second) => first.weekday - second.weekday || first.period - second.period);
 }
 
-/** Returns the override that puts the elective in `cell` or takes it out. The memo stays. */
+/** Returns the override that puts the elective in `cell`, or none if null. The memo stays. */
+export function assignElectiveCell(plan, electiveId, cell) {
+  return createOverride(cell, { electiveId, memo: findOverride(plan, cell)?.memo ?? null });
+}
+
 export function toggleElectiveCell(plan, electiveId, cell) {
-  const override = findOverride(plan, cell);
-  return createOverride(cell, {
-    electiveId: override?.electiveId === electiveId ? null : electiveId,
-    memo: override?.memo ?? null,
-  });
+  const isAssigned = findOverride(plan, cell)?.electiveId === electiveId;
+  return assignElectiveCell(plan, isAssigned ? null : electiveId, cell);
 }
 
 /** True when either the class's timetable or the student's own entries give at least one lesson. */
@@ -81,7 +82,7 @@ export function withElective(plan, elective) {
 
 export function withoutElective(plan, electiveId) {
   const clearedOverrides = listElectiveCells(plan, electiveId).map((cell) =>
-    toggleElectiveCell(plan, electiveId, cell),
+    assignElectiveCell(plan, null, cell),
   );
   return {
     ...withOverrides(plan, clearedOverrides),

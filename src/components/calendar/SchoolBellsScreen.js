@@ -11,7 +11,7 @@ import { ConnectionBanner } from "../school/StaffParts";
 import { Screen } from "../Screen";
 import { navigateBack } from "../ScreenHeader";
 import { BellScheduleEditor } from "../timetable/BellScheduleEditor";
-import { checkBellSchedule } from "./checkBellSchedule";
+import { checkBellSchedule } from "../timetable/checkBellSchedule";
 import { SaveButton } from "./SaveButton";
 
 export function SchoolBellsScreen() {

@@ -20,8 +20,11 @@ const PREVIEW_DISH_COUNT = 7;
 
 function LunchMenu({ lunch, otherMeals, allergiesQuery }) {
   const { t } = useTranslation("home");
-  const allergenCodes = allergiesQuery.data ?? [];
-  const dishes = selectPreviewDishes(lunch.items, allergenCodes, PREVIEW_DISH_COUNT);
+  const allergenCodes = allergiesQuery.data;
+  // While the allergies are unknown, any omitted dish could be a match.
+  const dishes = allergenCodes
+    ? selectPreviewDishes(lunch.items, allergenCodes, PREVIEW_DISH_COUNT)
+    : lunch.items;
   const omittedCount = lunch.items.length - dishes.length;
   const otherMealNames = otherMeals.map(({ type }) => t(`meals:types.${type}`)).join(", ");
   const footnote = joinParts([
@@ -35,7 +38,7 @@ function LunchMenu({ lunch, otherMeals, allergiesQuery }) {
   }
   return (
     <>
-      {!allergiesQuery.data && (
+      {!allergenCodes && (
         <Banner tone="exam" icon="warning" message={t("lunch.allergiesUnavailable")} />
       )}
       <DishList dishes={dishes} allergenCodes={allergenCodes} />

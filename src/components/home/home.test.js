@@ -125,6 +125,16 @@ test("says so when the menu is shown without the student's allergies", async () 
   expect(await screen.findByText(/Your allergies couldn't be loaded/)).toBeOnTheScreen();
 });
 
+test("lists every dish of a long menu while the allergies are unknown", async () => {
+  const items = Array.from({ length: 9 }, (_, index) => ({ name: `Dish ${index}`, allergens: [] }));
+  mockSchoolDays({ dayFields: { [WEDNESDAY]: { meals: [{ ...LUNCH, items }] } } });
+  mockApi.onGet("/allergies").networkError();
+
+  await renderHome();
+
+  expect(await screen.findByText("Dish 8")).toBeOnTheScreen();
+});
+
 test("one tap opens the camera for a finished elective", async () => {
   const overrides = [createOverride({ weekday: 3, period: 1 }, { subject: "Biology" })];
   mockSchoolDays({ plan: { overrides } });

@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { areBellSchedulesEqual, validateBellSchedule } from "../../domain/bellSchedule";
+import { areBellSchedulesEqual } from "../../domain/bellSchedule";
 import { getRegularBells } from "../../domain/timetablePlan";
 import { useTimetablePlan } from "../../hooks/timetable/useTimetablePlan";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { deleteBellSchedule, saveBellSchedule } from "../../services/timetable.service";
-import { showToast } from "../../store/overlay.store";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { QueryState } from "../QueryState";
 import { Screen } from "../Screen";
 import { BellScheduleEditor } from "./BellScheduleEditor";
+import { checkBellSchedule } from "./checkBellSchedule";
 
 function BellSourceBanner({ plan, onConfirmEstimate, onUseSchoolBells }) {
   const { t } = useTranslation("timetable");
@@ -56,7 +56,6 @@ function BellSourceBanner({ plan, onConfirmEstimate, onUseSchoolBells }) {
 
 /** Edits the student's own bell times, in Settings and in onboarding. */
 export function BellTimesScreen({ screenProps, intro, submitLabel, onSaved }) {
-  const { t } = useTranslation("timetable");
   const planQuery = useTimetablePlan();
   const [draftPeriods, setDraftPeriods] = useState(null);
   const savedBells = planQuery.data && getRegularBells(planQuery.data);
@@ -70,13 +69,10 @@ export function BellTimesScreen({ screenProps, intro, submitLabel, onSaved }) {
   }
 
   async function savePeriods() {
-    const [error] = validateBellSchedule(periods);
-    if (error) {
-      showToast(t("bells.invalid", { period: error.no }), "error");
-      return;
+    if (checkBellSchedule(periods)) {
+      await saveBellSchedule(periods);
+      finishEditing();
     }
-    await saveBellSchedule(periods);
-    finishEditing();
   }
 
   async function restoreSchoolBells() {

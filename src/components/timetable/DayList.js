@@ -89,8 +89,9 @@ export function DayList({
   onPressDay,
 }) {
   const { t } = useTranslation("timetable");
-  const [selectedDate, setSelectedDate] = useState(today);
-  const schoolDay = schoolDays.find(({ date }) => date === selectedDate) ?? schoolDays[0];
+  const [selectedDate, setSelectedDate] = useState(null);
+  const findDay = (date) => schoolDays.find((candidate) => candidate.date === date);
+  const schoolDay = findDay(selectedDate) ?? findDay(today) ?? schoolDays[0];
   const isToday = schoolDay.date === today;
   const options = schoolDays.map(({ date }) => ({
     value: date,

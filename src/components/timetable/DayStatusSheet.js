@@ -1,7 +1,7 @@
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { buildExamBellSchedule, validateBellSchedule } from "../../domain/bellSchedule";
+import { buildExamBellSchedule } from "../../domain/bellSchedule";
 import { getRegularBells } from "../../domain/timetablePlan";
 import { formatDate } from "../../i18n/format";
 import { getFieldRules } from "../../services/fieldRules";
@@ -13,6 +13,7 @@ import { FormTextField } from "../FormTextField";
 import { SegmentedControl } from "../SegmentedControl";
 import { Sheet } from "../Sheet";
 import { BellScheduleEditor } from "./BellScheduleEditor";
+import { checkBellSchedule } from "./checkBellSchedule";
 import { DAY_KIND_ICONS, joinParts } from "./slotText";
 
 function SchoolCalendarBanners({ day }) {
@@ -64,9 +65,7 @@ export function DayStatusSheet({ plan, day, onClose }) {
   const title = formatDate(day.date, "longDate");
 
   async function saveStatus({ kind, label, periods }) {
-    const [error] = kind === "exam" ? validateBellSchedule(periods) : [];
-    if (error) {
-      showToast(t("bells.invalid", { period: error.no }), "error");
+    if (kind === "exam" && !checkBellSchedule(periods)) {
       return;
     }
     if (kind === "none") {

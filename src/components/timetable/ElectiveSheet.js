@@ -1,49 +1,16 @@
 import { randomUUID } from "expo-crypto";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { createOverride, findOverride } from "../../domain/timetablePlan";
-import { useElectiveSuggestions } from "../../hooks/timetable/useElectiveSuggestions";
+import { assignElectiveCell } from "../../domain/timetablePlan";
 import { getFieldRules } from "../../services/fieldRules";
 import { deleteElective, saveElective, saveOverrides } from "../../services/timetable.service";
 import { confirmAction } from "../../store/overlay.store";
 import { Button } from "../Button";
 import { FormTextField } from "../FormTextField";
 import { Row } from "../Layout";
-import { ListGroup } from "../ListGroup";
-import { ListRow } from "../ListRow";
-import { Icon } from "../Icon";
 import { Sheet } from "../Sheet";
-import { FieldLabel } from "../TextField";
-import { joinParts } from "./slotText";
-
-function SuggestionList({ plan, onSelect }) {
-  const { t } = useTranslation("timetable");
-  const suggestions = useElectiveSuggestions().filter(
-    (suggestion) => !plan.electives.some(({ name }) => name === suggestion.name),
-  );
-  const formatCell = ({ weekday, period }) => `${t(`weekdays.${weekday}`)} ${period}`;
-
-  if (suggestions.length === 0) {
-    return null;
-  }
-  return (
-    <>
-      <FieldLabel>{t("electives.suggestions")}</FieldLabel>
-      <ListGroup>
-        {suggestions.map((suggestion) => (
-          <ListRow
-            key={`${suggestion.name}/${suggestion.room}`}
-            title={suggestion.name}
-            subtitle={joinParts([suggestion.room, suggestion.cells.map(formatCell).join(", ")])}
-            trailing={<Icon name="add-circle" size={24} color="timetable" />}
-            onPress={() => onSelect(suggestion)}
-          />
-        ))}
-      </ListGroup>
-    </>
-  );
-}
+import { ElectiveSuggestions } from "./ElectiveSuggestions";
 
 /** Edits `elective`, or creates one when it is absent. `onSaved` receives the elective's id. */
 export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
@@ -51,6 +18,7 @@ export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: elective?.name ?? "", room: elective?.room ?? "" },
   });
+  const typedName = useWatch({ control, name: "name" });
   const nameRules = getFieldRules("ElectiveInput", "name", {
     required: t("electives.nameRequired"),
   });
@@ -71,11 +39,7 @@ export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
   async function addSuggestion({ name, room, cells }) {
     const id = randomUUID();
     await saveElective({ id, name, room });
-    await saveOverrides(
-      cells.map((cell) =>
-        createOverride(cell, { electiveId: id, memo: findOverride(plan, cell)?.memo ?? null }),
-      ),
-    );
+    await saveOverrides(cells.map((cell) => assignElectiveCell(plan, id, cell)));
     onSaved(id);
   }
 
@@ -139,7 +103,9 @@ export function ElectiveSheet({ plan, elective, onSaved, onClose }) {
         placeholder={t("fields.roomPlaceholder")}
         onSubmitEditing={handleSubmit(saveFields)}
       />
-      {!elective && <SuggestionList plan={plan} onSelect={addSuggestion} />}
+      {!elective && (
+        <ElectiveSuggestions plan={plan} searchText={typedName} onSelect={addSuggestion} />
+      )}
     </Sheet>
   );
 }

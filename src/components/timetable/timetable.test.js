@@ -174,6 +174,41 @@ describe("electives", () => {
     expect(await screen.findByLabelText(/^Wednesday Period 5, Chemistry, Lab 3/)).toBeChecked();
   });
 
+  describe("suggestions", () => {
+    const cells = [1, 4].map((weekday) => ({ weekday, period: 2 }));
+    const suggestions = ["Chemistry", "Economics", "Physics"].map((name) => ({
+      name,
+      room: null,
+      cells,
+    }));
+
+    beforeEach(async () => {
+      mockSchoolDays({ plan: ELECTIVE_PLAN, suggestions });
+      await renderStudentScreen(<ElectivesScreen />);
+      await pressButton("Add subject");
+      await screen.findByText("Physics");
+    });
+
+    test("leave out the electives that the student has", () => {
+      expect(screen.getAllByText("Mon 2, Thu 2")).toHaveLength(2);
+    });
+
+    test("follow the typed name", () => {
+      fireEvent.changeText(screen.getByLabelText("Subject"), "phy");
+
+      expect(screen.getByText("Physics")).toBeOnTheScreen();
+      expect(screen.queryByText("Economics")).toBeNull();
+    });
+
+    test("add an elective with all of its cells", async () => {
+      await setOnline(false);
+
+      await pressButton("Physics");
+
+      expect(await screen.findAllByLabelText(/Period 2, Physics/)).toHaveLength(2);
+    });
+  });
+
   test("a second elective with the same name is refused", async () => {
     await renderElectivesOffline();
 
