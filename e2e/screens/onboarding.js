@@ -2,6 +2,11 @@ import { addYears } from "date-fns/addYears";
 
 import { CLASS_STUDENT, NEW_STUDENT } from "../support/schoolDaySteps";
 
+const DEPARTMENTS = {
+  ko: ["호텔조리과", "스마트전기전자과"],
+  en: ["Culinary Arts", "Electronics"],
+};
+
 function searchSchool(app, text) {
   return app.getField("onboarding:school.searchLabel").fill(text);
 }
@@ -23,6 +28,24 @@ export const screens = [
       await searchSchool(app, "별솔여고");
       await page.getByRole("button", { name: "별솔여자고등학교" }).click();
       await page.getByRole("radio").first().click();
+    },
+  },
+  {
+    name: "class-with-departments",
+    login: CLASS_STUDENT,
+    path: "/onboarding/class",
+    arrange(app) {
+      const items = DEPARTMENTS[app.language].map((department) => ({
+        grade: app.user.grade,
+        className: app.user.className,
+        department,
+      }));
+      return app.stubApi("/schools/*/classes", { items, gradeCount: 3 });
+    },
+    async steps(app) {
+      await app.getField("onboarding:class.departmentLabel").waitFor();
+      await app.getButton("common:next").click();
+      await app.getText("onboarding:class.departmentRequired").scrollIntoViewIfNeeded();
     },
   },
   { name: "class", login: CLASS_STUDENT, path: "/onboarding/class" },

@@ -21,6 +21,7 @@ from bellnote.errors import InvalidRequestError
 from bellnote.events.service import Audience, publish_event
 from bellnote.meals.models import Meal, MealType
 from bellnote.request_limits import MEGABYTE
+from bellnote.school_import.dishes import parse_dish
 from bellnote.school_import.errors import SchoolImportError
 from bellnote.school_import.parser import SchoolKey
 from bellnote.school_import.service import ImportResult, import_file
@@ -28,8 +29,10 @@ from bellnote.schools.service import get_school, lock_schools, rebuild_school_cl
 from bellnote.timetable.days import check_date_range, is_school_weekday, list_dates
 from bellnote.timetable.errors import InvalidDateRangeError
 from bellnote.timetable.models import ClassLesson, DayStatus
+from bellnote.timetable.plan_edits import delete_confirmed_estimates
 from bellnote.timetable.schemas import Period, dump_periods
 from bellnote.upsert import upsert_rows
+from bellnote.users.models import User
 
 CALENDAR_CHANGED_EVENT = "calendar.changed"
 MAX_EDIT_DAY_COUNT = 366
@@ -54,6 +57,8 @@ async def publish_change(session: AsyncSession, school_id: UUID, scope: Scope) -
 
 async def save_bell_schedule(session: AsyncSession, school_id: UUID, periods: list[Period]) -> None:
     school = await get_school(session, school_id)
+    if school.bell_schedule is None:
+        await delete_confirmed_estimates(session, school.level, User.school_id == school_id)
     school.bell_schedule = dump_periods(periods)
     await publish_change(session, school_id, WHOLE_SCHOOL)
 
@@ -132,7 +137,12 @@ async def save_meal(
     session: AsyncSession, school_id: UUID, date: dt.date, meal_type: MealType, meal: MealInput
 ) -> None:
     key = {"school_id": school_id, "date": date, "type": meal_type, "source": "staff"}
-    await upsert_rows(session, Meal, [{**key, **meal.model_dump()}])
+    # A name pasted from a menu, "된장국 (5.6)", must warn even if no allergen was selected.
+    items = [
+        item.model_dump() if item.allergens else parse_dish(item.name)._asdict()
+        for item in meal.items
+    ]
+    await upsert_rows(session, Meal, [{**key, "kcal": meal.kcal, "items": items}])
     await publish_change(session, school_id, WHOLE_SCHOOL)
 
 

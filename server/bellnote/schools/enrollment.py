@@ -9,7 +9,12 @@ from bellnote.events.service import close_event_streams
 from bellnote.schools.errors import ClassManagedBySchoolError
 from bellnote.schools.schemas import ClassSelection
 from bellnote.schools.service import get_school, list_school_classes, resolve_department
-from bellnote.timetable.plan_edits import review_electives, save_bell_schedule
+from bellnote.timetable.bells import MANUAL_LEVEL
+from bellnote.timetable.plan_edits import (
+    delete_confirmed_estimates,
+    review_electives,
+    save_bell_schedule,
+)
 from bellnote.users.models import AccountType, User
 
 
@@ -27,8 +32,10 @@ async def join_class(
     user.department = resolve_department(
         classes, selection.grade, selection.class_name, selection.department
     )
-    # Corrections of one school's bell times do not apply to another school.
-    if user.school_id not in (None, school.id):
+    if user.school_id is None:
+        await delete_confirmed_estimates(session, MANUAL_LEVEL, User.id == user.id)
+    elif user.school_id != school.id:
+        # Corrections of one school's bell times do not apply to another school.
         await save_bell_schedule(session, user, None)
     user.school_id = school.id
     user.academic_year = get_academic_year(today)

@@ -12,6 +12,7 @@ LUNCH_DURATION = timedelta(minutes=60)
 LAST_PERIOD_BEFORE_LUNCH = 4
 SCHOOL_PERIOD_COUNT = 7
 MANUAL_PERIOD_COUNT = 8
+MANUAL_LEVEL: SchoolLevel = "high"
 
 
 def format_wall_clock_time(since_midnight: timedelta) -> str:
@@ -32,8 +33,13 @@ def estimate_bell_schedule(level: SchoolLevel, period_count: int) -> SchoolBellS
     return SchoolBellSchedule(periods=periods, source="estimate")
 
 
+def list_bell_estimates(level: SchoolLevel) -> list[SchoolBellSchedule]:
+    period_counts = range(SCHOOL_PERIOD_COUNT, MAX_PERIOD_NUMBER + 1)
+    return [estimate_bell_schedule(level, period_count) for period_count in period_counts]
+
+
 def get_manual_bell_schedule() -> SchoolBellSchedule:
-    return estimate_bell_schedule("high", MANUAL_PERIOD_COUNT)
+    return estimate_bell_schedule(MANUAL_LEVEL, MANUAL_PERIOD_COUNT)
 
 
 def get_school_bell_schedule(

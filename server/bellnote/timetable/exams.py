@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.timetable.days import get_class_scope, is_school_weekday, list_days
 from bellnote.timetable.models import PersonalDayStatus
+from bellnote.timetable.schemas import ResolvedDayStatus
 from bellnote.users.models import User
 
 MAX_EXAM_DURATION = dt.timedelta(days=14)
@@ -17,6 +18,16 @@ class ExamPeriod:
     name: str | None
     start_date: dt.date
     end_date: dt.date
+
+
+def resolve_status(
+    class_status: ResolvedDayStatus, personal_status: PersonalDayStatus | None
+) -> ResolvedDayStatus | PersonalDayStatus:
+    """A personal status wins, unless the school is closed or only the school names the exam."""
+    if personal_status is None or class_status.kind == "holiday":
+        return class_status
+    is_unnamed_copy = personal_status.kind == class_status.kind and personal_status.label is None
+    return class_status if is_unnamed_copy else personal_status
 
 
 async def list_exam_periods(
@@ -38,7 +49,7 @@ async def list_exam_periods(
     exam_periods: list[ExamPeriod] = []
     current_exam: ExamPeriod | None = None
     for day in await list_days(session, get_class_scope(user), first_date, last_date):
-        status = personal_statuses_by_date.get(day.date, day.status)
+        status = resolve_status(day.status, personal_statuses_by_date.get(day.date))
         if status.kind == "exam" and current_exam:
             current_exam.end_date = day.date
         elif status.kind == "exam":

@@ -3,12 +3,14 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.clock import get_academic_year
 from bellnote.database import acquire_transaction_lock
+from bellnote.schools.models import SchoolLevel
+from bellnote.timetable.bells import list_bell_estimates
 from bellnote.timetable.errors import ElectiveLimitError
 from bellnote.timetable.models import (
     Elective,
@@ -120,6 +122,21 @@ async def save_bell_schedule(
     await lock_plan(session, user)
     row = {"user_id": user.id, "bell_schedule": dump_periods(periods)}
     await upsert_rows(session, TimetableSettings, [row])
+
+
+async def delete_confirmed_estimates(
+    session: AsyncSession, level: SchoolLevel, user_condition: ColumnElement[bool]
+) -> None:
+    """Delete the students' bell times that are only the estimate for `level`, saved unchanged."""
+    estimates = [dump_periods(estimate.periods) for estimate in list_bell_estimates(level)]
+    await session.execute(
+        update(TimetableSettings)
+        .where(
+            TimetableSettings.user_id.in_(select(User.id).where(user_condition)),
+            TimetableSettings.bell_schedule.in_(estimates),
+        )
+        .values(bell_schedule=None)
+    )
 
 
 async def save_day_status(

@@ -30,6 +30,11 @@ ELECTIVES_BY_SLOT = {
     "선택 B": ("화학", "과학실 1"),
     "선택 C": ("세계사", "3-1"),
 }
+OTHER_ELECTIVES_BY_SLOT = {
+    "선택 A": ("경제", "3-2"),
+    "선택 B": ("물리학", "과학실 3"),
+    "선택 C": ("지구과학", "과학실 2"),
+}
 EXAM_SUBJECTS = [
     ["문학", "자습", "생명과학"],
     ["대수", "자습", "세계사"],
@@ -58,9 +63,14 @@ ENGLISH_TEXTS = {
     "생명과학": "Biology",
     "화학": "Chemistry",
     "세계사": "World History",
+    "경제": "Economics",
+    "물리학": "Physics",
+    "지구과학": "Earth Science",
     "과학실 1": "Lab 1",
     "과학실 2": "Lab 2",
+    "과학실 3": "Lab 3",
     "3-1": "3-1",
+    "3-2": "3-2",
     "중간고사": "Midterms",
     "개교기념일": "Founders' Day",
     "진로 특강": "Careers talk",
@@ -87,6 +97,26 @@ def build_lessons(
                 "period": period,
                 "subject": translate(subject),
             }
+
+
+def build_moving_electives(
+    school_id: UUID, dates: SchoolDates, translate: Translate
+) -> Iterator[dict[str, object]]:
+    """Yield the lessons without a class that fill the seed class's elective slots."""
+    ordinary_days = [day for day in dates.school_days if day not in dates.exam_days]
+    for day, electives in product(ordinary_days, [ELECTIVES_BY_SLOT, OTHER_ELECTIVES_BY_SLOT]):
+        for period, slot in enumerate(WEEKLY_SUBJECTS[day.weekday()], start=1):
+            if slot in electives:
+                subject, room = map(translate, electives[slot])
+                yield {
+                    "school_id": school_id,
+                    "grade": SEED_GRADE,
+                    "class_name": "",
+                    "date": day,
+                    "period": period,
+                    "subject": subject,
+                    "room": room,
+                }
 
 
 def build_calendar(
@@ -137,7 +167,10 @@ async def create_seed_data(context: SeedContext) -> None:
     for seed_school in context.schools:
         school_id = seed_school.school.id
         translate = str if seed_school.language == Language.KOREAN else ENGLISH_TEXTS.__getitem__
-        await session.execute(insert(ClassLesson), list(build_lessons(school_id, dates, translate)))
+        for build_rows in (build_lessons, build_moving_electives):
+            await session.execute(
+                insert(ClassLesson), list(build_rows(school_id, dates, translate))
+            )
         await rebuild_school_classes(session, [school_id], dates.school_days)
         session.add_all(build_calendar(school_id, dates, translate))
         for student in seed_school.students:

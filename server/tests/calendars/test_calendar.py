@@ -19,9 +19,11 @@ from tests.school_import.factories import (
 from tests.timetable.factories import (
     SHORT_PERIODS,
     WEDNESDAY,
+    confirm_bell_estimate,
     create_lesson,
     create_status,
     fetch_day,
+    fetch_plan,
     fetch_subjects,
 )
 
@@ -42,6 +44,26 @@ async def test_staff_bell_times_replace_the_estimate(
 
     day = await fetch_day(school_student_client)
     assert (day["periods"], day["bellSource"]) == (SHORT_PERIODS, "staff")
+
+
+async def test_staff_bell_times_replace_an_estimate_that_a_student_confirmed(
+    staff_client: AsyncClient, school_student_client: AsyncClient
+) -> None:
+    await confirm_bell_estimate(school_student_client)
+
+    await staff_client.put("/calendar/bell-schedule", json={"periods": SHORT_PERIODS})
+
+    assert (await fetch_plan(school_student_client))["bellSchedule"] is None
+
+
+async def test_staff_bell_times_keep_a_students_correction(
+    staff_client: AsyncClient, school_student_client: AsyncClient
+) -> None:
+    await school_student_client.put("/bell-schedule", json={"periods": SHORT_PERIODS[:1]})
+
+    await staff_client.put("/calendar/bell-schedule", json={"periods": SHORT_PERIODS})
+
+    assert (await fetch_plan(school_student_client))["bellSchedule"] == SHORT_PERIODS[:1]
 
 
 async def test_cancelled_period_reaches_the_class(
@@ -226,6 +248,15 @@ async def test_staff_menu_reaches_students(
     await staff_client.put(LUNCH_PATH, json=meal)
 
     assert (await fetch_day(school_student_client))["meals"] == [{"type": "lunch", **meal}]
+
+
+async def test_codes_pasted_into_a_dish_name_become_its_allergens(
+    staff_client: AsyncClient, school_student_client: AsyncClient
+) -> None:
+    await staff_client.put(LUNCH_PATH, json={"items": [{"name": "국 (5.6)", "allergens": []}]})
+
+    [meal] = (await fetch_day(school_student_client))["meals"]
+    assert meal["items"] == [{"name": "국", "allergens": [5, 6]}]
 
 
 async def test_empty_staff_menu_hides_the_imported_meal_until_deleted(

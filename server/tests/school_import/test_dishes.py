@@ -35,7 +35,8 @@ def test_any_text_yields_only_valid_codes(raw_dish: str) -> None:
 
 
 @pytest.mark.parametrize(
-    "name", ["수수밥(70)", "라면(1/2)", "자두2", "12곡밥", "주스1.5L", "떡.30g", "팥밥(0)"]
+    "name",
+    ["수수밥(70)", "라면(1/2)", "자두2", "12곡밥", "주스1.5L", "떡.30g", "팥밥(0)", "3.1절떡"],
 )
 def test_digits_of_a_name_are_not_codes(name: str) -> None:
     assert parse_dish(name) == Dish(name, [])
@@ -52,6 +53,15 @@ def test_digits_of_a_name_are_not_codes(name: str) -> None:
         ("어묵국 (5, 6)*", Dish("어묵국*", [5, 6])),
         ("어묵국⑤⑥", Dish("어묵국", [5, 6])),
         ("전(1.6)&간장(5.6)", Dish("전&간장", [1, 5, 6])),
+        ("어묵국 ( 5·6 )", Dish("어묵국", [5, 6])),
+        ("어묵국 (05.06)", Dish("어묵국", [5, 6])),
+        ("비타5005.6.", Dish("비타500", [5, 6])),
+        ("어묵국[5.6]", Dish("어묵국", [5, 6])),
+        ("어묵국5. 6.★", Dish("어묵국★", [5, 6])),
+        ("코코아(2)/주스", Dish("코코아/주스", [2])),
+        ("빵(1.6)/잼13.", Dish("빵/잼", [1, 6, 13])),
+        ("빵1.6./잼 (13)", Dish("빵1.6./잼", [1, 6, 13])),
+        ("어묵국5,6,13(자율)", Dish("어묵국5,6,13(자율)", [5, 6, 13])),
     ],
 )
 def test_irregular_marker_is_read_the_way_that_warns(raw_dish: str, expected: Dish) -> None:

@@ -10,6 +10,7 @@ from tests.factories import create_school
 from tests.fakes import FakeClock
 from tests.timetable.factories import (
     SHORT_PERIODS,
+    confirm_bell_estimate,
     create_lesson,
     fetch_plan,
     fetch_subjects,
@@ -105,6 +106,16 @@ async def test_change_of_school_discards_own_bell_times(
     await student_client.put("/bell-schedule", json={"periods": SHORT_PERIODS})
 
     await join_class(student_client, await create_school(session))
+
+    assert (await fetch_plan(student_client))["bellSchedule"] is None
+
+
+async def test_first_school_replaces_the_confirmed_default_bell_times(
+    school: School, student_client: AsyncClient
+) -> None:
+    await confirm_bell_estimate(student_client)
+
+    await join_class(student_client, school)
 
     assert (await fetch_plan(student_client))["bellSchedule"] is None
 

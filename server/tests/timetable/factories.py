@@ -44,3 +44,8 @@ async def fetch_plan(client: AsyncClient) -> dict[str, Any]:
 async def put_override(client: AsyncClient, **values: object) -> None:
     override = {"weekday": 3, "period": 5, **values}
     (await client.put("/overrides", json={"overrides": [override]})).raise_for_status()
+
+
+async def confirm_bell_estimate(client: AsyncClient) -> None:
+    periods = (await fetch_plan(client))["schoolBellSchedule"]["periods"]
+    (await client.put("/bell-schedule", json={"periods": periods})).raise_for_status()

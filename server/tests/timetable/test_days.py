@@ -191,3 +191,16 @@ async def test_personal_exam_day_is_an_exam(session: AsyncSession, student: User
     exams = await list_exam_periods(session, student, WEDNESDAY)
 
     assert exams == [ExamPeriod(None, WEDNESDAY, WEDNESDAY)]
+
+
+async def test_personal_exam_bells_keep_the_schools_exam_name(
+    session: AsyncSession, school: School, school_student: User
+) -> None:
+    await create_status(session, school, kind="exam", label="중간고사")
+    await save_row(
+        session, PersonalDayStatus(user_id=school_student.id, date=WEDNESDAY, kind="exam")
+    )
+
+    exams = await list_exam_periods(session, school_student, WEDNESDAY)
+
+    assert exams == [ExamPeriod("중간고사", WEDNESDAY, WEDNESDAY)]
