@@ -43,4 +43,4 @@ class RosterTooLargeError(InvalidRequestError):
 
 class RepeatedRosterColumnsError(InvalidRequestError):
     code = "roster_repeated_columns"
-    message = "The list has several name columns. Put one student on each row."
+    message = "A column heading is repeated. Keep one name, grade, class and number per row."

@@ -35,7 +35,11 @@ def list_students(roster: ParsedRoster) -> list[Student]:
         "학년,반,번호,이름\n２,３,１５,김 민 준",
         "2026학년도 학생 명렬표\n\n학년,반,번호,이름\n\n2,3,15,김민준\n합계,,,1명",
         "2026학년도 2학년 3반 명렬표\n번호,이름,성별\n15,김민준,남",
+        "학년,반,번호,성명,진급 학년,진급 반,진급 번호\n1,5,7,김민준,2,3,15",
+        "학번,성명,새 학년,새 반,새 번호\n10507,김민준,2,3,15",
+        "학년,새 반,새 번호,성명(한글)\n2,3,15,김민준",
         "20315 김민준",
+        "20315 김민준 남",
         "김민준\t20315",
         "2 3 15 김민준",
         "2-3-15 김민준",
@@ -53,6 +57,7 @@ def test_layout_gives_the_same_student(text: str) -> None:
     ("line", "expected_code"),
     [
         ("2,3,15,,", "missing_name"),
+        ("2,3,15,(결번),", "missing_name"),
         ("2,3,15,123,", "invalid_name"),
         (f"2,3,15,{'가' * 41},", "invalid_name"),
         ("2,,15,김민준,", "missing_class"),
@@ -79,10 +84,19 @@ def test_name_that_contains_a_heading_word_is_a_student() -> None:
     assert list_students(read_roster_text("20315 Calista Kim")) == [(2, "3", 15, "Calista Kim")]
 
 
-def test_titles_between_sections_change_the_class() -> None:
-    text = "1학년 1반\n번호,이름\n1,강도윤\n\n2학년 3반\n번호,이름\n15,김민준"
+@pytest.mark.parametrize(
+    "title", ["2학년 3반", "3반", "2학년 3반 (28명)", "2학년 3반\t담임 박지현", "3반\t28명"]
+)
+def test_title_between_sections_changes_the_class(title: str) -> None:
+    text = f"2학년 1반\n번호\t이름\n1\t강도윤\n\n{title}\n번호\t이름\n15\t김민준"
 
-    assert list_students(read_roster_text(text)) == [(1, "1", 1, "강도윤"), MINJUN]
+    assert list_students(read_roster_text(text)) == [(2, "1", 1, "강도윤"), MINJUN]
+
+
+def test_row_with_a_homeroom_teacher_column_is_a_student() -> None:
+    text = "학년,반,번호,담임,이름\n2학년,3반,15,담임 박지현,김민준"
+
+    assert list_students(read_roster_text(text)) == [MINJUN]
 
 
 def test_sheet_names_give_the_class() -> None:
@@ -98,9 +112,16 @@ def test_merged_cells_apply_to_the_rows_below() -> None:
     assert list_students(read_roster_text(text))[-1] == MINJUN
 
 
-def test_side_by_side_lists_are_refused() -> None:
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("학번,이름,학번,이름\n20301,강도윤,20316,노지우", id="two lists"),
+        pytest.param("성명,학년,반,학년,반\n김민준,1,5,2,3", id="two years"),
+    ],
+)
+def test_repeated_columns_are_refused(text: str) -> None:
     with pytest.raises(errors.RepeatedRosterColumnsError):
-        read_roster_text("학번,이름,학번,이름\n20301,강도윤,20316,노지우")
+        read_roster_text(text)
 
 
 def test_header_without_students_is_refused() -> None:

@@ -26,6 +26,8 @@ COMBINED_NUMBER_PATTERNS = [
 # A spreadsheet turns "2-3" into a date.
 DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}|[0-9]+월 ?[0-9]+일|[0-9]+-[A-Za-z]{3}")
 HANGUL_NAME_PATTERN = re.compile(r"[가-힣 ]{1,7}")
+# A vacant number, or a remark instead of a name: "결번", "(전출)".
+PLACEHOLDER_NAME_PATTERN = re.compile(r"결번|전출|\(.*\)")
 
 FIELD_ERROR_CODES: dict[object, RowErrorCode] = {
     "display_name": "invalid_name",
@@ -92,7 +94,7 @@ def parse_entry(row: Row, values: Mapping[str, str], default_position: Position)
 def normalize_name(cell: str) -> str:
     words = ["".join(filter(str.isprintable, word)) for word in cell.split()]
     name = " ".join(filter(None, words))
-    if not name:
+    if not name or PLACEHOLDER_NAME_PATTERN.fullmatch(name):
         raise InvalidRowError("missing_name")
     if not any(character.isalpha() for character in name):
         raise InvalidRowError("invalid_name")

@@ -59,12 +59,17 @@ class RosterMatcher:
             self.accounts_by_name[get_name_key(account.display_name)].append(account)
             position = (account.grade, account.class_name, account.student_number)
             self.accounts_by_position[position].append(account)
+        self.existing_classes = {
+            (account.grade, account.class_name)
+            for account in accounts
+            if self._is_in_roster_year(account)
+        }
 
     def match_entries(self) -> list[Match]:
         """Return one Match per entry. The rules run from the strongest evidence to the weakest."""
         for entry in self.entries:
-            if entry.login_id in self.accounts_by_login_id:
-                self._record_match(entry, self.accounts_by_login_id[entry.login_id])
+            if login_id_owners := self._find_namesakes(entry, self._has_login_id):
+                self._record_match(entry, login_id_owners[0])
         for entry in self._list_unmatched_entries():
             if identical_accounts := self._find_namesakes(entry, self._is_identical):
                 self._record_match(entry, identical_accounts[0])
@@ -74,6 +79,9 @@ class RosterMatcher:
 
     def _is_in_roster_year(self, account: Account) -> bool:
         return account.academic_year in (None, self.academic_year)
+
+    def _has_login_id(self, account: Account, entry: RosterEntry) -> bool:
+        return account.is_active and account.login_id == entry.login_id
 
     def _is_identical(self, account: Account, entry: RosterEntry) -> bool:
         return self._is_in_roster_year(account) and is_same_student(account, entry.fields)
@@ -102,12 +110,15 @@ class RosterMatcher:
         )
 
     def _is_probable_namesake(self, account: Account, entry: RosterEntry) -> bool:
-        """A namesake of this grade whose own class is listed without them, or not yet promoted."""
+        fields = entry.fields
         if not self._is_in_roster_year(account):
-            return get_expected_grade(account, self.academic_year) == entry.fields.grade
-        return (
-            account.grade == entry.fields.grade
-            and (account.grade, account.class_name) in self.listed_classes
+            # An identical row of another year suggests that `academic_year` is wrong.
+            is_next_grade = get_expected_grade(account, self.academic_year) == fields.grade
+            return is_next_grade or is_same_student(account, fields)
+        # The account is missing from its listed class, or the entry joins an existing class.
+        return account.grade == fields.grade and (
+            (account.grade, account.class_name) in self.listed_classes
+            or (fields.grade, fields.class_name) in self.existing_classes
         )
 
     def _list_unmatched_entries(self) -> list[RosterEntry]:
@@ -118,6 +129,11 @@ class RosterMatcher:
     ) -> list[Account]:
         namesakes = self.accounts_by_name[get_name_key(entry.fields.display_name)]
         return [item for item in namesakes if item.id not in self.matched_ids and rule(item, entry)]
+
+    def _find_login_id_owners(self, entry: RosterEntry) -> list[Account]:
+        """Sorting one column of a spreadsheet puts a login ID beside another student's name."""
+        account = self.accounts_by_login_id.get(entry.login_id or "")
+        return [account] if account and account.id not in self.matched_ids else []
 
     def _find_number_holders(self, fields: StudentFields) -> list[Account]:
         """Return the accounts with this class and number, whose name may have been corrected."""
@@ -150,14 +166,14 @@ class RosterMatcher:
             if self._needs_update(account, entry):
                 return Match("update", account, [account])
             return Match("unchanged", account)
-        probable_accounts = self._find_namesakes(entry, self._is_probable_namesake)
-        probable_accounts += [
-            account
-            for account in self._find_number_holders(entry.fields)
-            if account not in probable_accounts
+        probable_accounts = [
+            *self._find_login_id_owners(entry),
+            *self._find_namesakes(entry, self._is_probable_namesake),
+            *self._find_number_holders(entry.fields),
         ]
         if probable_accounts:
-            return Match("choose", candidates=probable_accounts)
+            unique_accounts = {account.id: account for account in probable_accounts}
+            return Match("choose", candidates=list(unique_accounts.values()))
         return Match("create", candidates=self._find_namesakes(entry, lambda *_: True))
 
     def _needs_update(self, account: Account, entry: RosterEntry) -> bool:
