@@ -23,3 +23,14 @@ def sanitize_file_name(name: str) -> str:
     path = PurePosixPath(segment)
     stem = path.stem.encode()[:MAX_STEM_BYTE_COUNT].decode(errors="ignore")
     return stem + path.suffix[:MAX_SUFFIX_LENGTH]
+
+
+def reserve_file_name(stem: str, suffix: str, reserved_names: set[str]) -> str:
+    """Number a repeated name. Case is ignored, as on the file systems of Windows and macOS."""
+    name = stem + suffix
+    copy_number = 1
+    while name.casefold() in reserved_names:
+        copy_number += 1
+        name = f"{stem} ({copy_number}){suffix}"
+    reserved_names.add(name.casefold())
+    return name

@@ -1,10 +1,13 @@
+"""Writes a ZIP as a stream of chunks."""
+
 import io
 import zipfile
-from collections.abc import Iterable, Iterator
+from collections.abc import AsyncIterable, AsyncIterator, Iterator
 from dataclasses import dataclass
 from datetime import datetime
-from pathlib import Path
-from typing import Any
+from typing import IO, Any
+
+from fastapi.concurrency import iterate_in_threadpool
 
 CHUNK_BYTE_COUNT = 256 * 1024
 
@@ -12,12 +15,12 @@ CHUNK_BYTE_COUNT = 256 * 1024
 @dataclass(frozen=True)
 class ArchiveEntry:
     name: str
-    path: Path
+    content: IO[bytes]
     modified_at: datetime
 
 
 class ChunkBuffer(io.RawIOBase):
-    """An unseekable output stream whose content is handed over piece by piece."""
+    """An unseekable output stream that buffers its content until `take_bytes`."""
 
     def __init__(self) -> None:
         self._chunks: list[bytes] = []
@@ -35,16 +38,20 @@ class ChunkBuffer(io.RawIOBase):
         return content
 
 
-def stream_archive(entries: Iterable[ArchiveEntry]) -> Iterator[bytes]:
+async def stream_archive(entries: AsyncIterable[ArchiveEntry]) -> AsyncIterator[bytes]:
     """Yield a ZIP of `entries` while holding about one chunk in memory."""
     buffer = ChunkBuffer()
     with zipfile.ZipFile(buffer, "w") as archive:
-        for entry in entries:
+        async for entry in entries:
             member = zipfile.ZipInfo(entry.name, entry.modified_at.timetuple()[:6])
             # Streaming readers cannot find the end of a stored member that has no leading size.
             member.compress_type = zipfile.ZIP_DEFLATED
-            with entry.path.open("rb") as source, archive.open(member, "w") as destination:
-                while chunk := source.read(CHUNK_BYTE_COUNT):
-                    destination.write(chunk)
+            with archive.open(member, "w") as destination:
+                async for _ in iterate_in_threadpool(_copy_chunks(entry.content, destination)):
                     yield buffer.take_bytes()
     yield buffer.take_bytes()
+
+
+def _copy_chunks(source: IO[bytes], destination: IO[bytes]) -> Iterator[int]:
+    while chunk := source.read(CHUNK_BYTE_COUNT):
+        yield destination.write(chunk)

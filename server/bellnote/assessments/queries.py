@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bellnote.accounts.queries import ROSTER_SORT_KEYS
 from bellnote.assessments.models import Assessment, Submission, SubmissionFile
 from bellnote.assessments.schemas import (
     AssessmentFields,
@@ -18,7 +19,6 @@ from bellnote.assessments.schemas import (
     SubmissionStatus,
 )
 from bellnote.audiences.service import (
-    CLASS_NAME_SORT_KEY,
     build_audience_condition,
     build_member_condition,
     get_placement_start,
@@ -33,13 +33,6 @@ STATUS_CONDITIONS: dict[SubmissionStatus, ColumnElement[bool]] = {
     SubmissionStatus.LATE: Submission.late.is_(True),
     SubmissionStatus.MISSING: Submission.id.is_(None),
 }
-ROSTER_SORT_KEYS = (
-    func.coalesce(User.grade, 0),
-    CLASS_NAME_SORT_KEY,
-    func.coalesce(User.student_number, 0),
-    User.display_name,
-    User.id,
-)
 
 
 async def list_student_assessments(

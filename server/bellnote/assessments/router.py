@@ -8,7 +8,7 @@ from fastapi.responses import FileResponse, StreamingResponse
 from bellnote.adapters import AppAdapters, CurrentTime
 from bellnote.assessments import queries, service
 from bellnote.assessments.archive import stream_archive
-from bellnote.assessments.downloads import list_archive_entries
+from bellnote.assessments.downloads import list_archive_directories, open_archive_entries
 from bellnote.assessments.files import MAX_BODY_SIZE, validate_files
 from bellnote.assessments.models import Assessment
 from bellnote.assessments.schemas import (
@@ -22,7 +22,7 @@ from bellnote.assessments.schemas import (
     SubmissionStatus,
 )
 from bellnote.auth.dependencies import CurrentStaff, SchoolStudent, SchoolUser
-from bellnote.database import DatabaseSession
+from bellnote.database import AppSessionFactory, DatabaseSession
 from bellnote.file_names import sanitize_file_name
 from bellnote.pagination import Pagination
 from bellnote.schemas import Page
@@ -160,9 +160,11 @@ async def download_submission_archive(
     assessment: SchoolAssessment,
     staff: CurrentStaff,
     session: DatabaseSession,
+    session_factory: AppSessionFactory,
     adapters: AppAdapters,
 ) -> StreamingResponse:
-    entries = await list_archive_entries(session, adapters.media_store, assessment, staff.language)
+    directories = await list_archive_directories(session, assessment, staff.language)
+    entries = open_archive_entries(session_factory, adapters.media_store, directories)
     file_name = sanitize_file_name(f"{assessment.title}.zip")
     disposition = f"attachment; filename*=utf-8''{quote(file_name)}"
     return StreamingResponse(

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from bellnote.accounts.queries import CLASS_SORT_KEYS
 from bellnote.audiences.schemas import AudienceClass, StoredAudience
 from bellnote.clock import (
     ACADEMIC_YEAR_START_MONTH,
@@ -18,12 +19,6 @@ from bellnote.clock import (
 )
 from bellnote.events.service import Audience, publish_event
 from bellnote.users.models import AccountType, Role, User
-
-CLASS_NAME_SORT_WIDTH = 20
-# Left padding puts class "2" before class "10".
-CLASS_NAME_SORT_KEY = func.lpad(
-    func.coalesce(User.class_name, ""), CLASS_NAME_SORT_WIDTH, "0", type_=User.class_name.type
-)
 
 
 def build_audience_condition(
@@ -76,7 +71,7 @@ async def list_audience_classes(session: AsyncSession, school_id: UUID) -> list[
             User.class_name.is_not(None),
         )
         .group_by(User.grade, User.class_name, User.department)
-        .order_by(User.grade, CLASS_NAME_SORT_KEY, User.department)
+        .order_by(*CLASS_SORT_KEYS)
     )
     classes_by_name: dict[tuple[int, str], list[AudienceClass]] = defaultdict(list)
     for grade, class_name, department, student_count in rows:
