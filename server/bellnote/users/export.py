@@ -1,10 +1,9 @@
 """The data export: a ZIP of the user's notes as Markdown and records as JSON."""
 
 import asyncio
-import tempfile
+import io
 import zipfile
 from datetime import datetime, timedelta
-from pathlib import Path
 from typing import Any
 from uuid import UUID
 
@@ -15,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from bellnote.database import Base
-from bellnote.file_names import sanitize_file_name
+from bellnote.file_names import reserve_file_name, sanitize_file_name
 from bellnote.notes.models import Note
 from bellnote.quizzes.models import Attempt, Question
 from bellnote.rate_limits import RateLimit, consume_rate_limit
@@ -44,8 +43,8 @@ EXCLUDED_COLUMNS = {
 }
 
 
-async def create_export_file(session: AsyncSession, user: User, now: datetime) -> Path:
-    """Return the path of a temporary ZIP file, which the caller deletes."""
+async def export_user_data(session: AsyncSession, user: User, now: datetime) -> bytes:
+    """Build the ZIP in memory, so that no copy remains on disk after an account deletion."""
     await consume_rate_limit(session, EXPORT_LIMIT, user.id, now)
     notes = await session.scalars(
         select(Note)
@@ -60,7 +59,7 @@ async def create_export_file(session: AsyncSession, user: User, now: datetime) -
         if statement is not None and (rows := (await session.execute(statement)).mappings().all()):
             records[table.name] = [dict(row) for row in rows]
     await session.commit()
-    return await asyncio.to_thread(write_archive, user, note_list, records)
+    return await asyncio.to_thread(build_archive, user, note_list, records)
 
 
 def select_owned_records(table: Table, user_id: UUID) -> Select[*tuple[Any, ...]] | None:
@@ -95,26 +94,18 @@ def build_ownership_condition(table: Table, user_id: UUID) -> ColumnElement[bool
     return or_(*conditions) if conditions else None
 
 
-def write_archive(user: User, notes: list[Note], records: dict[str, list[dict[str, Any]]]) -> Path:
-    used_paths: set[str] = set()
-    with (
-        tempfile.NamedTemporaryFile(suffix=".zip", delete=False) as file,
-        zipfile.ZipFile(file, "w", zipfile.ZIP_DEFLATED) as archive,
-    ):
+def build_archive(user: User, notes: list[Note], records: dict[str, list[dict[str, Any]]]) -> bytes:
+    output = io.BytesIO()
+    reserved_paths: set[str] = set()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:
         for note in notes:
-            archive.writestr(reserve_note_path(note, used_paths), render_note(note, user.language))
+            path = reserve_note_path(note, reserved_paths)
+            archive.writestr(path, render_note(note, user.language))
         for table_name, rows in records.items():
             archive.writestr(f"records/{table_name}.json", to_json(rows, indent=2))
-    return Path(file.name)
+    return output.getvalue()
 
 
-def reserve_note_path(note: Note, used_paths: set[str]) -> str:
-    """Return a path that is unique on a case-insensitive file system, and record it."""
-    directories = [sanitize_file_name(text) or "_" for text in (note.subject, note.unit)]
-    stem = "/".join(["notes", *directories, sanitize_file_name(note.title) or "_"])
-    path, copy_number = f"{stem}.md", 1
-    while path.casefold() in used_paths:
-        copy_number += 1
-        path = f"{stem} ({copy_number}).md"
-    used_paths.add(path.casefold())
-    return path
+def reserve_note_path(note: Note, reserved_paths: set[str]) -> str:
+    segments = [sanitize_file_name(text) or "_" for text in (note.subject, note.unit, note.title)]
+    return reserve_file_name("/".join(["notes", *segments]), ".md", reserved_paths)

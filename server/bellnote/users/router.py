@@ -1,6 +1,4 @@
 from fastapi import APIRouter, Response, status
-from fastapi.responses import FileResponse
-from starlette.background import BackgroundTask
 
 from bellnote.adapters import AppAdapters, CurrentTime
 from bellnote.auth.dependencies import CurrentUser
@@ -9,7 +7,7 @@ from bellnote.database import DatabaseSession
 from bellnote.idempotency import WITHOUT_IDEMPOTENCY
 from bellnote.users import service
 from bellnote.users.deletion import delete_account
-from bellnote.users.export import create_export_file
+from bellnote.users.export import export_user_data
 from bellnote.users.schemas import ProfileUpdate, UserResponse
 
 ZIP_MEDIA_TYPE = "application/zip"
@@ -42,11 +40,10 @@ async def delete_own_account(
 )
 async def export_own_data(
     user: CurrentUser, session: DatabaseSession, now: CurrentTime
-) -> FileResponse:
-    path = await create_export_file(session, user, now)
-    return FileResponse(
-        path,
+) -> Response:
+    disposition = f'attachment; filename="bellnote-{get_school_date(now)}.zip"'
+    return Response(
+        await export_user_data(session, user, now),
         media_type=ZIP_MEDIA_TYPE,
-        filename=f"bellnote-{get_school_date(now)}.zip",
-        background=BackgroundTask(path.unlink),
+        headers={"Content-Disposition": disposition},
     )
