@@ -23,8 +23,6 @@ from bellnote.schemas import ApiModel, Page
 from bellnote.schools.schemas import ClassName, Department, Grade
 from bellnote.users.models import AccountType, Role, User
 
-MAX_LOG_ITEM_COUNT = 20
-
 STATUS_CONDITIONS = {
     "signed_in": User.is_active & ~User.must_change_password,
     "not_signed_in": User.is_active & User.must_change_password,
@@ -132,7 +130,6 @@ async def get_account_detail(
         .outerjoin(User, User.id == AccountLogEntry.actor_id)
         .where(AccountLogEntry.user_id == account_id)
         .order_by(AccountLogEntry.created_at.desc())
-        .limit(MAX_LOG_ITEM_COUNT)
     )
     return AccountDetail(
         **Account.model_validate(user).model_dump(),

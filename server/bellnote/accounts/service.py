@@ -1,5 +1,6 @@
 """Changes that staff make to school accounts. Each one is logged."""
 
+import logging
 from datetime import date
 from uuid import UUID
 
@@ -24,6 +25,8 @@ from bellnote.rate_limits import reset_rate_limit
 from bellnote.schools.schemas import SchoolClassItem
 from bellnote.schools.service import list_school_classes, resolve_department
 from bellnote.users.models import AccountType, Role, User
+
+logger = logging.getLogger(__name__)
 
 STUDENT_FIELD_NAMES = set(StudentFields.model_fields)
 
@@ -142,6 +145,8 @@ async def reset_passwords(
         await revoke_all_tokens(session, user.id)
         await reset_rate_limit(session, PASSWORD_ATTEMPT_LIMIT, account.login_id)
         log_action(session, user, AccountAction.PASSWORD_RESET, staff)
+        # Unlike the log entry, this line remains after either account is deleted.
+        logger.info("Password reset: user_id=%s staff_id=%s", user.id, staff.id)
         credentials.append(Credential(account=account, temporary_password=password.text))
     return credentials
 

@@ -161,6 +161,29 @@ async def test_reset_is_logged_with_the_staff_name(
     assert (entry["action"], entry["actorName"]) == ("password_reset", "Grace Park")
 
 
+async def test_reset_stays_in_the_history_after_many_edits(
+    staff_client: AsyncClient, school_student: User
+) -> None:
+    await reset_password(staff_client, school_student)
+
+    for number in range(1, 26):
+        fields = {"displayName": "김민준", "grade": 2, "className": "3", "studentNumber": number}
+        await staff_client.put(f"/accounts/students/{school_student.id}", json=fields)
+
+    log = (await staff_client.get(f"/accounts/{school_student.id}")).json()["log"]
+    assert [entry["action"] for entry in log] == ["updated"] * 25 + ["password_reset"]
+
+
+async def test_reset_is_written_to_the_server_log(
+    staff_client: AsyncClient, staff: User, school_student: User, caplog: pytest.LogCaptureFixture
+) -> None:
+    caplog.set_level("INFO", "bellnote.accounts")
+
+    await reset_password(staff_client, school_student)
+
+    assert f"Password reset: user_id={school_student.id} staff_id={staff.id}" in caplog.messages
+
+
 async def test_reset_of_a_personal_account_in_the_school_is_not_found(
     staff_client: AsyncClient, session: AsyncSession, school: School
 ) -> None:
