@@ -11,6 +11,7 @@ from httpx import AsyncClient, Response
 from bellnote.openapi import OPENAPI_PATH
 from tests.notes.factories import build_correction
 from tests.notices.factories import NOTICE_INPUT
+from tests.uploads.factories import create_pdf
 
 OPENAPI_DOCUMENT = json.loads(OPENAPI_PATH.read_text(encoding="utf-8"))
 ALL_ROUTES = [
@@ -49,11 +50,11 @@ class OwnedRequest:
 
     @property
     def has_file(self) -> bool:
-        return self.route.endswith("/submission")
+        return self.route in ("POST /uploads", "POST /assessments/{assessment_id}/submission")
 
     async def send(self, client: AsyncClient, ids: dict[str, str]) -> Response:
         options = re.sub(r"\{(\w+)\}", lambda match: ids[match[1]], json.dumps(self.options))
-        parts = {"files": {"files": ("report.pdf", b"%PDF-1.7")}} if self.has_file else {}
+        parts = {"files": {"files": ("report.pdf", create_pdf())}} if self.has_file else {}
         return await send_route(client, self.route, ids, **json.loads(options), **parts)
 
 
@@ -115,11 +116,41 @@ JSON_BODIES: dict[str, dict[str, Any]] = {
 }
 OPTIONS_BY_ROUTE = {route: {"json": body} for route, body in JSON_BODIES.items()} | {
     "GET /threads/context": {"params": {"questionId": "{question_id}"}},
-    "POST /threads/{thread_id}/messages": {"data": {"text": "Changed"}},
+    "POST /threads/{thread_id}/messages": {"data": {"id": "{message_id}", "text": "Changed"}},
+    "POST /uploads": {"data": {"id": "{upload_id}"}},
 }
-# A new route with an ID in its path joins this list by itself.
+# Further requests to routes whose body or query can name several kinds of record.
+ALTERNATIVE_OPTIONS: list[tuple[str, dict[str, Any]]] = [
+    ("GET /threads/context", {"params": {"noteId": "{note_id}"}}),
+    ("POST /threads", {"json": {"id": "{thread_id}"}}),
+    ("POST /threads", {"json": {"questionId": "{question_id}"}}),
+    ("POST /attempts", {"json": JSON_BODIES["POST /attempts"] | {"quizId": "{quiz_id}"}}),
+]
+# A new route with an ID in its path is included automatically.
 OWNED_REQUESTS = [
     OwnedRequest(get_owner(route), route, OPTIONS_BY_ROUTE.get(route, {}))
     for route in ALL_ROUTES
     if has_owned_parameter(route) or route in OPTIONS_BY_ROUTE
-]
+] + [OwnedRequest(get_owner(route), route, options) for route, options in ALTERNATIVE_OPTIONS]
+
+
+def list_id_fields(route: str) -> set[str]:
+    """Return the names of the UUID fields in the body and the query of `route`."""
+    method, path = route.split()
+    operation = OPENAPI_DOCUMENT["paths"][path][method.lower()]
+    parameters = operation.get("parameters", [])
+    query_schemas = {item["name"]: item["schema"] for item in parameters if item["in"] == "query"}
+    return find_uuid_properties([{"properties": query_schemas}, operation.get("requestBody")])
+
+
+def find_uuid_properties(node: object) -> set[str]:
+    if isinstance(node, list):
+        return {name for child in node for name in find_uuid_properties(child)}
+    if not isinstance(node, dict):
+        return set()
+    if "$ref" in node:
+        schema_name = node["$ref"].rpartition("/")[2]
+        return find_uuid_properties(OPENAPI_DOCUMENT["components"]["schemas"][schema_name])
+    properties = node.get("properties", {})
+    names = {name for name, schema in properties.items() if '"uuid"' in json.dumps(schema)}
+    return names | find_uuid_properties(list(node.values()))

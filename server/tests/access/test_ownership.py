@@ -1,10 +1,11 @@
 """Every owned record and file, for each kind of signed-in caller that does not own it."""
 
+import json
 import re
 from dataclasses import dataclass
 
 import pytest
-from httpx import AsyncClient
+from httpx import AsyncClient, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.schools.models import School
@@ -14,6 +15,7 @@ from tests.access.routes import (
     OWNED_REQUESTS,
     OwnedRequest,
     Owner,
+    list_id_fields,
     send_route,
 )
 from tests.factories import (
@@ -33,6 +35,8 @@ CALLER_SCOPED_ROUTES = {
     "DELETE /electives/{elective_id}",
     "PUT /notices/{notice_id}/read",
 }
+# A school is public, and an elective's ID is looked up among the caller's own.
+UNOWNED_ID_FIELDS = {("PUT /me/class", "schoolId"), ("PUT /overrides", "electiveId")}
 
 
 @dataclass(frozen=True)
@@ -56,23 +60,42 @@ async def callers(session: AsyncSession, school: School, sign_in: SignIn) -> lis
     return [Caller(name, await sign_in(user), owners) for name, user, owners in users]
 
 
+def is_refusal(response: Response) -> bool:
+    """An ID that the phone chooses for a new record is refused as a conflict."""
+    return response.status_code in (403, 404) or "_id_conflict" in response.text
+
+
+def test_every_id_in_a_body_or_query_has_an_owned_request() -> None:
+    untested_fields = {
+        (route, field)
+        for route in ALL_ROUTES
+        for field in list_id_fields(route)
+        if not any(
+            request.route == route and f'"{field}"' in json.dumps(request.options)
+            for request in OWNED_REQUESTS
+        )
+    }
+
+    assert untested_fields == UNOWNED_ID_FIELDS
+
+
 async def test_no_caller_reads_or_changes_a_record_of_another(
     used_account: UsedAccount, callers: list[Caller], session: AsyncSession
 ) -> None:
     rows_before = await read_all_rows(session)
 
-    statuses = {
-        (caller.name, item.route): (await item.send(caller.client, used_account.ids)).status_code
+    responses = [
+        (caller.name, request.route, await request.send(caller.client, used_account.ids))
         for caller in callers
-        for item in OWNED_REQUESTS
-        if item.owner not in caller.permitted_owners
-    }
+        for request in OWNED_REQUESTS
+        if request.owner not in caller.permitted_owners
+    ]
 
-    assert {
-        (name, route): status
-        for (name, route), status in statuses.items()
-        if status not in (403, 404) and route not in CALLER_SCOPED_ROUTES
-    } == {}
+    assert [
+        (name, route, response.text)
+        for name, route, response in responses
+        if not is_refusal(response) and route not in CALLER_SCOPED_ROUTES
+    ] == []
     assert await read_all_rows(session) == rows_before
 
 
