@@ -129,3 +129,16 @@ test("passwords reach the printer and not the phone's storage", async () => {
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(storedEntries)).not.toContain("w7hc42xpa4");
 });
+
+test("the shared spreadsheet is deleted when the screen closes", async () => {
+  const { adapters } = await openPreview({ rows: buildRows(1) });
+  mockApi.onPost(BATCH_PATH).reply(createAccounts);
+  mockApi.onPost("/accounts/spreadsheet").reply(200, new ArrayBuffer(1));
+  await pressButton("Apply to 1 student");
+  await pressButton("Spreadsheet");
+  await waitFor(() => expect(adapters.files.shareContent).toHaveBeenCalled());
+
+  screen.unmount();
+
+  expect(adapters.files.deleteTemporaryFiles).toHaveBeenCalled();
+});

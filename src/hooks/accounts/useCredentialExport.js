@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { buildSlipsHtml } from "../../components/accounts/slipsHtml";
@@ -23,11 +24,19 @@ export function useCredentialExport(credentials) {
     await files.shareContent({ content, name: t("slips.fileName"), mimeType: XLSX_MIME_TYPE });
   }
 
+  const sharing = useMutation({ mutationFn: shareSpreadsheet, onError: showError });
+  const hasShared = !sharing.isIdle;
+
+  // The share sheet needs a file, which must not keep the passwords on the phone.
+  useEffect(() => {
+    if (hasShared) return () => files.deleteTemporaryFiles();
+  }, [files, hasShared]);
+
   return {
     printing: useMutation({
       mutationFn: () => printer.printHtml(buildSlipsHtml(credentials, user.schoolName)),
       onError: showError,
     }),
-    sharing: useMutation({ mutationFn: shareSpreadsheet, onError: showError }),
+    sharing,
   };
 }
