@@ -30,6 +30,17 @@ test("a notice for the student's class arrives live on the School tab", async ({
   await expect(page.getByRole("button", { name: /Unread.*Room change/ })).toBeVisible();
 });
 
+test("the dev panel's scripted notice reaches the student", async ({ app, page }) => {
+  await app.signIn("student");
+  await app.setDevSettings({ isPanelHidden: false });
+  await app.open("/student/school");
+
+  await page.getByRole("button", { name: "Dev panel" }).click();
+  await page.getByRole("button", { name: "Send a scripted notice" }).click();
+
+  await expect(page.getByText("New notice: Period 6 is in the hall")).toBeVisible();
+});
+
 test("a submission queued offline survives a restart and is then received", async ({
   app,
   page,

@@ -10,6 +10,7 @@ import { useCurrentUser, useSessionStore } from "../../store/session.store";
 
 // A class submitting at once produces a burst of events, which one refetch covers.
 const REFETCH_DELAY_MS = 500;
+const FRESH_QUERY_AGE_MS = 5000;
 
 const RESOURCES_BY_TOPIC = {
   notice: ["notices"],
@@ -28,15 +29,22 @@ const TOAST_KEYS_BY_TYPE = {
   "calendar.changed": "notices:live.calendarChanged",
 };
 
-function getChangedResources(type) {
-  // Anything may have changed while there was no connection.
-  if (type === "ready") return ["me", ...Object.values(RESOURCES_BY_TOPIC).flat()];
-  return RESOURCES_BY_TOPIC[type.split(".")[0]] ?? [];
+const LIVE_RESOURCES = ["me", ...Object.values(RESOURCES_BY_TOPIC).flat()];
+
+/** Skips the queries that a launch or a return to the foreground has already refetched. */
+function refetchQueriesOlderThan(time) {
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey, state }) =>
+      LIVE_RESOURCES.includes(queryKey[0]) &&
+      state.fetchStatus === "idle" &&
+      state.dataUpdatedAt < time,
+  });
 }
 
 function subscribeToMessages(push, role) {
   const staleResources = new Set();
   let refetchTimer = null;
+  let hasConnected = false;
 
   function refetchStaleResources() {
     staleResources.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
@@ -44,16 +52,28 @@ function subscribeToMessages(push, role) {
     refetchTimer = null;
   }
 
-  const unsubscribe = push.onMessage(({ type, data }) => {
-    getChangedResources(type).forEach((resource) => staleResources.add(resource));
+  function scheduleRefetch(resources = []) {
+    resources.forEach((resource) => staleResources.add(resource));
     refetchTimer ??= setTimeout(refetchStaleResources, REFETCH_DELAY_MS);
+  }
+
+  function handleMessage({ type, data }) {
+    // Events are not replayed, so anything may have changed while there was no connection.
+    if (type !== "ready") scheduleRefetch(RESOURCES_BY_TOPIC[type.split(".")[0]]);
+    else if (hasConnected) scheduleRefetch(LIVE_RESOURCES);
+    else refetchQueriesOlderThan(Date.now() - FRESH_QUERY_AGE_MS);
+    hasConnected = true;
+
     if (role === "student" && type in TOAST_KEYS_BY_TYPE) {
       const text = i18n.t(TOAST_KEYS_BY_TYPE[type], { title: data.title, context: data.status });
       showToast(text, "info");
     }
-  });
+  }
 
+  const unsubscribe = push.onMessage(handleMessage);
+  const unregister = push.register();
   return () => {
+    unregister();
     unsubscribe();
     clearTimeout(refetchTimer);
   };
@@ -70,12 +90,10 @@ export function LiveEvents() {
   );
   const shouldConnect = Boolean(schoolId && token) && isOnline && isInForeground;
 
-  useEffect(() => subscribeToMessages(push, role), [push, role]);
-
   // The server fixes a stream's recipient when it opens, so a new token or class needs a new one.
   useEffect(
-    () => (shouldConnect ? push.register() : undefined),
-    [push, shouldConnect, token, schoolId, grade, className],
+    () => (shouldConnect ? subscribeToMessages(push, role) : undefined),
+    [push, role, shouldConnect, token, schoolId, grade, className],
   );
 
   return null;

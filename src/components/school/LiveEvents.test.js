@@ -35,6 +35,27 @@ test("announces a new notice and refreshes the unread count", async () => {
 test("refreshes after a reconnection, since events may have been missed", async () => {
   const push = await renderLiveTile();
   await screen.findByText("0");
+  emitMessage(push, "ready");
+
+  emitMessage(push, "ready");
+
+  expect(await screen.findByText("1")).toBeOnTheScreen();
+});
+
+test("the first connection does not repeat the requests of the launch", async () => {
+  const push = await renderLiveTile();
+  await screen.findByText("0");
+
+  emitMessage(push, "ready");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(mockApi.history.get.filter(({ url }) => url === "/notices/unread")).toHaveLength(1);
+});
+
+test("a first connection long after the launch refreshes", async () => {
+  const push = await renderLiveTile();
+  await screen.findByText("0");
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
 
   emitMessage(push, "ready");
 
