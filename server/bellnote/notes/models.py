@@ -65,7 +65,6 @@ class Section(Base):
     standard_codes: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     # 1-based page numbers of the note's upload.
     source_pages: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
-    corrected_at: Mapped[datetime | None]
 
 
 class Bookmark(Base):

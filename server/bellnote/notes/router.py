@@ -89,13 +89,9 @@ async def delete_note(note: LockedNote, session: DatabaseSession, adapters: AppA
 
 @router.put("/notes/{note_id}/sections/{section_id}", status_code=204)
 async def correct_section(
-    section_id: UUID,
-    correction: SectionCorrection,
-    note: LockedNote,
-    session: DatabaseSession,
-    now: CurrentTime,
+    section_id: UUID, correction: SectionCorrection, note: LockedNote, session: DatabaseSession
 ) -> None:
-    await service.correct_section(session, note, section_id, correction, now)
+    await service.correct_section(session, note, section_id, correction)
 
 
 @router.put("/notes/{note_id}/position", status_code=204)

@@ -86,7 +86,6 @@ class SharedSection(ApiModel):
 class NoteSection(SharedSection):
     standard_codes: list[str]
     source_pages: list[int]
-    corrected_at: datetime | None
 
 
 class ReadingPosition(ApiModel):

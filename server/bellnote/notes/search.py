@@ -8,13 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from bellnote.notes.models import Note, SearchDocument, Section
+from bellnote.notes.plain_text import strip_markup
 from bellnote.notes.schemas import SearchResult, SectionMatch, Snippet
 from bellnote.notes.search_index import (
     hash_grams,
     list_bigrams,
     list_section_texts,
     normalize_text,
-    strip_markup,
 )
 from bellnote.pagination import PageRequest, fetch_page
 from bellnote.schemas import Page

@@ -5,7 +5,6 @@ search nor pg_trgm can index those, so a note is indexed by its characters and c
 """
 
 import re
-import unicodedata
 import zlib
 from collections.abc import Iterable
 from uuid import UUID
@@ -14,16 +13,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.notes.models import Note, SearchDocument, Section
+from bellnote.notes.plain_text import strip_markup
 
-MARKUP_PATTERN = re.compile(r"\\([^\w\s])|[*`$]|^[ \t]*(?:#{1,6}|[-+>]) ", re.MULTILINE)
 SPACE_IN_HANGUL_PATTERN = re.compile(r"(?<=[가-힣]) (?=[가-힣])")
 INT32_OFFSET = 2**31
-
-
-def strip_markup(markdown: str) -> str:
-    """Return `markdown` as one line without emphasis, list and formula marks or escapes."""
-    text = MARKUP_PATTERN.sub(r"\1", unicodedata.normalize("NFKC", markdown))
-    return " ".join(text.split())
 
 
 def normalize_text(text: str) -> str:

@@ -1,6 +1,5 @@
 """Reading and changing one note."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -72,11 +71,7 @@ async def update_note(session: AsyncSession, note: Note, update: NoteUpdate) -> 
 
 
 async def correct_section(
-    session: AsyncSession,
-    note: Note,
-    section_id: UUID,
-    correction: SectionCorrection,
-    now: datetime,
+    session: AsyncSession, note: Note, section_id: UUID, correction: SectionCorrection
 ) -> None:
     section = _find_section(note, section_id)
     section.heading = correction.heading
@@ -86,7 +81,6 @@ async def correct_section(
     ]
     section.flow = correction.flow
     section.exam_points = correction.exam_points
-    section.corrected_at = now
     await session.flush()
     await index_note(session, note)
     await retire_unsupported_questions(session, section)

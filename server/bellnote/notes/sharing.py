@@ -65,6 +65,12 @@ async def build_shared_note(session: AsyncSession, note: Note, user_id: UUID) ->
 async def save_copy(session: AsyncSession, adapters: Adapters, note: Note, user_id: UUID) -> Note:
     """Return the student's copy of `note`, without page scans, creating it on the first call."""
     await acquire_transaction_lock(session, f"note-copy:{user_id}:{note.id}")
+    # The copy refers to `note`, so its owner must not delete it before the commit.
+    source_lock = (
+        select(Note.id).where(Note.id == note.id).with_for_update(read=True, key_share=True)
+    )
+    if await session.scalar(source_lock) is None:
+        raise NoteNotSharedError
     if library_note := await _find_library_note(session, note, user_id):
         return library_note
     codes = [code for section in note.sections for code in section.standard_codes]

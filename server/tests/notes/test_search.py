@@ -70,6 +70,17 @@ async def test_tables_flows_and_exam_points_are_searched(
     assert len(await search_notes(student_client, query)) == 1
 
 
+async def test_formula_is_found_as_it_is_typed(
+    student_client: AsyncClient, session: AsyncSession, student: User
+) -> None:
+    await save_note(session, student, bodies=(r"Yeast releases $\mathrm{CO_2}$ gas.",))
+
+    [result] = await search_notes(student_client, "co2")
+
+    snippet = result["matches"][0]["snippet"]
+    assert snippet == {"before": "Yeast releases ", "match": "CO2", "after": " gas."}
+
+
 async def test_notes_of_other_students_are_not_searched(
     other_student_client: AsyncClient, note: Note
 ) -> None:

@@ -4,8 +4,11 @@ import pytest
 from httpx import AsyncClient
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bellnote.adapters import Adapters
 from bellnote.config import Settings
+from bellnote.notes.errors import NoteNotSharedError
 from bellnote.notes.models import Note
+from bellnote.notes.sharing import save_copy
 from bellnote.users.models import User
 from tests.notes.factories import save_note
 
@@ -110,6 +113,19 @@ async def test_concurrent_saves_create_one_copy(
 
     shared_note = (await other_student_client.get(f"/shared-notes/{token}")).json()
     assert {response.json()["id"] for response in responses} == {shared_note["libraryNoteId"]}
+
+
+async def test_note_deleted_during_a_save_is_no_longer_shared(
+    student_client: AsyncClient,
+    session: AsyncSession,
+    adapters: Adapters,
+    other_student: User,
+    note: Note,
+) -> None:
+    await student_client.delete(f"/notes/{note.id}")
+
+    with pytest.raises(NoteNotSharedError):
+        await save_copy(session, adapters, note, other_student.id)
 
 
 async def test_owner_who_saves_their_own_link_gets_the_original(
