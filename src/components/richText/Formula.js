@@ -4,6 +4,7 @@ import { SvgXml } from "react-native-svg";
 
 import { useIsScreenReaderEnabled } from "../../hooks/useIsScreenReaderEnabled";
 import { getTextMetrics, SPACING, useColor, useTheme } from "../../theme";
+import { describeFormula } from "./formulaSpeech";
 import { getFormulaSvg } from "./formulaSvg";
 import { TextStyleContext } from "./RichTextContext";
 import { TextBlock } from "./TextBlock";
@@ -27,12 +28,12 @@ function useEmSize() {
   return style.fontSize * Math.min(fontScale, maxFontSizeMultiplier) * FORMULA_SIZE_RATIO;
 }
 
-function FormulaImage({ tex, svg, emSize, style }) {
+function FormulaImage({ label, svg, emSize, style }) {
   const color = useColor(useContext(TextStyleContext).color);
   const size = { width: svg.width * emSize, height: svg.height * emSize };
 
   return (
-    <View accessible role="img" aria-label={tex} style={[size, style]}>
+    <View accessible role="img" aria-label={label} style={[size, style]}>
       <SvgXml xml={svg.xml} color={color} {...size} />
     </View>
   );
@@ -41,17 +42,18 @@ function FormulaImage({ tex, svg, emSize, style }) {
 export function InlineFormula({ tex }) {
   const { width: windowWidth } = useWindowDimensions();
   const preferredEmSize = useEmSize();
-  // A phone's screen reader skips a view that is nested in text, so it gets the source instead.
+  // A phone's screen reader skips a view that is nested in text, so it gets words instead.
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const svg = getFormulaSvg(tex, false);
-  if (!svg || isScreenReaderEnabled) return <Text>{tex}</Text>;
+  const label = describeFormula(tex);
+  if (!svg || isScreenReaderEnabled) return <Text>{label}</Text>;
 
   const emSize = Math.min(preferredEmSize, (windowWidth * MAX_INLINE_WIDTH_RATIO) / svg.width);
   // A view inside text stands on the baseline, so its descent has to be moved below it.
   // A tall formula stays there, as its descent would cover the next line.
   const descent = isTallFormula(tex) ? 0 : svg.depth * emSize;
   const baselineShift = { transform: [{ translateY: descent }] };
-  return <FormulaImage tex={tex} svg={svg} emSize={emSize} style={baselineShift} />;
+  return <FormulaImage label={label} svg={svg} emSize={emSize} style={baselineShift} />;
 }
 
 export function BlockFormula({ tex }) {
@@ -61,7 +63,7 @@ export function BlockFormula({ tex }) {
 
   return (
     <ScrollView horizontal tabIndex={0} style={styles.block} contentContainerStyle={styles.content}>
-      <FormulaImage tex={tex} svg={svg} emSize={emSize} />
+      <FormulaImage label={describeFormula(tex, true)} svg={svg} emSize={emSize} />
     </ScrollView>
   );
 }

@@ -2,6 +2,8 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { createTestAdapters } from "../../../testing/createTestAdapters";
 import { AdapterProvider } from "../../device/AdapterContext";
+import { i18n } from "../../i18n";
+import { describeFormula } from "./formulaSpeech";
 import { getFormulaSvg } from "./formulaSvg";
 import { getPlainText, listSentences } from "./markdownParser";
 import { RichText } from "./RichText";
@@ -16,11 +18,19 @@ function renderMarkdown(markdown, { isScreenReaderEnabled, ...props } = {}) {
 
 const getFormulas = () => screen.queryAllByRole("img").map((image) => image.props["aria-label"]);
 
+beforeEach(() => i18n.changeLanguage("en"));
+
 describe("RichText", () => {
   test("applies emphasis that ends in punctuation before a Korean particle", () => {
     renderMarkdown("**광합성(光合成)**은 빛을 쓴다.");
 
     expect(screen.getByText("광합성(光合成)은 빛을 쓴다.")).toBeOnTheScreen();
+  });
+
+  test("underlines emphasis in text that is already bold", () => {
+    renderMarkdown("Which is **not** true?", { variant: "title" });
+
+    expect(screen.getByText("not")).toHaveStyle({ textDecorationLine: "underline" });
   });
 
   test.each([
@@ -37,12 +47,12 @@ describe("RichText", () => {
   });
 
   test.each([
-    ["넓이는 $\\pi r^2$이다.", ["\\pi r^2"]],
+    ["넓이는 $\\pi r^2$이다.", ["π r squared"]],
     ["Pay $5 for $x$ apples.", ["x"]],
-    ["So \\(a_1*b_1\\) and $a_2*b_2$.", ["a_1*b_1", "a_2*b_2"]],
-    ["Sum:\n$$\na\n+ b\n$$\nDone.", ["a\n+ b"]],
-    ["$$x=1 \\tag{2}$$", ["x=1 \\tag{2}"]],
-    ["\\[\\frac{1}{2}\\]", ["\\frac{1}{2}"]],
+    ["So \\(a_1*b_1\\) and $a_2*b_2$.", ["a 1 ∗ b 1", "a 2 ∗ b 2"]],
+    ["Sum:\n$$\na\n+ b\n$$\nDone.", ["a + b"]],
+    ["$$x=1 \\tag{2}$$", ["x = 1 ( 2 )"]],
+    ["\\[\\frac{1}{2}\\]", ["1 over 2"]],
   ])("typesets the formulas of %j", (markdown, expectedFormulas) => {
     renderMarkdown(markdown);
 
@@ -59,6 +69,7 @@ describe("RichText", () => {
     ["is invalid", "\\frac{a}{b"],
     ["makes MathJax throw", "\\unicode{x110000}"],
     ["would load an image", '\\mmlToken{mglyph}[src="a.png" width="1" height="1"]{}'],
+    ["gives malformed SVG", "\\style{font-family:'a\"<'}{x}"],
     ["is too large to draw", "\\rule{900em}{900em}"],
   ])("shows the source of a formula that %s", (_, tex) => {
     renderMarkdown(`$${tex}$`);
@@ -69,7 +80,7 @@ describe("RichText", () => {
   test("gives a screen reader an inline formula as part of its sentence", () => {
     renderMarkdown("Solve $x+1=3$ first.", { isScreenReaderEnabled: true });
 
-    expect(screen.getByText("Solve x+1=3 first.")).toBeOnTheScreen();
+    expect(screen.getByText("Solve x + 1 = 3 first.")).toBeOnTheScreen();
   });
 
   test("has no fixed line height in a paragraph with a tall formula", () => {
@@ -120,6 +131,35 @@ describe("listSentences", () => {
 
 test("getPlainText removes emphasis marks", () => {
   expect(getPlainText("1. **ATP** is *spent*")).toBe("1. ATP is spent");
+});
+
+test("getPlainText describes formulas and keeps dollar amounts", () => {
+  expect(getPlainText("Pay $5 for $\\frac{1}{2}$.\n\n$$x^2$$\nDone")).toBe(
+    "Pay $5 for 1 over 2. x squared Done",
+  );
+});
+
+describe("describeFormula", () => {
+  test.each([
+    ["\\frac{a+b}{2}", "(a + b) over 2"],
+    ["\\sqrt{2} \\ne \\sqrt[3]{x^{10}}", "square root of 2 ≠ root 3 of x to the power 10"],
+    ["\\log_a N", "log a N"],
+    ["\\sum_{k=1}^{n} k", "∑ from k = 1 to n k"],
+    ["\\overline{AB} = \\vec{v}", "A B bar = vector v"],
+    ["x_1^2", "x 1 squared"],
+    ["\\angle A = 30^\\circ", "∠ A = 30°"],
+    ["\\mathrm{Na^+}", "Na+"],
+    ["\\text{삼각형의 넓이}", "삼각형의 넓이"],
+    ["\\begin{pmatrix}1&2\\\\3&4\\\\5&6\\end{pmatrix}", "1, 2; 3, 4; 5, 6"],
+  ])("reads %s as words and symbols", (tex, expectedText) => {
+    expect(describeFormula(tex)).toBe(expectedText);
+  });
+
+  test("reads the denominator first in Korean", async () => {
+    await i18n.changeLanguage("ko");
+
+    expect(describeFormula("\\frac{1}{3}")).toBe("3분의 1");
+  });
 });
 
 test("the frame of an array is an outline and not a filled box", () => {

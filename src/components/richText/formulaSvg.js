@@ -1,3 +1,5 @@
+import { parseFormulaTree } from "./formulaTree";
+
 // MathJax's SVG coordinates are thousandths of an em.
 const UNITS_PER_EM = 1000;
 // TeX can ask for any size, and Android draws an SVG into a bitmap of that size.
@@ -16,15 +18,17 @@ function convertToSvg(tex) {
   // Evaluating MathJax takes hundreds of milliseconds, so it is deferred to the first formula.
   const { texToSvg } = require("react-native-mathjax-svg");
   try {
-    return texToSvg(tex.replace(TAG_PATTERN, "\\qquad($1)"));
+    const svg = texToSvg(tex.replace(TAG_PATTERN, "\\qquad($1)"));
+    return { svg, tree: parseFormulaTree(svg) };
   } catch {
     // MathJax reports most invalid TeX in its output but throws for some, such as deep nesting.
-    return null;
+    // Parsing throws when the TeX sets an attribute that makes the SVG malformed.
+    return {};
   }
 }
 
 function typesetFormula(tex) {
-  const svg = convertToSvg(tex);
+  const { svg, tree } = convertToSvg(tex);
   const viewBox = svg?.match(/^<svg[^>]* viewBox="([^"]+)"[^>]*>/);
   if (!viewBox || REJECTED_OUTPUT_PATTERN.test(svg)) return null;
 
@@ -34,12 +38,13 @@ function typesetFormula(tex) {
     .replace(viewBox[0], `<svg viewBox="${viewBox[1]}">`)
     .replace(ARRAY_RULE_PATTERN, ' fill="none" stroke-width="70"')
     .replace(/ (?:data-[\w-]+|class)="[^"]*"/g, "");
-  return { xml, width, height, depth: top + height };
+  return { xml, width, height, depth: top + height, tree };
 }
 
 /**
- * Typesets `tex` as SVG. Returns `{ xml, width, height, depth }` with sizes in em, `depth` being
- * the extent below the baseline, or null when the TeX is invalid or too large.
+ * Typesets `tex` as SVG. Returns `{ xml, width, height, depth, tree }`, or null when the TeX is
+ * invalid or too large. Sizes are in em, `depth` is the extent below the baseline, and `tree` is
+ * the result of `parseFormulaTree`.
  */
 export function getFormulaSvg(tex, isBlock) {
   const source = isBlock ? tex : `\\textstyle ${tex}`;

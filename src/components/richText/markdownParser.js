@@ -2,6 +2,7 @@ import MarkdownIt from "markdown-it";
 import cjkFriendly from "markdown-it-cjk-friendly";
 
 import { formulaPlugin } from "./formulaPlugin";
+import { describeFormula } from "./formulaSpeech";
 import { sentencePlugin } from "./sentencePlugin";
 
 // Notes come from uploads, a model and other students, so they must not load or open anything.
@@ -32,7 +33,15 @@ export function listSentences(markdown, isInline = false) {
   return env.sentences;
 }
 
-/** Returns inline `markdown` without its emphasis marks, for accessible names and previews. */
+function getTokenPlainText({ type, content, children }) {
+  if (children) return children.map(getTokenPlainText).join("");
+  if (type === "formula_inline") return describeFormula(content);
+  if (type === "formula_block") return `${describeFormula(content, true)} `;
+  return type === "softbreak" || type === "paragraph_close" ? " " : content;
+}
+
+/** Returns inline `markdown` as one line without markup, for accessible names and previews. */
 export function getPlainText(markdown) {
-  return listSentences(markdown, true).join(" ");
+  const text = inlineParser.parse(markdown, {}).map(getTokenPlainText).join("");
+  return text.replace(/\s+/g, " ").trim();
 }

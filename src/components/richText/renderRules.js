@@ -1,16 +1,24 @@
 import { useContext } from "react";
 import { Text, View } from "react-native";
 
-import { createStylesHook, FONT_FAMILIES, RADIUS, SPACING } from "../../theme";
+import { createStylesHook, FONT_FAMILIES, getTextMetrics, RADIUS, SPACING } from "../../theme";
 import { Column, Row } from "../Layout";
 import { Divider } from "../ListGroup";
 import { DataTable } from "./DataTable";
 import { BlockFormula, InlineFormula, isTallFormula } from "./Formula";
-import { SentenceContext } from "./RichTextContext";
+import { SentenceContext, TextStyleContext } from "./RichTextContext";
 import { TextBlock } from "./TextBlock";
 
 function Span({ kind, children }) {
   return <Text style={useStyles()[kind]}>{children}</Text>;
+}
+
+/** Bold cannot stand out in text that is already bold, such as the "not" of a question. */
+function Strong({ children }) {
+  const { variant, weight } = useContext(TextStyleContext);
+  const isBoldText =
+    getTextMetrics(variant, 1, { weight }).style.fontFamily !== FONT_FAMILIES.regular;
+  return <Span kind={isBoldText ? "underlined" : "strong"}>{children}</Span>;
 }
 
 function Box({ kind, children }) {
@@ -104,7 +112,7 @@ export const RENDER_RULES = {
   inline: passChildren,
   text: (node) => node.content,
   softbreak: renderLineBreak,
-  strong: renderSpan,
+  strong: (node, children) => <Strong key={node.key}>{children}</Strong>,
   em: renderSpan,
   code_inline: (node) => renderSpan(node, node.content),
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderHeading])),
@@ -146,6 +154,7 @@ export const RENDER_RULES = {
 
 const useStyles = createStylesHook(({ colors }) => ({
   strong: { fontFamily: FONT_FAMILIES.bold },
+  underlined: { fontFamily: FONT_FAMILIES.bold, textDecorationLine: "underline" },
   em: { fontFamily: FONT_FAMILIES.semibold },
   code_inline: { backgroundColor: colors.surfaceMuted, color: colors.text },
   selected: { backgroundColor: colors.highlight },
