@@ -10,7 +10,6 @@ export function buildSection(number, fields) {
     examPoints: [],
     standardCodes: [],
     sourcePages: [],
-    correctedAt: null,
     ...fields,
   };
 }

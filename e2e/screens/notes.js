@@ -10,6 +10,17 @@ async function getReaderPath(app) {
 
 const getCopyPath = async (app) => `/student/notes/${(await copySeedNote(app)).id}`;
 
+const LONG_LABELS = {
+  subject: "과학탐구실험/생명과학 (심화) 100% Advanced Biology",
+  unit: "Ⅱ. 세포와 물질대사: 세포 호흡과 발효, 그리고 광합성의 명반응과 탄소 고정 반응 비교",
+  title: "Cellular respiration, fermentation and photosynthesis: 중간고사 대비 총정리 학습지",
+};
+
+async function saveNoteWithLongLabels(app) {
+  const { id } = await copySeedNote(app);
+  await app.api.patch(`/notes/${id}`, LONG_LABELS);
+}
+
 async function getSubjectPath(app) {
   return `/student/subjects/${encodeURIComponent((await getSeedNote(app)).subject)}`;
 }
@@ -40,6 +51,16 @@ export const screens = [
     path: "/student/study",
   },
   { name: "subject", login: "student", path: getSubjectPath },
+  {
+    name: "subject-long-names",
+    login: NEW_STUDENT,
+    arrange: saveNoteWithLongLabels,
+    path: "/student/study",
+    async steps(app, page) {
+      await page.getByText(LONG_LABELS.subject).click();
+      await page.getByText(LONG_LABELS.title).waitFor();
+    },
+  },
   { name: "subject-empty", login: NEW_STUDENT, path: "/student/subjects/Music" },
   { name: "bookmarks", login: "student", path: "/student/bookmarks" },
   { name: "bookmarks-empty", login: NEW_STUDENT, path: "/student/bookmarks" },

@@ -50,15 +50,15 @@ export function createNoteListReducers(subject) {
   };
 }
 
+/** `note` is null once it is deleted. */
 export const NOTE_REDUCERS = {
   "notes.update": (note, payload) =>
-    payload.note.id === note.id ? { ...note, ...payload.changes } : note,
-  "notes.correct": (note, { sectionId, correction }) => ({
-    ...note,
-    sections: updateMatching(note.sections, sectionId, correction),
-  }),
+    payload.note.id === note?.id ? { ...note, ...payload.changes } : note,
+  "notes.delete": (note, payload) => (payload.note.id === note?.id ? null : note),
+  "notes.correct": (note, { sectionId, correction }) =>
+    note && { ...note, sections: updateMatching(note.sections, sectionId, correction) },
   "notes.bookmark": (note, { bookmark, isBookmarked }) => {
-    if (bookmark.note.id !== note.id) return note;
+    if (bookmark.note.id !== note?.id) return note;
     const otherIds = note.bookmarkedSectionIds.filter((id) => id !== bookmark.sectionId);
     const addedIds = isBookmarked ? [bookmark.sectionId] : [];
     return { ...note, bookmarkedSectionIds: [...otherIds, ...addedIds] };

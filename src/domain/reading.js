@@ -1,11 +1,11 @@
-/**
- * Returns the `{index, offset}` at which a note opens: the linked section, or else the most recent
- * of `positions` (the phone's and the server's, either of which may be missing), or else the top.
- */
-export function getStartLocation(sections, linkedSectionId, positions) {
-  const [position] = positions
-    .filter(Boolean)
-    .sort((left, right) => Date.parse(right.readAt) - Date.parse(left.readAt));
+/** Whether `position` was read after `otherPosition`. Either may be missing. */
+export function isNewerPosition(position, otherPosition) {
+  if (!position || !otherPosition) return Boolean(position);
+  return Date.parse(position.readAt) > Date.parse(otherPosition.readAt);
+}
+
+/** Returns the `{index, offset}` to open at: the linked section, else `position`, else the top. */
+export function getStartLocation(sections, linkedSectionId, position) {
   const findIndex = (sectionId) => sections.findIndex(({ id }) => id === sectionId);
 
   if (findIndex(linkedSectionId) !== -1) return { index: findIndex(linkedSectionId), offset: 0 };

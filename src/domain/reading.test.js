@@ -2,6 +2,7 @@ import {
   formatPageRanges,
   formatSectionHeading,
   getStartLocation,
+  isNewerPosition,
   toggleSentence,
 } from "./reading";
 
@@ -11,18 +12,26 @@ const LATER = { sectionId: "c", offset: 0.25, readAt: "2027-03-02T10:00:00Z" };
 
 describe("getStartLocation", () => {
   test("prefers the linked section to a saved position", () => {
-    expect(getStartLocation(SECTIONS, "b", [LATER])).toEqual({ index: 1, offset: 0 });
+    expect(getStartLocation(SECTIONS, "b", LATER)).toEqual({ index: 1, offset: 0 });
   });
 
-  test("uses the most recent position", () => {
-    const location = getStartLocation(SECTIONS, undefined, [EARLIER, LATER]);
-
-    expect(location).toEqual({ index: 2, offset: 0.25 });
+  test("uses the saved position without a link", () => {
+    expect(getStartLocation(SECTIONS, undefined, LATER)).toEqual({ index: 2, offset: 0.25 });
   });
 
   test("starts at the top with an unknown section and no position", () => {
-    expect(getStartLocation(SECTIONS, "x", [undefined, null])).toEqual({ index: 0, offset: 0 });
+    expect(getStartLocation(SECTIONS, "x", null)).toEqual({ index: 0, offset: 0 });
   });
+});
+
+test.each([
+  ["a later position", true, LATER, EARLIER],
+  ["an earlier position in another time zone", false, EARLIER, LATER],
+  ["the same position", false, LATER, LATER],
+  ["the only position", true, EARLIER, null],
+  ["a missing position", false, undefined, EARLIER],
+])("isNewerPosition of %s is %s", (_, expectedResult, position, otherPosition) => {
+  expect(isNewerPosition(position, otherPosition)).toBe(expectedResult);
 });
 
 test.each([

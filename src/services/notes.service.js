@@ -1,4 +1,5 @@
 import { apiClient } from "./apiClient";
+import { queryClient } from "./queryClient";
 import { STUDY_PROGRESS_KEYS } from "./quizzes.service";
 import { enqueueWrite, submitWrite } from "./writeQueue";
 
@@ -10,6 +11,8 @@ import { enqueueWrite, submitWrite } from "./writeQueue";
 const SEARCH_PAGE_SIZE = 20;
 // A change to a note also changes its questions and what is built on them.
 export const NOTE_CHANGE_KEYS = [["notes"], ["threads"], ...STUDY_PROGRESS_KEYS];
+
+export const getNoteKey = (noteId) => ["notes", "detail", noteId];
 
 async function getData(url, { signal, ...params } = {}) {
   return (await apiClient.get(url, { params, signal })).data;
@@ -30,9 +33,17 @@ export function fetchNotes({ subject, cursor, signal }) {
   return getData("/notes", { subject, cursor, signal });
 }
 
-/** @returns {Promise<Schemas["NoteDetail"]>} */
-export function fetchNote({ noteId, signal }) {
-  return getData(`/notes/${encodeURIComponent(noteId)}`, { signal });
+/**
+ * Resolves to null for a deleted note. Unlike an error, null replaces the copy cached on the phone.
+ * @returns {Promise<Schemas["NoteDetail"] | null>}
+ */
+export async function fetchNote({ noteId, signal }) {
+  try {
+    return await getData(`/notes/${encodeURIComponent(noteId)}`, { signal });
+  } catch (error) {
+    if (error.code === "note_not_found") return null;
+    throw error;
+  }
 }
 
 /** @returns {Promise<Schemas["Page_SearchResult_"]>} */
@@ -81,14 +92,15 @@ export function updateNote(note, changes) {
   });
 }
 
-export function deleteNote(note) {
-  return enqueueWrite({
+export async function deleteNote(note) {
+  await enqueueWrite({
     kind: "notes.delete",
     payload: { note: getLabels(note) },
     request: { method: "delete", url: `/notes/${note.id}` },
     description: { key: "notes:writes.delete", values: { title: note.title } },
     invalidates: NOTE_CHANGE_KEYS,
   });
+  queryClient.setQueryData(getNoteKey(note.id), null);
 }
 
 /** @param {Schemas["SectionCorrection"]} correction */
@@ -115,10 +127,7 @@ export function setBookmark({ sectionId, heading, note }, isBookmarked) {
       key: isBookmarked ? "notes:writes.addBookmark" : "notes:writes.removeBookmark",
       values: { heading },
     },
-    invalidates: [
-      ["notes", "bookmarks"],
-      ["notes", "detail", note.id],
-    ],
+    invalidates: [["notes", "bookmarks"], getNoteKey(note.id)],
     replaceKey: sectionId,
   });
 }

@@ -3163,8 +3163,6 @@ export interface components {
             standardCodes: string[];
             /** Sourcepages */
             sourcePages: number[];
-            /** Correctedat */
-            correctedAt: string | null;
         };
         /** NoteSummary */
         NoteSummary: {

@@ -884,7 +884,6 @@ def upgrade() -> None:
         sa.Column("exam_points", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("standard_codes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("source_pages", postgresql.ARRAY(sa.Integer()), nullable=False),
-        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["note_id"], ["notes.id"], name=op.f("fk_sections_note_id"), ondelete="CASCADE"
         ),

@@ -30,7 +30,7 @@ export function NoteLoader({ noteId, children }) {
   const { t } = useTranslation("notes");
   const noteQuery = useNote(noteId);
 
-  if (noteQuery.error?.code === "note_not_found") {
+  if (noteQuery.data === null) {
     return (
       <Screen title={t("note")}>
         <EmptyState

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { AccessibilityInfo, ScrollView, StyleSheet } from "react-native";
 
+import { usePrefetchSubjectNotes } from "../../hooks/notes/useNoteQueries";
 import { useReadingPosition } from "../../hooks/notes/useReadingPosition";
 import { useSentenceSelection } from "../../hooks/notes/useSentenceSelection";
 import { setUserValue, useUserValue } from "../../store/userValues.store";
@@ -46,10 +47,12 @@ export function ReaderScreen({ note, linkedSectionId }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const sectionCount = note.sections.length;
+  usePrefetchSubjectNotes(note.subject);
 
   function showSection(sectionIndex) {
     sentenceSelection.clearSelection();
     jumpTo(sectionIndex);
+    AccessibilityInfo.announceForAccessibility(note.sections[sectionIndex].heading);
   }
 
   function toggleReadingMode() {
@@ -69,17 +72,21 @@ export function ReaderScreen({ note, linkedSectionId }) {
   }
 
   function renderFooter() {
-    if (sentenceSelection.selection) {
-      return <SelectionFooter noteId={note.id} sentenceSelection={sentenceSelection} />;
-    }
-    if (!isReadingMode) return <StudyFooter noteId={note.id} />;
+    const selectionFooter = sentenceSelection.selection && (
+      <SelectionFooter noteId={note.id} sentenceSelection={sentenceSelection} />
+    );
+    if (!isReadingMode) return selectionFooter ?? <StudyFooter noteId={note.id} />;
+    // The paging buttons stay, so that a stray tap on a sentence does not replace "Next".
     return (
-      <PagingFooter
-        noteId={note.id}
-        index={index}
-        sectionCount={sectionCount}
-        onChange={showSection}
-      />
+      <>
+        {selectionFooter}
+        <PagingFooter
+          noteId={note.id}
+          index={index}
+          sectionCount={sectionCount}
+          onChange={showSection}
+        />
+      </>
     );
   }
 

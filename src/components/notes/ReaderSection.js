@@ -10,7 +10,6 @@ import { playSelectionHaptic } from "../haptics";
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Row } from "../Layout";
-import { listSentences } from "../richText/markdownParser";
 import { Touchable } from "../Touchable";
 import { openSectionEditor, openSourcePages, openTutor } from "./noteRoutes";
 import { SectionView } from "./SectionView";
@@ -77,7 +76,7 @@ function SectionFooter({ note, section }) {
         icon="chatbubble-ellipses-outline"
         color="textSecondary"
         label={t("reader.askTutorAbout", { heading })}
-        onPress={() => openTutor(note.id, `${heading}\n${listSentences(body).join(" ")}`)}
+        onPress={() => openTutor(note.id, `${heading}\n${body}`)}
       />
       <IconButton
         isPlain

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 
@@ -6,7 +7,8 @@ import ReaderRoute from "../../../app/student/notes/[id]/index";
 import { buildNote, buildSection, NOTE_ID } from "../../../testing/noteFactories";
 import { pressButton } from "../../../testing/interactions";
 import { mockApi, renderRoutes } from "../../../testing/render";
-import { resetMemory } from "../../../testing/testApp";
+import { setUserValue } from "../../store/userValues.store";
+import { resetMemory, startTestApp } from "../../../testing/testApp";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
@@ -26,6 +28,19 @@ async function openReader(note, options) {
   return view;
 }
 
+/** Kills the app after its pending storage writes and opens the note again. */
+async function reopenReader(view, options) {
+  await act(() => jest.advanceTimersByTimeAsync(10));
+  view.unmount();
+  resetMemory();
+  return renderRoutes(ROUTES, { initialUrl: `/student${NOTE_PATH}`, ...options });
+}
+
+function reopenReaderOffline(view) {
+  mockApi.onGet(NOTE_PATH).networkError();
+  return reopenReader(view, { isOnline: false });
+}
+
 async function goToSection4() {
   await pressButton("Contents 1/5");
   await pressButton("4. Topic 4");
@@ -35,12 +50,8 @@ describe("reading position", () => {
   test("acceptance 12: a note read to section 4 reopens there, also offline", async () => {
     const view = await openReader(buildNote(), { isOnline: false });
     await goToSection4();
-    await act(() => jest.advanceTimersByTimeAsync(10));
-    view.unmount();
-    resetMemory();
-    mockApi.onGet(NOTE_PATH).networkError();
 
-    await renderRoutes(ROUTES, { initialUrl: `/student${NOTE_PATH}`, isOnline: false });
+    await reopenReaderOffline(view);
 
     expect(await screen.findByText("Contents 4/5")).toBeOnTheScreen();
   });
@@ -63,6 +74,61 @@ describe("reading position", () => {
 
     expect(screen.getByText("Contents 3/5")).toBeOnTheScreen();
   });
+
+  test("follows another phone that read on after this one", async () => {
+    const view = await openReader(buildNote());
+    await goToSection4();
+    const position = { sectionId: "section-2", offset: 0, readAt: "2099-01-01T00:00:00Z" };
+    mockApi.onGet(NOTE_PATH).reply(200, buildNote({ position }));
+
+    await reopenReader(view);
+
+    expect(await screen.findByText("Contents 2/5")).toBeOnTheScreen();
+  });
+
+  test("is sent at the next opening when the app was killed before the pause", async () => {
+    const position = { sectionId: "section-4", offset: 0, readAt: "2027-03-02T10:00:00Z" };
+    await startTestApp();
+    await setUserValue(`notes.position.${NOTE_ID}`, position);
+
+    await openReader(buildNote());
+
+    await waitFor(() => expect(mockApi.history.put[0].data).toBe(JSON.stringify(position)));
+  });
+});
+
+describe("a deleted note", () => {
+  const DELETED_MESSAGE = "This note is no longer in your library";
+
+  test("leaves no cached copy when it is deleted on this phone", async () => {
+    await openReader(buildNote(), { isOnline: false });
+
+    await pressButton("Note options");
+    await pressButton("Delete note");
+    await pressButton("Delete");
+    await act(() => jest.advanceTimersByTimeAsync(10));
+
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(entries)).not.toContain("Body of topic");
+  });
+
+  test("does not come back offline after another phone deleted it", async () => {
+    const firstView = await openReader(buildNote());
+    mockApi.onGet(NOTE_PATH).reply(404, { code: "note_not_found" });
+    const secondView = await reopenReader(firstView);
+    await screen.findByText(DELETED_MESSAGE);
+
+    await reopenReaderOffline(secondView);
+
+    expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+test("an opened note's subject list is cached for offline use", async () => {
+  await openReader(buildNote());
+
+  const request = mockApi.history.get.find(({ url }) => url === "/notes");
+  expect(request.params.subject).toBe("Biology");
 });
 
 test("reading mode shows one section a page", async () => {
@@ -72,6 +138,16 @@ test("reading mode shows one section a page", async () => {
   await pressButton("Next");
 
   expect(screen.getAllByText(/^Body of topic/)).toHaveLength(1);
+  expect(screen.getByText("Body of topic 2.")).toBeOnTheScreen();
+});
+
+test("reading mode still turns the page while a sentence is selected", async () => {
+  await openReader(buildNote());
+  fireEvent.press(screen.getByRole("switch", { name: "Reading mode" }));
+  fireEvent.press(screen.getByText("Body of topic 1."));
+
+  await pressButton("Next");
+
   expect(screen.getByText("Body of topic 2.")).toBeOnTheScreen();
 });
 

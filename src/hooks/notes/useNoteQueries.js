@@ -13,6 +13,7 @@ import {
   fetchNote,
   fetchNotes,
   fetchUnits,
+  getNoteKey,
   searchNotes,
 } from "../../services/notes.service";
 import { usePendingWrites } from "../sync/useWrites";
@@ -31,18 +32,27 @@ export function useUnits(subject) {
   });
 }
 
-export function useSubjectNotes(subject) {
-  const reducers = useMemo(() => createNoteListReducers(subject), [subject]);
-  const query = usePagedQuery({
+function getSubjectNotesOptions(subject) {
+  return {
     queryKey: ["notes", "list", subject],
     fetchPage: (page) => fetchNotes({ subject, ...page }),
-  });
-  return usePendingWrites(query, reducers);
+  };
 }
 
+export function useSubjectNotes(subject) {
+  const reducers = useMemo(() => createNoteListReducers(subject), [subject]);
+  return usePendingWrites(usePagedQuery(getSubjectNotesOptions(subject)), reducers);
+}
+
+/** Caches the subject's list, so that a note opened from elsewhere can be found offline. */
+export function usePrefetchSubjectNotes(subject) {
+  usePagedQuery({ ...getSubjectNotesOptions(subject), notifyOnChangeProps: [] });
+}
+
+/** `data` is null for a deleted note. */
 export function useNote(noteId) {
   const query = useQuery({
-    queryKey: ["notes", "detail", noteId],
+    queryKey: getNoteKey(noteId),
     queryFn: ({ signal }) => fetchNote({ noteId, signal }),
     enabled: noteId !== undefined,
   });

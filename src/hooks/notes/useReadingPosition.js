@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useAdapters } from "../../device/AdapterContext";
-import { getStartLocation } from "../../domain/reading";
+import { getStartLocation, isNewerPosition } from "../../domain/reading";
 import { savePosition } from "../../services/notes.service";
 import { useSessionStore } from "../../store/session.store";
 import { getUserValue, setUserValue } from "../../store/userValues.store";
@@ -47,11 +47,15 @@ export function useReadingPosition(note, linkedSectionId) {
   const writePosition = usePositionWriter(note);
   const [localPosition] = useState(() => getUserValue(getStorageKey(note.id)));
   // Until the student moves, a refetch may still bring a newer position from another phone.
-  const start = getStartLocation(note.sections, linkedSectionId, [localPosition, note.position]);
+  const latestPosition = isNewerPosition(localPosition, note.position)
+    ? localPosition
+    : note.position;
+  const start = getStartLocation(note.sections, linkedSectionId, latestPosition);
   const [chosenTarget, setChosenTarget] = useState(null);
   const [readIndex, setReadIndex] = useState(null);
   const lastLocationRef = useRef(null);
-  const target = chosenTarget ?? { ...start, key: `start-${start.index}` };
+  const jumpCountRef = useRef(0);
+  const target = chosenTarget ?? { ...start, key: `start-${start.index}-${start.offset}` };
 
   function reportLocation(location) {
     const last = lastLocationRef.current ?? target;
@@ -66,16 +70,18 @@ export function useReadingPosition(note, linkedSectionId) {
   function jumpTo(index) {
     const location = { index, offset: 0 };
     lastLocationRef.current = location;
-    setChosenTarget({ ...location, key: (Number(target.key) || 0) + 1 });
+    setChosenTarget({ ...location, key: `jump-${++jumpCountRef.current}` });
     setReadIndex(index);
     writePosition(location);
   }
 
-  // A note that fits on one screen is never scrolled, yet it has been read.
-  const recordFirstOpening = useEffectEvent(() => {
+  const recordOpening = useEffectEvent(() => {
+    // A note that fits on one screen is never scrolled, yet it has been read.
     if (!localPosition && !note.position) writePosition(target);
+    // The app was closed before the last position was queued.
+    else if (isNewerPosition(localPosition, note.position)) savePosition(note, localPosition);
   });
-  useEffect(() => recordFirstOpening(), []);
+  useEffect(() => recordOpening(), []);
 
   return { target, index: readIndex ?? target.index, reportLocation, jumpTo };
 }

@@ -1,3 +1,4 @@
+import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 
 import { playSelectionHaptic } from "../../components/haptics";
@@ -7,6 +8,9 @@ import { toggleSentence } from "../../domain/reading";
 /** A run of sentences within one block of text: `{blockId, markdown, isInline, range}` or null. */
 export function useSentenceSelection() {
   const [selection, setSelection] = useState(null);
+  const clearSelection = useCallback(() => setSelection(null), []);
+  // The text may have been corrected on another screen.
+  useFocusEffect(clearSelection);
 
   const pressSentence = useCallback((block, index) => {
     playSelectionHaptic();
@@ -26,5 +30,5 @@ export function useSentenceSelection() {
       .join(" ");
   }
 
-  return { selection, pressSentence, getSelectedText, clearSelection: () => setSelection(null) };
+  return { selection, pressSentence, getSelectedText, clearSelection };
 }
