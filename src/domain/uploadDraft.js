@@ -1,7 +1,10 @@
-// The server enforces these limits too. Checking here spares the student a refused transfer.
-export const MAX_PAGE_COUNT = 30;
-export const MAX_UPLOAD_BYTES = 100 * 1024 * 1024;
-export const MAX_SUBJECT_LENGTH = 40;
+import fieldConstraints from "../services/fieldConstraints.json";
+
+// Checking the server's limits here spares the student a refused transfer.
+const constraints = fieldConstraints.UploadCreate;
+export const MAX_PAGE_COUNT = constraints.files.maxItems;
+export const MAX_SUBJECT_LENGTH = constraints.subject.maxLength;
+const MAX_UPLOAD_BYTES = constraints.files["x-maxBytes"];
 
 export const PDF_MIME_TYPE = "application/pdf";
 

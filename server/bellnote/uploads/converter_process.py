@@ -7,6 +7,9 @@ from pathlib import Path
 from bellnote.uploads.images import convert_photo
 from bellnote.uploads.pdf_pages import convert_pdf_page
 
+# The header checks cannot see the images inside a PDF, one of which can take gigabytes.
+MAX_MEMORY_BYTES = 768 * 1024 * 1024
+
 
 def convert_sources(output_directory: Path, sources: list[tuple[str, int | None]]) -> None:
     for index, (path, pdf_page_index) in enumerate(sources):
@@ -18,5 +21,14 @@ def convert_sources(output_directory: Path, sources: list[tuple[str, int | None]
         (output_directory / f"{index}.txt").write_text(text, encoding="utf-8")
 
 
+def limit_memory() -> None:
+    # macOS does not enforce this limit, and Windows has no `resource` module.
+    if sys.platform == "linux":
+        import resource
+
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+
+
 if __name__ == "__main__":
+    limit_memory()
     convert_sources(Path(sys.argv[1]), json.load(sys.stdin))

@@ -13,7 +13,7 @@ class ImageTooLargeError(PayloadTooLargeError):
 
 class ImageTooManyPixelsError(InvalidRequestError):
     code = "image_too_many_pixels"
-    message = "A photo can have at most 250 megapixels."
+    message = "A baseline JPEG can have at most 250 megapixels, and any other photo 52."
 
 
 class TooManyPagesError(InvalidRequestError):

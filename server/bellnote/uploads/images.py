@@ -7,7 +7,8 @@ from pathlib import Path
 from pi_heif import register_heif_opener
 from PIL import Image, ImageOps
 
-MAX_IMAGE_PIXELS = 250_000_000
+from bellnote.uploads.limits import MAX_FULLY_DECODED_PIXELS, MAX_IMAGE_PIXELS
+
 # The largest side that providers accept in a request with many images.
 MAX_PAGE_SIDE = 2000
 # The JPEG plugin also opens MPO, which some phone cameras write.
@@ -17,6 +18,12 @@ JPEG_QUALITY = 82
 register_heif_opener()
 # Pillow's default of 89 megapixels would refuse photos from 200-megapixel phone cameras.
 Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
+
+
+def get_pixel_limit(image: Image.Image) -> int:
+    """Only a baseline JPEG can be decoded without holding all of its pixels in memory."""
+    is_baseline_jpeg = image.format in {"JPEG", "MPO"} and not image.info.get("progressive")
+    return MAX_IMAGE_PIXELS if is_baseline_jpeg else MAX_FULLY_DECODED_PIXELS
 
 
 def convert_photo(path: Path) -> bytes:

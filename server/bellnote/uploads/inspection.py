@@ -18,7 +18,7 @@ from bellnote.uploads.errors import (
     ImageTooManyPixelsError,
     PdfPasswordProtectedError,
 )
-from bellnote.uploads.images import IMAGE_FORMATS, MAX_IMAGE_PIXELS
+from bellnote.uploads.images import IMAGE_FORMATS, get_pixel_limit
 from bellnote.uploads.limits import MAX_FILE_NAME_LENGTH, MAX_IMAGE_BYTES
 from bellnote.uploads.schemas import UploadKind
 
@@ -79,7 +79,7 @@ def check_image(stream: BinaryIO, *, has_image_signature: bool) -> None:
     stream.seek(0)
     try:
         with Image.open(stream, formats=IMAGE_FORMATS) as image:
-            pixel_count = image.width * image.height
+            has_too_many_pixels = image.width * image.height > get_pixel_limit(image)
     except Image.DecompressionBombError as error:
         raise ImageTooManyPixelsError from error
     except UnidentifiedImageError as error:
@@ -88,5 +88,5 @@ def check_image(stream: BinaryIO, *, has_image_signature: bool) -> None:
         raise FileDamagedError from error
     if byte_count > MAX_IMAGE_BYTES:
         raise ImageTooLargeError
-    if pixel_count > MAX_IMAGE_PIXELS:
+    if has_too_many_pixels:
         raise ImageTooManyPixelsError

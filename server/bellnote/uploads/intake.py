@@ -27,6 +27,10 @@ class ReceivedFile:
     stream: BinaryIO
 
 
+def describe_file(index: int, name: str) -> dict[str, object]:
+    return {"fileIndex": index, "fileName": name}
+
+
 async def inspect_files(files: Sequence[UploadFile]) -> list[ReceivedFile]:
     if len(files) > MAX_PAGE_COUNT:
         raise TooManyPagesError(details={"pageCount": len(files)})
@@ -36,14 +40,17 @@ async def inspect_files(files: Sequence[UploadFile]) -> list[ReceivedFile]:
         try:
             info = await asyncio.to_thread(inspect_file, file.file, name)
         except AppError as error:
-            error.details = {"fileIndex": index, "fileName": name}
+            error.details = describe_file(index, name)
             raise
         await file.seek(0)
         received_files.append(ReceivedFile(index, name, info.kind, info.page_count, file.file))
 
     page_count = sum(file.page_count for file in received_files)
     if page_count > MAX_PAGE_COUNT:
-        raise TooManyPagesError(details={"pageCount": page_count})
+        # Naming the longest file lets the student send the others without choosing them again.
+        longest_file = max(received_files, key=lambda file: file.page_count)
+        details = describe_file(longest_file.index, longest_file.name)
+        raise TooManyPagesError(details={"pageCount": page_count, **details})
     return received_files
 
 
@@ -61,8 +68,7 @@ async def convert_photos(files: Sequence[ReceivedFile]) -> dict[int, bytes]:
             pages = await convert_pages(list(photos))
         except ConversionError as error:
             photo = photos[error.source]
-            details = {"fileIndex": photo.index, "fileName": photo.name}
-            raise FileDamagedError(details=details) from error
+            raise FileDamagedError(details=describe_file(photo.index, photo.name)) from error
     return {photo.index: page.image for photo, page in zip(photos.values(), pages, strict=True)}
 
 

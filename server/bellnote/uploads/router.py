@@ -1,7 +1,7 @@
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from fastapi import APIRouter, Form, Path, UploadFile
+from fastapi import APIRouter, Form, Path
 from fastapi.responses import FileResponse
 from sqlalchemy import select
 
@@ -9,26 +9,24 @@ from bellnote.adapters import AppAdapters
 from bellnote.auth.dependencies import CurrentStudent
 from bellnote.database import DatabaseSession
 from bellnote.pagination import Pagination, fetch_page
-from bellnote.schemas import Page, StorableText
+from bellnote.schemas import Page
 from bellnote.uploads import service
-from bellnote.uploads.limits import MAX_PAGE_COUNT, MAX_REQUEST_BYTES, MAX_SUBJECT_LENGTH
+from bellnote.uploads.limits import MAX_PAGE_COUNT, MAX_REQUEST_BYTES
 from bellnote.uploads.models import Upload
-from bellnote.uploads.schemas import UploadResponse
+from bellnote.uploads.schemas import UploadCreate, UploadResponse
 
 router = APIRouter(prefix="/uploads", tags=["uploads"])
 
 
 @router.post("", status_code=201, max_body_size=MAX_REQUEST_BYTES)
 async def create_upload(
-    files: list[UploadFile],
+    form: Annotated[UploadCreate, Form(media_type="multipart/form-data")],
     student: CurrentStudent,
     session: DatabaseSession,
     adapters: AppAdapters,
-    upload_id: Annotated[UUID | None, Form(alias="id")] = None,
-    subject: Annotated[StorableText, Form(max_length=MAX_SUBJECT_LENGTH)] = "",
 ) -> UploadResponse:
     upload = await service.create_upload(
-        session, adapters, student.id, upload_id or uuid4(), files, subject.strip() or None
+        session, adapters, student.id, form.id, form.files, form.subject.strip() or None
     )
     [response] = await service.build_responses(session, [upload])
     return response

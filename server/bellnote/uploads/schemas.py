@@ -1,11 +1,13 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from fastapi import UploadFile
 from pydantic import Field
 
 from bellnote.schemas import ApiModel
+from bellnote.uploads.limits import MAX_PAGE_COUNT, MAX_REQUEST_BYTES, MAX_SUBJECT_LENGTH
 
 
 class UploadKind(StrEnum):
@@ -33,6 +35,16 @@ class UploadFailure(StrEnum):
     FILE_DAMAGED = "file_damaged"
     NO_READABLE_PAGES = "no_readable_pages"
     PROCESSING_FAILED = "processing_failed"
+
+
+class UploadCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Repeating an id returns its upload.")
+    subject: str = Field(default="", max_length=MAX_SUBJECT_LENGTH)
+    # Declared for the app's form. The server enforces both with their own error codes.
+    files: list[UploadFile] = Field(
+        description="Photos and PDFs, in page order.",
+        json_schema_extra={"maxItems": MAX_PAGE_COUNT, "x-maxBytes": MAX_REQUEST_BYTES},
+    )
 
 
 class SkippedPageResponse(ApiModel):
