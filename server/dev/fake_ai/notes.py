@@ -18,7 +18,7 @@ from bellnote.ai.notes import (
 )
 from bellnote.standards.service import normalize_name
 from dev.fake_ai.ocr import OcrUnavailableError, is_blank, recognize_text
-from dev.fake_ai.page_blocks import Block, parse_blocks
+from dev.fake_ai.page_blocks import SENTENCE_END, Block, parse_blocks
 from dev.fake_ai.section_content import find_exam_points, find_flow, read_sentences, render_body
 from dev.fake_ai.text import measure_overlap, translate
 
@@ -141,6 +141,10 @@ def write_sections(request: SectionsRequest) -> GeneratedSections:
         result = read_page(page, request.student_language)
         if isinstance(result, SkippedPage):
             skipped_pages.append(result)
+        elif drafts and drafts[-1].blocks and not any(block.is_content for block in result):
+            # A page with only a title is cited by the section before it.
+            drafts[-1].pages.append(page.number)
+            add_blocks(drafts, page.number, result)
         else:
             add_blocks(drafts, page.number, result)
 
@@ -164,11 +168,23 @@ def add_blocks(drafts: list[SectionDraft], page_number: int, blocks: list[Block]
             drafts.append(SectionDraft(name, name, [page_number]))
         elif block.kind == "heading":
             drafts.append(SectionDraft(block.text, topic, [page_number]))
+        elif block is blocks[0] and drafts and continues_item(drafts[-1], block):
+            last_item = drafts[-1].blocks[-1]
+            last_item.text = f"{last_item.text} {block.text}"
+            drafts[-1].pages.append(page_number)
         else:
             if not drafts:
                 drafts.append(SectionDraft(None, None, []))
             drafts[-1].blocks.append(block)
             drafts[-1].pages.append(page_number)
+
+
+def continues_item(draft: SectionDraft, block: Block) -> bool:
+    """Whether `block`, the first of its page, is the rest of the previous page's last item."""
+    if block.kind != "paragraph" or not draft.blocks:
+        return False
+    last_block = draft.blocks[-1]
+    return last_block.kind != "table" and not SENTENCE_END.search(last_block.text.strip())
 
 
 def create_section(request: SectionsRequest, draft: SectionDraft) -> GeneratedSection | None:

@@ -8,13 +8,20 @@ from dev.fake_ai.text import is_korean, split_sentences
 
 UNREAD_RUN = re.compile(rf"(?:\s*{UNREAD_LINE}[^{UNREAD_LINE}]*{UNREAD_LINE})+")
 # An equation with at most one fraction bar; anything else lost its layout in extraction.
-EXPRESSION = r"(?:\b[A-Za-z]\b|[\d()|∩∪+−!, ])+"
+EXPRESSION = r"(?:[A-Za-z]+(?= ?[(\[|])|\b[A-Za-z]\b|[α-ωˆ\d()\[\]|∩∪+−!, ])+"
 PLAIN_FORMULA = re.compile(
     rf"({EXPRESSION})=({EXPRESSION})(?:{UNREAD_LINE} {UNREAD_LINE}(?=.*\()({EXPRESSION}))?"
 )
 # TeX's "≤" is extracted as a 6.
 MISREAD_INEQUALITY = re.compile(r"\b[A-Za-z0] 6 [A-Za-z]\b")
-TEX_COMMANDS = {"∩": r"\cap", "∪": r"\cup", "−": "-"}
+TEX_REPLACEMENTS = [
+    (re.compile(r"\b([A-Z][a-z]{2,})"), r"\\mathrm{\1}"),
+    (re.compile(r"\b([a-z])([A-Z][A-Z|]*)"), r"\1_{\2}"),
+    (re.compile(r"(\w)ˆ"), r"\\hat{\1}"),
+    (re.compile("∩"), r"\\cap"),
+    (re.compile("∪"), r"\\cup"),
+    (re.compile("−"), "-"),
+]
 LABEL = re.compile(r"^(?:\((?P<bracketed>[가-힣 ]{2,20})\) |(?P<term>[^.:=]{2,60}?)\s?(?: –|:) )")
 DEFINED_TERM = re.compile(r"^([가-힣A-Za-z0-9]+?(?: [가-힣]+?)?)(?=(?:이란|란|은|는) .*다\.$)")
 KEY_STATEMENT = re.compile(
@@ -22,6 +29,7 @@ KEY_STATEMENT = re.compile(
     r"|이란 |라고 한다|이다\.|때문|가장|중요|반드시|필수"
 )
 INSTRUCTION = re.compile(r"^(?!For|One|Then|But|And)[A-Z][a-z]+(,| (a|in|on|off|out|the|to|with) )")
+FORMULA_SETUP = re.compile(r"^Let |:$")
 ARROW = re.compile(r"\s*(?:→|->|⇒)\s*")
 MIN_WORD_COUNT = 2
 MIN_FLOW_LENGTH = 3
@@ -51,27 +59,50 @@ def read_sentences(block: Block) -> list[str]:
     return [sentence for sentence in sentences if not MISREAD_INEQUALITY.search(sentence)]
 
 
-def render_block(block: Block) -> str:
-    text = " ".join(read_sentences(block))
-    if not text:
-        return ""
-    if (label := LABEL.match(text)) and block.kind != "paragraph":
-        term = escape_markdown(label["bracketed"] or label["term"])
-        markdown = f"**{term}**: {escape_markdown(text[label.end() :])}"
-    else:
-        markdown = DEFINED_TERM.sub(r"**\1**", escape_markdown(text))
-    if text.endswith(":") and (formula := UNREAD_RUN.search(block.text)):
-        markdown += " " + render_formula(formula[0].strip().strip(UNREAD_LINE), is_korean(text))
-    return markdown
-
-
-def render_formula(formula: str, in_korean: bool) -> str:
+def read_formula(block: Block) -> str | None:
+    """Return the block's first formula as TeX, if it survived extraction."""
+    unread_run = UNREAD_RUN.search(block.text)
+    formula = unread_run[0].strip().strip(UNREAD_LINE) if unread_run else ""
     match = PLAIN_FORMULA.fullmatch(formula)
-    if match is None:
-        return "*(수식은 원본 쪽에 있어요)*" if in_korean else "*(formula on the original page)*"
+    if match is None or MISREAD_INEQUALITY.search(formula):
+        return None
     left, right, denominator = match.groups()
     tex = rf"{left}= \frac{{{right.strip()}}}{{{denominator}}}" if denominator else formula
-    return "$" + "".join(TEX_COMMANDS.get(character, character) for character in tex) + "$"
+    for pattern, replacement in TEX_REPLACEMENTS:
+        tex = pattern.sub(replacement, tex)
+    return f"${tex}$"
+
+
+def has_lost_formula(block: Block) -> bool:
+    sentences = read_sentences(block)
+    announces_formula = not sentences or sentences[-1].endswith(":")
+    return announces_formula and UNREAD_LINE in block.text and read_formula(block) is None
+
+
+def render_block(block: Block) -> str:
+    text = " ".join(read_sentences(block))
+    label = LABEL.match(text) if block.kind != "paragraph" else None
+    sentences = split_sentences(text[label.end() :] if label else text)
+    if has_lost_formula(block):
+        sentences = [sentence for sentence in sentences if not FORMULA_SETUP.search(sentence)]
+    if not sentences:
+        return ""
+    markdown = escape_markdown(" ".join(sentences))
+    if markdown.endswith(":") and (formula := read_formula(block)):
+        markdown += f" {formula}"
+    if label:
+        return f"**{escape_markdown(label['bracketed'] or label['term'])}**: {markdown}"
+    return DEFINED_TERM.sub(r"**\1**", markdown)
+
+
+def render_formula_notice(blocks: list[Block]) -> str:
+    """Name the items whose formulas are only on the page image."""
+    lost_blocks = [block for block in blocks if " – " in block.text and has_lost_formula(block)]
+    terms = escape_markdown(", ".join(block.text.partition(" – ")[0] for block in lost_blocks))
+    if not terms:
+        return ""
+    notice = "원본 쪽에서 볼 수식" if is_korean(terms) else "Formulas on the original page"
+    return f"*{notice}: {terms}*"
 
 
 def render_body(blocks: list[Block]) -> str:
@@ -86,7 +117,7 @@ def render_body(blocks: list[Block]) -> str:
         else:
             body += f"\n\n{prefix.lstrip()}{markdown}"
         is_in_list = bool(prefix)
-    return body.strip()
+    return f"{body}\n\n{render_formula_notice(blocks)}".strip()
 
 
 def find_flow(blocks: list[Block]) -> list[str]:
@@ -103,14 +134,13 @@ def find_flow(blocks: list[Block]) -> list[str]:
 
 def find_exam_points(blocks: list[Block]) -> list[str]:
     sentences = [
-        sentence.split(" – ")[-1]
-        for block in blocks
-        for sentence in read_sentences(block)
-        if not sentence.endswith(":") and not sentence.startswith("Let ")
+        sentence.split(" – ")[-1] for block in blocks for sentence in read_sentences(block)
     ]
+    sentences = [sentence for sentence in sentences if not FORMULA_SETUP.search(sentence)]
     concise = [
         text for text in sentences if MIN_SENTENCE_LENGTH <= len(text) <= MAX_EXAM_POINT_LENGTH
     ]
     key_statements = [sentence for sentence in concise if KEY_STATEMENT.search(sentence)]
     points = key_statements[:MAX_EXAM_POINT_COUNT] or (concise or sentences)[:1]
-    return [escape_markdown(point) for point in points]
+    formulas = [item for block in blocks if (item := render_block(block)).endswith("$")]
+    return [escape_markdown(point) for point in points] or formulas[:MAX_EXAM_POINT_COUNT]

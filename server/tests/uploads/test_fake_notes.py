@@ -11,10 +11,20 @@ from dev.fake_ai.notes import write_sections
 from tests.uploads.factories import build_outline, create_photo, encode_image
 
 
-def write_page(text: str = "", image: bytes | None = None) -> GeneratedSections:
-    page = SourcePage(1, JpegImage(image or create_photo()), text)
+def write_source_pages(pages: list[SourcePage]) -> GeneratedSections:
     outline = Outline.model_validate(build_outline())
-    return write_sections(SectionsRequest([page], outline, "English", [], []))
+    return write_sections(SectionsRequest(pages, outline, "English", [], []))
+
+
+def write_pages(*texts: str) -> GeneratedSections:
+    image = JpegImage(create_photo())
+    return write_source_pages(
+        [SourcePage(number, image, text) for number, text in enumerate(texts, start=1)]
+    )
+
+
+def write_photo(photo: bytes) -> GeneratedSections:
+    return write_source_pages([SourcePage(1, JpegImage(photo), "")])
 
 
 def create_text_photo(text: str) -> bytes:
@@ -26,7 +36,7 @@ def create_text_photo(text: str) -> bytes:
 
 
 def test_hwp_lines_are_joined_inside_and_between_words() -> None:
-    output = write_page(
+    output = write_pages(
         "❏ 증산 작용\n❍ 잎의 기공에서 물이 수증\n기 상태로 공기 중으로 \n빠져나가는 현상"
     )
 
@@ -36,28 +46,46 @@ def test_hwp_lines_are_joined_inside_and_between_words() -> None:
 
 
 def test_tab_separated_lines_become_a_table() -> None:
-    [section] = write_page("❏ 기관\n기관\t기능\n뿌리\t흡수\n줄기\t운반").sections
+    [section] = write_pages("❏ 기관\n기관\t기능\n뿌리\t흡수\n줄기\t운반").sections
 
     assert section.tables[0].rows == [["뿌리", "흡수"], ["줄기", "운반"]]
 
 
 def test_arrows_become_a_flow() -> None:
-    [section] = write_page("❏ 물의 이동\n❍ 경로: 뿌리털 → 물관 → 기공").sections
+    [section] = write_pages("❏ 물의 이동\n❍ 경로: 뿌리털 → 물관 → 기공").sections
 
     assert section.flow == ["뿌리털", "물관", "기공"]
 
 
 def test_definition_becomes_the_exam_point() -> None:
-    [section] = write_page("Leaves\nLeaves vary a lot. A leaf pore is called a stoma.").sections
+    [section] = write_pages("Leaves\nLeaves vary a lot. A leaf pore is called a stoma.").sections
 
     assert section.exam_points == ["A leaf pore is called a stoma."]
+
+
+def test_item_is_joined_across_a_page_break() -> None:
+    [section] = write_pages("❏ 뿌리\n❍ 뿌리털은 흙 속의", "물과 양분을 흡수한다.").sections
+
+    assert section.body == "- **뿌리털**은 흙 속의 물과 양분을 흡수한다."
+
+
+def test_title_page_is_cited_by_the_section_before_it() -> None:
+    [section] = write_pages("Leaves\nA leaf pore is called a stoma.", "Part Two").sections
+
+    assert section.source_pages == [1, 2]
+
+
+def test_formula_lost_in_extraction_is_referred_to_the_page() -> None:
+    [section] = write_pages("Sums\n❒ Series – Let n be whole. We have:\nS =\nXn\ni=1").sections
+
+    assert section.body == "*Formulas on the original page: Series*"
 
 
 @pytest.mark.skipif(shutil.which("tesseract") is None, reason="needs Tesseract")
 def test_photo_is_read_through_tesseract() -> None:
     photo = create_text_photo("Water Cycle\nRain falls when the clouds become heavy.")
 
-    [section] = write_page(image=photo).sections
+    [section] = write_photo(photo).sections
 
     assert section.body == "Rain falls when the clouds become heavy."
 
@@ -65,6 +93,6 @@ def test_photo_is_read_through_tesseract() -> None:
 def test_photo_is_reported_as_unreadable_without_tesseract(monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setenv("PATH", "")
 
-    [skipped_page] = write_page(image=create_text_photo("Rivers reach the sea.")).skipped_pages
+    [skipped_page] = write_photo(create_text_photo("Rivers reach the sea.")).skipped_pages
 
     assert "Tesseract" in str(skipped_page.detail)
