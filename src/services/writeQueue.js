@@ -6,6 +6,7 @@ import {
   addWrite,
   findWrite,
   getWrites,
+  isSuperseded,
   loadWrites,
   removeWrite,
   saveWrite,
@@ -48,21 +49,12 @@ export async function openWriteQueue(userId) {
   await Promise.all(expiredWrites.map((write) => discardWrite(write.id)));
 }
 
-function isSupersededBy(write, newWrite) {
-  return (
-    newWrite.replaceKey !== undefined &&
-    write.replaceKey === newWrite.replaceKey &&
-    write.kind === newWrite.kind &&
-    write.sequence < newWrite.sequence &&
-    write.status !== "sending"
-  );
-}
-
 async function storeWriteWithFiles(userId, write) {
   const storedFiles = [];
   try {
-    for (const file of write.files ?? [])
+    for (const file of write.files ?? []) {
       storedFiles.push(await getAdapters().files.storeFile(file));
+    }
     await addWrite(userId, write.files ? { ...write, files: storedFiles } : write);
   } catch (error) {
     await deleteWriteFiles({ files: storedFiles });
@@ -86,7 +78,9 @@ export async function enqueueWrite(write) {
     isDeferred: !onlineManager.isOnline(),
   };
   await storeWriteWithFiles(userId, queuedWrite);
-  const supersededWrites = getWrites().filter((entry) => isSupersededBy(entry, queuedWrite));
+  const supersededWrites = getWrites().filter(
+    (entry) => entry.status !== "sending" && isSuperseded(entry),
+  );
   await Promise.all(supersededWrites.map((entry) => discardWrite(entry.id)));
   senders.forEach((sender) => sender.sendNext());
   return queuedWrite.id;

@@ -148,6 +148,18 @@ describe("failures", () => {
     expect(getWrites()).toEqual([]);
   });
 
+  test("drops a refused write that a newer one replaced while it was being sent", async () => {
+    mockApi.onPut().replyOnce(() => new Promise((resolve) => setTimeout(resolve, 1000, [409])));
+    mockApi.onPut().reply(204);
+    await startTestApp();
+    await enqueueWrite(buildWrite("old", { replaceKey: "a" }));
+    const newId = await enqueueWrite(buildWrite("new", { replaceKey: "a" }));
+
+    await advanceTime(1000);
+
+    expect(getWrites()).toMatchObject([{ id: newId, status: "sent" }]);
+  });
+
   test("sends a failed write again on retry", async () => {
     mockApi.onPut().replyOnce(409).onPut().reply(204);
     await startTestApp();
@@ -295,6 +307,14 @@ describe("submitWrite", () => {
     await startTestApp({ isOnline: false });
 
     await expect(submitWrite(buildWrite("title"))).resolves.toMatchObject({ isSent: false });
+  });
+
+  test("resolves as unsent at once when an earlier write is backing off", async () => {
+    mockApi.onPut().networkError();
+    await startTestApp();
+    await submitWrite(buildWrite("first"));
+
+    await expect(submitWrite(buildWrite("second"))).resolves.toMatchObject({ isSent: false });
   });
 
   test("rejects with the refusal and leaves nothing queued", async () => {

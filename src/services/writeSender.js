@@ -5,6 +5,7 @@ import { classifyFailure, getRetryDelayMs } from "../domain/retryPolicy";
 import { selectCanUseApp, useSessionStore } from "../store/session.store";
 import {
   getWrites,
+  isSuperseded,
   patchWrite,
   removeWrite,
   saveWrite,
@@ -47,8 +48,13 @@ async function recordSuccess(write, response) {
 }
 
 async function recordFailure(write, { status, code, message, details }) {
-  const error = { status, code, message, details };
-  await (write.isSilent ? removeWrite(write.id) : saveWrite(write.id, { status: "failed", error }));
+  // Retrying a superseded write would overwrite the newer value.
+  if (write.isSilent || isSuperseded(write)) {
+    await removeWrite(write.id);
+    await deleteWriteFiles(write);
+  } else {
+    await saveWrite(write.id, { status: "failed", error: { status, code, message, details } });
+  }
 }
 
 /** Sends the queued writes that `matchesWrite` selects, one at a time, oldest first. */
@@ -83,9 +89,17 @@ export function createWriteSender(matchesWrite) {
   }
 
   async function sendNext() {
-    if (activeRequest || retryTimer || !canSend()) return;
-    const write = getWrites().find((entry) => entry.status === "queued" && matchesWrite(entry));
-    if (!write) return;
+    if (activeRequest || !canSend()) return;
+    const writes = getWrites().filter((entry) => entry.status === "queued" && matchesWrite(entry));
+    if (writes.length === 0) return;
+    if (retryTimer) {
+      // The writes behind the one that backs off are delayed too, and their forms must not wait.
+      writes
+        .filter((entry) => !entry.isDeferred)
+        .forEach((entry) => patchWrite(entry.id, { isDeferred: true }));
+      return;
+    }
+    const [write] = writes;
     activeRequest = { writeId: write.id, controller: new AbortController() };
     try {
       await sendWrite(write, activeRequest.controller.signal);

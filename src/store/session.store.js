@@ -51,8 +51,11 @@ export const useSessionStore = create((set, get) => ({
 
   async clear({ hasExpired = false } = {}) {
     set({ ...SIGNED_OUT_STATE, hasExpired });
-    await sessionStorage.removeItem(PROFILE_KEY);
-    await getAdapters().tokenStorage.deleteToken();
+    // Both start now, so that neither can follow and undo a `save` that begins meanwhile.
+    await Promise.all([
+      sessionStorage.removeItem(PROFILE_KEY),
+      getAdapters().tokenStorage.deleteToken(),
+    ]);
   },
 
   /** The server refused the token. The user's cache and queue stay for their next sign-in. */

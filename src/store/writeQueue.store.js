@@ -45,6 +45,17 @@ export function findWrite(id) {
   return getWrites().find((write) => write.id === id);
 }
 
+/** Whether the queue has a newer write with the same `kind` and `replaceKey`. */
+export function isSuperseded({ kind, replaceKey, sequence }) {
+  return (
+    replaceKey !== undefined &&
+    getWrites().some(
+      (write) =>
+        write.kind === kind && write.replaceKey === replaceKey && write.sequence > sequence,
+    )
+  );
+}
+
 export async function loadWrites(userId) {
   const entries = await createUserStorage(userId, "writes").entries();
   const writes = entries.map(([, write]) => write).sort(compareSequence);
