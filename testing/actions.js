@@ -1,9 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-// fireEventAsync would await the handler, which never settles while it waits for a dialog.
-export async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => void fireEvent.press(button));
+/** Waits for the enabled control with `role` and `name`, and presses it. */
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // fireEventAsync would await the handler, which never settles while it waits for a dialog.
+  await act(async () => void fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl("button", name);
 }
 
 export async function fillField(label, text) {

@@ -13,8 +13,9 @@ import { Touchable } from "../Touchable";
 function getSyncStatus(writes, isOnline) {
   const failedCount = writes.filter((write) => write.status === "failed").length;
   const count = writes.length;
-  if (failedCount > 0)
+  if (failedCount > 0) {
     return { key: "failed", count: failedCount, icon: "alert-circle", tone: "danger" };
+  }
   if (!isOnline) {
     return {
       key: count > 0 ? "offlineUnsent" : "offline",
@@ -23,8 +24,9 @@ function getSyncStatus(writes, isOnline) {
       tone: "neutral",
     };
   }
-  if (writes.some((write) => write.isDeferred))
+  if (writes.some((write) => write.isDeferred)) {
     return { key: "sending", count, icon: "sync", tone: "brand" };
+  }
   return null;
 }
 

@@ -112,8 +112,9 @@ export function ProcessingScreen({ uploadId }) {
       </Screen>
     );
   }
-  if (progress.status === "done")
+  if (progress.status === "done") {
     return <UploadResultScreen upload={query.data} progress={progress} />;
+  }
   return <UnfinishedUploadScreen progress={progress} write={write} query={query} />;
 }
 

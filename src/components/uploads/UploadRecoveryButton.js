@@ -25,18 +25,22 @@ export function UploadRecoveryButton({ progress, write, cancellation }) {
   const { t } = useTranslation("uploads");
   const retry = useUploadRetry(progress.id);
   const { code, details } = progress.error;
+  const showError = (error) => showToast(getErrorMessage(error), "error");
 
   function retryUpload() {
     if (write) retryWrite(write.id);
-    else
-      retry.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error), "error") });
+    else retry.mutate(undefined, { onError: showError });
   }
 
   async function chooseOtherFiles() {
     // Cancelling unmounts this button, after which the callbacks of `mutate` would not run.
-    await cancellation.mutateAsync();
-    const params = progress.subject ? { subject: progress.subject } : {};
-    router.replace({ pathname: "/student/upload", params });
+    try {
+      await cancellation.mutateAsync();
+      const params = progress.subject ? { subject: progress.subject } : {};
+      router.replace({ pathname: "/student/upload", params });
+    } catch (error) {
+      showError(error);
+    }
   }
 
   if (write?.files.length > 1 && details?.fileIndex !== undefined) {
