@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { useState } from "react";
 
-import { pressControl } from "../../testing/press";
+import { pressControl } from "../../testing/actions";
 import { renderScreen } from "../../testing/render";
 import { ActionSheet } from "./ActionSheet";
 

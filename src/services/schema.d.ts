@@ -2345,18 +2345,6 @@ export interface components {
             /** Periods */
             periods: components["schemas"]["Period"][];
         };
-        /** Body_create_upload_uploads_post */
-        Body_create_upload_uploads_post: {
-            /** Files */
-            files: string[];
-            /** Id */
-            id?: string | null;
-            /**
-             * Subject
-             * @default
-             */
-            subject: string;
-        };
         /** Body_import_school_file_calendar_imports_post */
         Body_import_school_file_calendar_imports_post: {
             /**
@@ -4369,6 +4357,25 @@ export interface components {
             /** Noticeids */
             noticeIds: string[];
         };
+        /** UploadCreate */
+        UploadCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Repeating an id returns its upload.
+             */
+            id?: string;
+            /**
+             * Subject
+             * @default
+             */
+            subject: string;
+            /**
+             * Files
+             * @description Photos and PDFs, in page order.
+             */
+            files: string[];
+        };
         /**
          * UploadFailure
          * @enum {string}
@@ -6318,7 +6325,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "multipart/form-data": components["schemas"]["Body_create_upload_uploads_post"];
+                "multipart/form-data": components["schemas"]["UploadCreate"];
             };
         };
         responses: {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../../testing/press";
+import { pressControl } from "../../../testing/actions";
 import { listSentBodies } from "../../../testing/quizFixtures";
 import { mockApi, renderScreen } from "../../../testing/render";
 import { ExamListScreen } from "./ExamListScreen";

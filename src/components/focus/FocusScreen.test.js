@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { addMinutes } from "date-fns/addMinutes";
 
 import { createTestFocusLock } from "../../../testing/focusAdapters";
-import { pressControl } from "../../../testing/press";
+import { pressControl } from "../../../testing/actions";
 import { mockApi, renderScreen } from "../../../testing/render";
 import { resetMemory } from "../../../testing/testApp";
 import { endSession } from "../../services/session";

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildNote, buildNoteSummary, NOTE_ID } from "../../../testing/noteFactories";
-import { pressButton } from "../../../testing/interactions";
+import { pressButton } from "../../../testing/actions";
 import { mockApi, renderScreen, setOnline, STAFF_MEMBER } from "../../../testing/render";
 import { SearchScreen } from "./SearchScreen";
 import { SharedNoteScreen } from "./SharedNoteScreen";

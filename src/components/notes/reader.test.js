@@ -5,7 +5,7 @@ import * as Clipboard from "expo-clipboard";
 import SectionEditorRoute from "../../../app/student/notes/[id]/edit";
 import ReaderRoute from "../../../app/student/notes/[id]/index";
 import { buildNote, buildSection, NOTE_ID } from "../../../testing/noteFactories";
-import { pressButton } from "../../../testing/interactions";
+import { pressButton } from "../../../testing/actions";
 import { mockApi, renderRoutes } from "../../../testing/render";
 import { setUserValue } from "../../store/userValues.store";
 import { resetMemory, startTestApp } from "../../../testing/testApp";

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../../testing/press";
+import { pressControl } from "../../../testing/actions";
 import { PROGRESS } from "../../../testing/quizFixtures";
 import { mockApi, renderScreen } from "../../../testing/render";
 import { WeakStandardsScreen } from "./WeakStandardsScreen";

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { createTestNotifications } from "../../../testing/focusAdapters";
-import { pressControl } from "../../../testing/press";
+import { pressControl } from "../../../testing/actions";
 import { mockApi, renderRoutes, renderScreen } from "../../../testing/render";
 import {
   createDay,

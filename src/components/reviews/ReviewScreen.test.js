@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../../testing/press";
+import { pressControl } from "../../../testing/actions";
 import { CHOICE_QUESTION, createAttempt, listSentBodies } from "../../../testing/quizFixtures";
 import { mockApi, renderScreen, setOnline } from "../../../testing/render";
 import { ReviewScreen } from "./ReviewScreen";

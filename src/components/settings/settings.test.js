@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { dependencies } from "../../../package.json";
-import { pressButton } from "../../../testing/interactions";
+import { pressButton } from "../../../testing/actions";
 import {
   mockApi,
   PERSONAL_STUDENT,
