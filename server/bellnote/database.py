@@ -24,7 +24,12 @@ ENUM_COLUMN_LENGTH = 32
 ENGINE_OPTIONS: dict[str, Any] = {
     # SQL parameters contain users' text, which must not reach an exception message or a log.
     "hide_parameters": True,
-    "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
+    "connect_args": {
+        "options": "-c timezone=UTC",
+        "connect_timeout": 10,
+        # Without it, a query to a host that has vanished waits for about 15 minutes.
+        "tcp_user_timeout": 10_000,
+    },
 }
 
 

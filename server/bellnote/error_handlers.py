@@ -22,6 +22,11 @@ from bellnote.schemas import ApiModel
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELD_COUNT = 20
+EXPECTED_DATABASE_ERRORS = (
+    database_errors.DataError,
+    database_errors.OperationalError,
+    database_errors.TimeoutError,
+)
 
 
 class ErrorResponse(ApiModel):
@@ -43,6 +48,15 @@ def build_error_response(error: AppError) -> JSONResponse:
     if error.details is not None:
         body["details"] = error.details
     return JSONResponse(body, error.status_code, error.headers)
+
+
+def build_database_error_response(error: Exception) -> JSONResponse:
+    if isinstance(error, database_errors.DataError):
+        # Covers NUL and out-of-range numbers in query, path and form parameters.
+        logger.warning("PostgreSQL rejected a request value", exc_info=error)
+        return build_error_response(InvalidRequestError())
+    logger.error("Database operation failed", exc_info=error)
+    return build_error_response(ServiceUnavailableError())
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -74,17 +88,11 @@ def register_error_handlers(app: FastAPI) -> None:
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 
-    @app.exception_handler(database_errors.DataError)
-    async def handle_unstorable_value(_request: Request, error: Exception) -> Response:
-        """Covers NUL and out-of-range numbers in query, path and form parameters."""
-        logger.warning("PostgreSQL rejected a request value", exc_info=error)
-        return build_error_response(InvalidRequestError())
+    async def handle_database_error(_request: Request, error: Exception) -> Response:
+        return build_database_error_response(error)
 
-    @app.exception_handler(database_errors.OperationalError)
-    @app.exception_handler(database_errors.TimeoutError)
-    async def handle_database_outage(_request: Request, error: Exception) -> Response:
-        logger.error("Database operation failed", exc_info=error)
-        return build_error_response(ServiceUnavailableError())
+    for error_class in EXPECTED_DATABASE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:

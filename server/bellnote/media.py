@@ -2,12 +2,23 @@
 
 import asyncio
 import io
+import logging
+import os
 import shutil
 from pathlib import Path
 from typing import IO
 from uuid import UUID, uuid4
 
+from bellnote.errors import ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
+
 USERS_DIRECTORY_NAME = "users"
+
+
+class StorageUnavailableError(ServiceUnavailableError):
+    code = "storage_unavailable"
+    message = "The server cannot save files right now. Please try again later."
 
 
 def build_user_key(user_id: UUID, *parts: str | UUID | int) -> str:
@@ -28,7 +39,11 @@ class MediaStore:
     async def write(self, key: str, content: bytes | IO[bytes]) -> None:
         """Store `content` atomically. A file object is copied from its current position."""
         source = io.BytesIO(content) if isinstance(content, bytes) else content
-        await asyncio.to_thread(_write_atomically, self.get_path(key), source)
+        try:
+            await asyncio.to_thread(_write_atomically, self.get_path(key), source)
+        except OSError as error:
+            logger.exception("Cannot write to BELLNOTE_MEDIA_DIRECTORY %s", self.directory)
+            raise StorageUnavailableError from error
 
     async def read(self, key: str) -> bytes:
         return await asyncio.to_thread(self.get_path(key).read_bytes)
@@ -44,6 +59,9 @@ def _write_atomically(path: Path, source: IO[bytes]) -> None:
     try:
         with temporary_path.open("wb") as destination:
             shutil.copyfileobj(source, destination)
+            # The row that names this file is committed next, and would outlive a power failure.
+            destination.flush()
+            os.fsync(destination.fileno())
         temporary_path.replace(path)
     finally:
         temporary_path.unlink(missing_ok=True)

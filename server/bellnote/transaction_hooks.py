@@ -22,6 +22,7 @@ def call_after_commit(session: AsyncSession, callback: Callback) -> None:
 
 
 def call_after_rollback(session: AsyncSession, callback: Callback) -> None:
+    """Run `callback` if the transaction ends before its COMMIT is sent."""
     _register_callback(session, ROLLBACK_CALLBACKS_KEY, callback)
 
 
@@ -29,6 +30,14 @@ def _register_callback(session: AsyncSession, key: str, callback: Callback) -> N
     if not session.in_transaction():
         session.sync_session.begin()
     session.info.setdefault(key, []).append(callback)
+
+
+@event.listens_for(Session, "before_commit")
+def _discard_rollback_callbacks(session: Session) -> None:
+    """A COMMIT that raises may have succeeded, so it must not delete the files of its rows."""
+    if not session.in_nested_transaction():
+        session.flush()
+        session.info.pop(ROLLBACK_CALLBACKS_KEY, None)
 
 
 @event.listens_for(Session, "after_commit")

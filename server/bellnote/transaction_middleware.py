@@ -4,9 +4,17 @@ from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from bellnote.database import get_session_factory
+from bellnote.error_handlers import EXPECTED_DATABASE_ERRORS, build_database_error_response
 from bellnote.idempotency import get_pending_record, store_response
 
 MIN_ERROR_STATUS = 400
+
+
+class CommitError(Exception):
+    """Bypasses the app's exception handlers, which do not run once a response has begun."""
+
+    def __init__(self, database_error: Exception) -> None:
+        self.database_error = database_error
 
 
 class TransactionMiddleware:
@@ -23,7 +31,10 @@ class TransactionMiddleware:
         session_factory = await get_session_factory(request)
         async with session_factory() as session:
             request.state.session = session
-            await self.app(scope, receive, CommittingSender(request, session, send))
+            try:
+                await self.app(scope, receive, CommittingSender(request, session, send))
+            except CommitError as error:
+                await build_database_error_response(error.database_error)(scope, receive, send)
 
 
 class CommittingSender:
@@ -37,6 +48,12 @@ class CommittingSender:
         self.buffered_body = b""
 
     async def __call__(self, message: Message) -> None:
+        try:
+            await self.handle_message(message)
+        except EXPECTED_DATABASE_ERRORS as error:
+            raise CommitError(error) from error
+
+    async def handle_message(self, message: Message) -> None:
         if message["type"] == "http.response.start":
             await self.start_response(message)
         elif self.buffered_start is None:

@@ -1,8 +1,10 @@
 from functools import partial
 
 import pytest
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bellnote.schools.models import School
 from bellnote.transaction_hooks import call_after_commit, call_after_rollback
 
 
@@ -37,5 +39,17 @@ async def test_savepoint_does_not_count_as_a_commit(
     await (await session.begin_nested()).commit()
 
     await session.rollback()
+
+    assert calls == ["rollback"]
+
+
+async def test_failed_flush_of_a_commit_counts_as_a_rollback(
+    session: AsyncSession, calls: list[str]
+) -> None:
+    session.add(School(name="No codes"))
+
+    with pytest.raises(IntegrityError):
+        await session.commit()
+    await session.close()
 
     assert calls == ["rollback"]
