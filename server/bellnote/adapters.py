@@ -2,16 +2,19 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated
+from typing import TYPE_CHECKING, Annotated
 
 from fastapi import Depends, Request
 
-from bellnote.ai.client import AiClient
 from bellnote.clock import Clock
 from bellnote.config import Settings
 from bellnote.jobs.queue import JobQueue
 from bellnote.mail import Mailer
 from bellnote.media import MediaStore
+
+if TYPE_CHECKING:
+    # At run time the AI SDKs would add seconds to the start of every operator command.
+    from bellnote.ai.client import AiClient
 
 
 @dataclass(frozen=True)
@@ -19,7 +22,7 @@ class Adapters:
     settings: Settings
     clock: Clock
     mailer: Mailer
-    ai_client: AiClient
+    ai_client: "AiClient"
     media_store: MediaStore
     job_queue: JobQueue
 

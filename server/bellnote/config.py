@@ -10,7 +10,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 ENVIRONMENT_PREFIX = "BELLNOTE_"
 MIN_SECRET_KEY_LENGTH = 32
 PLACEHOLDER_PATTERN = re.compile(
-    r"change[-_ ]?me|replace[-_ ]?me|placeholder|insecure|^your[-_ ]|^todo$|^x+$|\.\.\.|<.*>"
+    r"change[-_ ]?me|replace[-_ ]?me|placeholder|insecure|^your[-_ ]|^todo$|^x+$|\.\.\.|<[^@]*>"
     r"|\bexample\.(com|org|net)\b",
     re.IGNORECASE,
 )

@@ -18,5 +18,4 @@ async def run_maintenance(adapters: Adapters, session_factory: SessionFactory) -
         await delete_expired_credentials(session, now)
         await delete_pending_media(session, adapters.media_store)
         # Celery's PostgreSQL broker hides consumed messages but never deletes them.
-        if await session.scalar(text("SELECT to_regclass('kombu_message')")):
-            await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+        await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))

@@ -3,6 +3,8 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 
+from bellnote.jobs.queue import create_broker_tables
+
 ALEMBIC_CONFIG_PATH = Path(__file__).resolve().parent.parent / "alembic.ini"
 
 
@@ -12,3 +14,4 @@ def build_alembic_config(database_url: str) -> Config:
 
 def upgrade_database(database_url: str) -> None:
     command.upgrade(build_alembic_config(database_url), "head")
+    create_broker_tables(database_url)

@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from celery import Celery
+from celery.beat import Scheduler
 from celery.signals import setup_logging
 
 import bellnote.models  # noqa: F401 (foreign keys resolve only once every table is registered)
@@ -19,6 +20,15 @@ from bellnote.maintenance import run_maintenance
 logger = logging.getLogger(__name__)
 
 MAINTENANCE_INTERVAL = timedelta(hours=1)
+
+
+class PooledScheduler(Scheduler):
+    """An in-memory scheduler that publishes through the app's producer pool.
+
+    The base class keeps one producer, which never reconnects after a broker outage.
+    """
+
+    producer = None  # type: ignore[assignment]
 
 
 async def sweep_all_jobs(adapters: Adapters, session_factory: SessionFactory) -> None:
@@ -57,8 +67,7 @@ def create_worker(adapters: Adapters) -> Celery:
         # Jobs wait on the AI provider, so threads serve as well as processes in less memory.
         worker_pool="threads",
         worker_concurrency=settings.worker_concurrency,
-        # The in-memory scheduler needs no state file.
-        beat_scheduler="celery.beat:Scheduler",
+        beat_scheduler="bellnote.worker:PooledScheduler",
         beat_schedule={
             "sweep-jobs": {
                 "task": sweep_jobs_task.name,

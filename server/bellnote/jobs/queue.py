@@ -8,6 +8,8 @@ from bellnote.config import Settings
 from bellnote.database import build_driver_url
 
 RUN_JOB_TASK_NAME = "bellnote.run_job"
+# Bounds the delay of a response by an unreachable broker. The sweep sends the message later.
+ENQUEUE_TIMEOUT_SECONDS = 3
 
 
 class JobQueue(Protocol):
@@ -19,9 +21,12 @@ def create_celery_app(settings: Settings) -> Celery:
     celery_app.conf.update(
         broker_url=settings.broker_url or _build_database_broker_url(settings.database_url),
         broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
+        # Affects no task here, but Celery warns at each lost connection unless it is set.
+        worker_cancel_long_running_tasks_on_connection_loss=True,
     )
     return celery_app
 
@@ -31,9 +36,17 @@ class CeleryJobQueue:
         self.celery_app = create_celery_app(settings)
 
     async def enqueue_job(self, job_name: str, row_id: UUID) -> None:
-        await asyncio.to_thread(
-            self.celery_app.send_task, RUN_JOB_TASK_NAME, args=(job_name, str(row_id))
-        )
+        async with asyncio.timeout(ENQUEUE_TIMEOUT_SECONDS):
+            await asyncio.to_thread(
+                self.celery_app.send_task, RUN_JOB_TASK_NAME, args=(job_name, str(row_id))
+            )
+
+
+def create_broker_tables(database_url: str) -> None:
+    """Celery would create them on first use, where two workers that start together collide."""
+    celery_app = Celery(broker=_build_database_broker_url(database_url), set_as_current=False)
+    with celery_app, celery_app.connection_for_write() as connection:
+        celery_app.amqp.default_queue(connection.default_channel).declare()
 
 
 def _build_database_broker_url(database_url: str) -> str:
