@@ -1,5 +1,10 @@
 """Creates and drops the databases of the dev server, the tests and the benchmarks."""
 
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
@@ -25,6 +30,18 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(get_database_name(database_url))
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+@contextmanager
+def open_temporary_database(name_prefix: str) -> Iterator[str]:
+    """Yield the URL of an empty database on the server in BELLNOTE_DATABASE_URL, then drop it."""
+    server_url = os.getenv("BELLNOTE_DATABASE_URL") or DEFAULT_DATABASE_URL
+    database_url = replace_database_name(server_url, f"{name_prefix}_{uuid4().hex[:12]}")
+    create_database_if_missing(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def get_database_name(database_url: str) -> str:

@@ -1,8 +1,7 @@
-import os
 from collections.abc import AsyncIterator, Iterator
 from datetime import UTC, datetime
+from functools import partial
 from pathlib import Path
-from uuid import uuid4
 
 import pytest
 from fastapi import FastAPI
@@ -17,21 +16,12 @@ from bellnote.auth.tokens import issue_token
 from bellnote.config import Settings
 from bellnote.database import Base, SessionFactory, create_pooled_engine, create_session_factory
 from bellnote.events.broker import EventBroker
-from bellnote.jobs.registry import JOBS_BY_NAME
-from bellnote.jobs.runner import run_job
 from bellnote.main import create_api
 from bellnote.media import MediaStore
 from bellnote.migrate import upgrade_database
 from bellnote.schools.models import School
 from bellnote.users.models import User
-from bellnote.worker import sweep_all_jobs
-from dev.databases import (
-    DEFAULT_DATABASE_URL,
-    connect_to_server,
-    create_database_if_missing,
-    drop_database,
-    replace_database_name,
-)
+from dev.databases import connect_to_server, get_database_name, open_temporary_database
 from dev.fake_ai import create_fake_ai_client
 from dev.fake_mailer import FakeMailer
 from tests import factories
@@ -45,16 +35,12 @@ BASE_URL = "http://bellnote.test"
 @pytest.fixture(scope="session")
 def database_url() -> Iterator[str]:
     """A new database, built by the migrations, on the server in BELLNOTE_DATABASE_URL."""
-    name = f"bellnote_test_{uuid4().hex[:12]}"
-    url = replace_database_name(os.getenv("BELLNOTE_DATABASE_URL") or DEFAULT_DATABASE_URL, name)
-    create_database_if_missing(url)
-    try:
+    with open_temporary_database("bellnote_test") as url:
         with connect_to_server(url) as connection:
+            name = get_database_name(url)
             connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
         upgrade_database(url)
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture(scope="session")
@@ -165,15 +151,7 @@ def sign_in(app: FastAPI, adapters: Adapters, session_factory: SessionFactory) -
 def run_jobs(
     adapters: Adapters, session_factory: SessionFactory, job_queue: FakeJobQueue
 ) -> RunJobs:
-    """Sweeps overdue rows, then runs queued jobs, and those that they queue, in this process."""
-
-    async def run() -> None:
-        await sweep_all_jobs(adapters, session_factory)
-        while job_queue.messages:
-            job_name, row_id = job_queue.messages.popleft()
-            await run_job(adapters, session_factory, JOBS_BY_NAME[job_name], row_id)
-
-    return run
+    return partial(job_queue.run_jobs, adapters, session_factory)
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""Schemathesis generates requests for the JSON operations from a fixed seed.
+"""Schemathesis generates requests for every operation from a fixed seed.
 
 FUZZ_EXAMPLE_COUNT raises the number of requests per operation for a longer run.
 """
@@ -28,12 +28,7 @@ DATE_PATTERN = re.compile(r"(?<![\w-])\d{4}-\d{2}-\d{2}(?=[T\"/])")
 def list_operations() -> list[APIOperation]:
     schema = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
     operations = [result.ok() for result in schema.get_all_operations()]
-    return [
-        operation
-        for operation in operations
-        if operation.label not in EXCLUDED_OPERATIONS
-        and "multipart/form-data" not in operation.get_request_payload_content_types()
-    ]
+    return [operation for operation in operations if operation.label not in EXCLUDED_OPERATIONS]
 
 
 def generate_cases(operation: APIOperation) -> list[Case]:
@@ -63,7 +58,11 @@ def build_requests(case: Case, ids: dict[str, str]) -> list[dict[str, object]]:
     options = case.as_transport_kwargs(base_url="http://bellnote.test")
     text = json.dumps({name: options.get(name) for name in ("method", "url", "params", "json")})
     variants = [text, *(DATE_PATTERN.sub(date, text) for date in EXTREME_DATES)]
-    return [json.loads(variant) for variant in dict.fromkeys(variants)]
+    parts = [
+        (name, (file_name, content if isinstance(content, bytes) else str(content)))
+        for name, (file_name, content, *_) in options.get("files") or []
+    ]
+    return [json.loads(variant) | {"files": parts} for variant in dict.fromkeys(variants)]
 
 
 async def test_generated_requests_get_documented_responses_and_no_server_error(

@@ -1,40 +1,20 @@
 """Sign-in mail over real SMTP, against a server on the loopback interface."""
 
-import asyncio
 from collections.abc import AsyncIterator
-from dataclasses import dataclass, field
-from email import message_from_bytes, policy
-from email.message import EmailMessage
 
 import pytest
-from aiosmtpd.smtp import SMTP, Envelope, Session
 from httpx import AsyncClient
 
 from bellnote.config import Settings
 from bellnote.mail import MailDeliveryError, SmtpMailer
 from tests.auth.helpers import EMAIL, extract_code, post_email_code, post_verify
-
-
-@dataclass
-class SmtpServer:
-    port: int = 0
-    reply: str = "250 OK"
-    messages: list[EmailMessage] = field(default_factory=list)
-
-    async def handle_DATA(self, _smtp: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return self.reply
+from tests.smtp_server import SmtpServer, run_smtp_server
 
 
 @pytest.fixture
 async def smtp_server() -> AsyncIterator[SmtpServer]:
-    handler = SmtpServer()
-    loop = asyncio.get_running_loop()
-    async with await loop.create_server(
-        lambda: SMTP(handler, hostname="localhost"), "127.0.0.1", 0
-    ) as server:
-        handler.port = server.sockets[0].getsockname()[1]
-        yield handler
+    async with run_smtp_server() as server:
+        yield server
 
 
 @pytest.fixture

@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import Callable
 from typing import Any
 
@@ -11,15 +10,13 @@ from bellnote.config import Settings
 from bellnote.jobs.queue import CeleryJobQueue
 from bellnote.notes.models import Section
 from tests.ai.mock_provider import STALLED_REPLY, run_mock_provider
+from tests.processes import build_environment, run_worker, wait_until
 from tests.uploads.factories import (
     create_numbered_pdf,
     create_valid_response,
     get_batch_pages,
     post_upload,
 )
-from tests.uploads.worker_process import run_worker_process
-
-TIMEOUT_SECONDS = 90
 
 
 @pytest.fixture
@@ -30,12 +27,10 @@ def job_queue(settings: Settings) -> CeleryJobQueue:
 async def wait_for_upload(
     client: AsyncClient, upload_id: str, is_reached: Callable[[dict[str, Any]], bool]
 ) -> dict[str, Any]:
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while True:
-            upload = (await client.get(f"/uploads/{upload_id}")).json()
-            if is_reached(upload):
-                return upload
-            await asyncio.sleep(0.1)
+    response = await wait_until(
+        lambda: client.get(f"/uploads/{upload_id}"), lambda response: is_reached(response.json())
+    )
+    return response.json()
 
 
 async def test_killing_the_worker_mid_upload_loses_and_duplicates_nothing(
@@ -49,10 +44,10 @@ async def test_killing_the_worker_mid_upload_loses_and_duplicates_nothing(
         mock.create_response = lambda request: (
             STALLED_REPLY if 4 in get_batch_pages(request) else create_valid_response(request)
         )
-        with run_worker_process(settings, mock.provider):
+        with run_worker(build_environment(settings, mock.provider)):
             await wait_for_upload(student_client, upload_id, lambda item: item["writtenPageCount"])
         mock.create_response = create_valid_response
-        with run_worker_process(settings, mock.provider):
+        with run_worker(build_environment(settings, mock.provider)):
             upload = await wait_for_upload(student_client, upload_id, lambda item: item["noteIds"])
 
     source_pages = await session.scalars(select(Section.source_pages).order_by(Section.position))
