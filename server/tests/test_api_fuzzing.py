@@ -73,8 +73,12 @@ async def test_generated_requests_get_documented_responses_and_no_server_error(
         client = staff_client if is_staff_route else used_account.client
         with subtests.test(operation.label):
             for case in generate_cases(operation):
-                for request in build_requests(case, used_account.ids):
-                    response = await client.request(**request)
+                for options in build_requests(case, used_account.ids):
+                    request = client.build_request(**options)
+                    # Schemathesis reads the request's body, which sending alone would not keep.
+                    await request.aread()
 
-                    assert not response.is_server_error, request
+                    response = await client.send(request)
+
+                    assert not response.is_server_error, options
                     case.validate_response(response, checks=[response_schema_conformance])
