@@ -5,7 +5,7 @@ import logging
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.adapters import Adapters
@@ -184,5 +184,4 @@ async def void_question(
         raise QuestionNotFoundError
     question.status = QuestionStatus.VOIDED
     question.report_reason = reason
-    await session.execute(delete(Attempt).where(Attempt.question_id == question.id))
     await rebuild_progress(session, user_id, [question])

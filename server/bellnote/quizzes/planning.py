@@ -6,14 +6,14 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from bellnote.ai.questions import QuestionsRequest, SourceSection
 from bellnote.notes.models import Note, Section
 from bellnote.quizzes.models import Question, QuestionStatus, Quiz
-from bellnote.quizzes.selection import build_note_filter
+from bellnote.quizzes.selection import Shortfall, build_note_filter, list_shortfalls
 from bellnote.quizzes.text import format_section_text
 from bellnote.standards.service import get_statements
 
@@ -41,10 +41,23 @@ class Batch:
 
 
 async def plan_batches(
-    session: AsyncSession, quiz: Quiz, missing_count: int, excluded_section_ids: Collection[UUID]
+    session: AsyncSession, quiz: Quiz, excluded_section_ids: Collection[UUID]
 ) -> list[Batch]:
-    question_count = math.ceil(missing_count * SURPLUS_FACTOR)
-    sections = await select_sections(session, quiz, question_count, excluded_section_ids)
+    """Return the requests for the first shortfall of `quiz` that has sections left to ask about."""
+    for shortfall in await list_shortfalls(session, quiz):
+        if batches := await plan_shortfall(session, quiz, shortfall, excluded_section_ids):
+            return batches
+    return []
+
+
+async def plan_shortfall(
+    session: AsyncSession, quiz: Quiz, shortfall: Shortfall, excluded_section_ids: Collection[UUID]
+) -> list[Batch]:
+    question_count = math.ceil(shortfall.question_count * SURPLUS_FACTOR)
+    conditions = [build_note_filter(quiz), Section.id.not_in(excluded_section_ids)]
+    if shortfall.standard_codes:
+        conditions.append(Section.standard_codes.overlap(shortfall.standard_codes))
+    sections = await select_sections(session, and_(*conditions), question_count)
     counts_by_note_id: dict[UUID, dict[UUID, int]] = defaultdict(dict)
     for section, count in distribute_questions(sections, question_count).items():
         counts_by_note_id[section.note_id][section.id] = count
@@ -53,31 +66,29 @@ async def plan_batches(
         select(Note).where(Note.id.in_(counts_by_note_id)).options(selectinload(Note.sections))
     )
     return [
-        await build_batch(session, quiz, note, counts)
+        await build_batch(session, note, counts, shortfall.standard_codes)
         for note in notes.all()
         for counts in split_counts(counts_by_note_id[note.id])
     ]
 
 
 async def select_sections(
-    session: AsyncSession, quiz: Quiz, limit: int, excluded_section_ids: Collection[UUID]
+    session: AsyncSession, condition: ColumnElement[bool], limit: int
 ) -> Sequence[Section]:
     stored_count = select(func.count()).where(Question.section_id == Section.id).scalar_subquery()
     statement = (
         select(Section)
         .join(Note, Note.id == Section.note_id)
-        .where(build_note_filter(quiz), Section.id.not_in(excluded_section_ids))
+        .where(condition)
         # The random term stops sections that never yield a question from always coming first.
         .order_by(stored_count + 3 * func.random())
         .limit(limit)
     )
-    if quiz.standard_codes:
-        statement = statement.where(Section.standard_codes.overlap(quiz.standard_codes))
     return (await session.scalars(statement)).all()
 
 
 def distribute_questions(sections: Sequence[Section], question_count: int) -> Counter[Section]:
-    """Deal `question_count` over `sections` in turn, the longest first."""
+    """Distribute `question_count` over `sections` round-robin, the longest first."""
     longest_first = sorted(sections, key=lambda section: -len(format_section_text(section)))
     return Counter((longest_first * MAX_BATCH_QUESTION_COUNT)[:question_count])
 
@@ -118,7 +129,10 @@ async def list_earlier_questions(session: AsyncSession, note_id: UUID) -> Sequen
 
 
 async def build_batch(
-    session: AsyncSession, quiz: Quiz, note: Note, counts_by_section_id: dict[UUID, int]
+    session: AsyncSession,
+    note: Note,
+    counts_by_section_id: dict[UUID, int],
+    standard_codes: Collection[str] | None,
 ) -> Batch:
     sections = select_context(note.sections, counts_by_section_id)
     statements = await get_statements(
@@ -140,7 +154,7 @@ async def build_batch(
                 statements_by_code={
                     code: statements.get(code, section.heading)
                     for code in section.standard_codes
-                    if not quiz.standard_codes or code in quiz.standard_codes
+                    if standard_codes is None or code in standard_codes
                 },
                 question_count=counts_by_section_id.get(section.id, 0),
             )

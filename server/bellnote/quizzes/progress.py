@@ -24,7 +24,11 @@ from bellnote.quizzes.rules import apply_history, compute_sort_rank, is_weak_sta
 from bellnote.reviews.models import ReviewCard
 from bellnote.reviews.scheduling import build_review_card
 
-COUNTS_TOWARDS_ACCURACY = and_(Attempt.result != AttemptResult.PENDING, ~Attempt.is_notebook_retry)
+COUNTS_TOWARDS_ACCURACY = and_(
+    Attempt.result != AttemptResult.PENDING,
+    ~Attempt.is_notebook_retry,
+    Question.status != QuestionStatus.VOIDED,
+)
 CORRECT_COUNT = func.count().filter(Attempt.result == AttemptResult.CORRECT)
 
 

@@ -12,6 +12,7 @@ from bellnote.quizzes.models import (
     Attempt,
     AttemptResult,
     Question,
+    QuestionStatus,
     Quiz,
     QuizQuestion,
     StandardStat,
@@ -30,11 +31,12 @@ from bellnote.standards.service import get_statements
 async def explain_questions(
     session: AsyncSession, question_ids: Collection[UUID]
 ) -> dict[UUID, ExplainedQuestion]:
+    """Return the questions with their keys, leaving out deleted and reported ones."""
     rows = await session.execute(
         select(Question, Note.title, Note.subject, Section.heading, Section.source_pages)
         .join(Note, Note.id == Question.note_id)
         .join(Section, Section.id == Question.section_id)
-        .where(Question.id.in_(question_ids))
+        .where(Question.id.in_(question_ids), Question.status != QuestionStatus.VOIDED)
     )
     return {
         question.id: ExplainedQuestion(
@@ -74,7 +76,6 @@ async def present_attempts(session: AsyncSession, attempts: Sequence[Attempt]) -
             notebook_status=notebook_statuses.get(attempt.question_id),
         )
         for attempt in attempts
-        # A question can be deleted between the two reads.
         if attempt.question_id in questions
     ]
 

@@ -107,10 +107,10 @@ async def decide_attempt(
     """Decide a pending attempt. An attempt that is already decided is returned unchanged."""
     result = AttemptResult.CORRECT if body.is_correct else AttemptResult.WRONG
     attempt = await attempts.decide_attempt(session, student.id, attempt_id, result)
-    if attempt is None:
+    items = await results.present_attempts(session, [attempt]) if attempt else []
+    if not items:
         raise QuestionNotFoundError
-    [item] = await results.present_attempts(session, [attempt])
-    return item
+    return items[0]
 
 
 @router.put("/questions/{question_id}/report", status_code=status.HTTP_204_NO_CONTENT)

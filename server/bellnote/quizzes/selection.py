@@ -1,7 +1,9 @@
 """Chooses the stored questions of a quiz."""
 
 import random
+from collections import Counter
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -19,6 +21,13 @@ from bellnote.quizzes.models import (
     QuizStatus,
 )
 from bellnote.quizzes.schemas import QuestionItem
+
+
+@dataclass(frozen=True)
+class Shortfall:
+    question_count: int
+    # None if questions of any standard can fill it.
+    standard_codes: list[str] | None
 
 
 def build_note_filter(quiz: Quiz) -> ColumnElement[bool]:
@@ -39,14 +48,25 @@ def build_question_filter(quiz: Quiz) -> ColumnElement[bool]:
     return and_(*conditions)
 
 
-async def count_missing_questions(session: AsyncSession, quiz: Quiz) -> int:
-    """Return how many more unseen questions `quiz` needs."""
-    unseen_count = await session.scalar(
+async def list_shortfalls(session: AsyncSession, quiz: Quiz) -> list[Shortfall]:
+    """Return the unseen questions that `quiz` lacks: per weak standard first, then in total."""
+    unseen_stems = (
         select(func.count(Question.stem.distinct()))
         .join(Note, Note.id == Question.note_id)
         .where(build_question_filter(quiz), Question.last_seen_at.is_(None))
     )
-    return max(0, quiz.requested_count - (unseen_count or 0))
+    shortfalls: list[Shortfall] = []
+    if quiz.standard_codes:
+        rows = await session.execute(
+            unseen_stems.add_columns(Question.standard_code).group_by(Question.standard_code)
+        )
+        share = quiz.requested_count // len(quiz.standard_codes)
+        unseen_counts = Counter({code: count for count, code in rows})
+        missing_counts = Counter(dict.fromkeys(quiz.standard_codes, share)) - unseen_counts
+        shortfalls.append(Shortfall(missing_counts.total(), list(missing_counts)))
+    unseen_count = await session.scalar(unseen_stems) or 0
+    shortfalls.append(Shortfall(quiz.requested_count - unseen_count, quiz.standard_codes))
+    return [shortfall for shortfall in shortfalls if shortfall.question_count > 0]
 
 
 async def select_question_ids(session: AsyncSession, quiz: Quiz) -> list[UUID]:

@@ -24,8 +24,8 @@ from bellnote.quizzes.models import (
 )
 from bellnote.quizzes.schemas import MAX_QUESTION_COUNT, QuizDetail, QuizSummary
 from bellnote.quizzes.selection import (
-    count_missing_questions,
     finish_preparation,
+    list_shortfalls,
     present_question,
     select_question_ids,
 )
@@ -110,7 +110,7 @@ async def start_quiz(session: AsyncSession, adapters: Adapters, quiz: Quiz) -> Q
     """Open `quiz` at once if its scope has enough unseen questions, or start generating them."""
     quiz.started_at = adapters.clock.now()
     session.add(quiz)
-    if await count_missing_questions(session, quiz):
+    if await list_shortfalls(session, quiz):
         await schedule_generation(session, adapters, quiz)
     else:
         await finish_preparation(session, quiz, quiz.started_at, QuizError.NOTE_TOO_SHORT)

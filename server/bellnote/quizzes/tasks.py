@@ -15,11 +15,7 @@ from bellnote.quizzes.generation import generate_questions, store_questions
 from bellnote.quizzes.grading import AnsweredQuestion, grade_answers
 from bellnote.quizzes.models import Attempt, Question, Quiz, QuizError, QuizStatus
 from bellnote.quizzes.planning import Batch, plan_batches
-from bellnote.quizzes.selection import (
-    count_missing_questions,
-    finish_preparation,
-    select_question_ids,
-)
+from bellnote.quizzes.selection import finish_preparation, select_question_ids
 
 logger = logging.getLogger(__name__)
 
@@ -63,8 +59,7 @@ async def generate_missing_questions(context: JobContext[Quiz]) -> None:
 
     for _ in range(MAX_ROUND_COUNT):
         async with context.begin_transaction() as (session, quiz):
-            missing_count = await count_missing_questions(session, quiz)
-            batches = await plan_batches(session, quiz, missing_count, exhausted_section_ids)
+            batches = await plan_batches(session, quiz, exhausted_section_ids)
         if not batches:
             return
         # Every batch finishes and is stored before a failure is raised, so a retry repeats less.

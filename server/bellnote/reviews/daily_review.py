@@ -14,6 +14,7 @@ from bellnote.reviews.exams import IS_NOTE_IN_SCOPE
 from bellnote.reviews.models import Exam, ExamSubject, ReviewCard
 from bellnote.reviews.priority import DAILY_LIMIT, ExamCandidate, order_exam_candidates
 from bellnote.reviews.schemas import DailyReview, ReviewQuestion, ReviewReason
+from bellnote.standards.service import normalize_name
 
 EXAM_RUN_UP_DAY_COUNT = 30
 
@@ -66,6 +67,15 @@ async def list_due_question_ids(
     return question_ids.all()
 
 
+async def find_note_subjects(
+    session: AsyncSession, user_id: UUID, lesson_subjects: Collection[str]
+) -> list[str]:
+    """Return the library's spellings of `lesson_subjects`, such as "영어I" for "영어 Ⅰ"."""
+    lesson_keys = {normalize_name(subject) for subject in lesson_subjects}
+    subjects = await session.scalars(select(Note.subject).where(Note.user_id == user_id).distinct())
+    return [subject for subject in subjects if normalize_name(subject) in lesson_keys]
+
+
 async def choose_questions(
     session: AsyncSession,
     user_id: UUID,
@@ -80,9 +90,10 @@ async def choose_questions(
     open_exam_ids = [question_id for question_id in exam_ids if question_id not in answered_ids]
     reasons = dict.fromkeys(open_exam_ids[:limit], ReviewReason.EXAM)
 
+    note_subjects = await find_note_subjects(session, user_id, tomorrow_subjects)
     conditions_by_reason = {
         ReviewReason.TOMORROW: ReviewCard.note_id.in_(
-            select(Note.id).where(Note.user_id == user_id, Note.subject.in_(tomorrow_subjects))
+            select(Note.id).where(Note.user_id == user_id, Note.subject.in_(note_subjects))
         ),
         ReviewReason.WEAK: ReviewCard.standard_code.in_(
             select(StandardStat.standard_code).where(

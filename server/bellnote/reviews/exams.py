@@ -1,17 +1,16 @@
 """Exams from the calendar and from the student, and the plans made for them."""
 
 from datetime import date
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlalchemy import and_, any_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bellnote.database import acquire_transaction_lock
 from bellnote.errors import NotFoundError
 from bellnote.notes.models import Note
+from bellnote.reviews.calendar_exams import list_calendar_exams, lock_exams, move_rescheduled_plans
 from bellnote.reviews.models import Exam, ExamSubject
 from bellnote.reviews.schemas import ExamInput, ExamItem, ExamSubjectPlan
-from bellnote.timetable.exams import list_exam_periods
 from bellnote.users.models import User
 
 MAX_LISTED_EXAM_COUNT = 100
@@ -28,21 +27,6 @@ class ExamNotFoundError(NotFoundError):
     message = "This exam no longer exists."
 
 
-async def list_calendar_exams(session: AsyncSession, user: User, day: date) -> list[ExamItem]:
-    return [
-        ExamItem(
-            # Derived, so that a plan saved under this ID finds its calendar entry again.
-            id=uuid5(user.id, f"exam:{period.start_date}"),
-            name=period.name,
-            start_date=period.start_date,
-            end_date=period.end_date,
-            is_from_calendar=True,
-            subjects=[],
-        )
-        for period in await list_exam_periods(session, user, day)
-    ]
-
-
 def present_exam(exam: Exam, calendar_exam: ExamItem | None) -> ExamItem:
     return ExamItem(
         id=exam.id,
@@ -56,7 +40,9 @@ def present_exam(exam: Exam, calendar_exam: ExamItem | None) -> ExamItem:
 
 async def list_exams(session: AsyncSession, user: User, day: date) -> list[ExamItem]:
     """Return the exams that have not ended before `day`, soonest first."""
-    items_by_id = {item.id: item for item in await list_calendar_exams(session, user, day)}
+    calendar_exams = await list_calendar_exams(session, user, day)
+    await move_rescheduled_plans(session, user, calendar_exams, day)
+    items_by_id = {item.id: item for item in calendar_exams}
     exams = await session.scalars(
         select(Exam)
         .where(Exam.user_id == user.id, (Exam.end_date >= day) | Exam.id.in_(items_by_id))
@@ -69,7 +55,7 @@ async def list_exams(session: AsyncSession, user: User, day: date) -> list[ExamI
 
 
 async def save_exam(session: AsyncSession, user_id: UUID, exam_id: UUID, body: ExamInput) -> None:
-    await acquire_transaction_lock(session, f"exam:{exam_id}")
+    await lock_exams(session, user_id)
     exam = await session.get(Exam, exam_id) or Exam(id=exam_id, user_id=user_id)
     if exam.user_id != user_id:
         raise ExamNotFoundError

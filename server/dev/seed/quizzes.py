@@ -36,7 +36,7 @@ async def create_note_questions(context: SeedContext, note: Note) -> list[Questi
     first_set.status = QuizStatus.READY
     context.session.add(first_set)
     questions: list[Question] = []
-    for batch in await plan_batches(context.session, first_set, MAX_QUESTION_COUNT, []):
+    for batch in await plan_batches(context.session, first_set, []):
         generated = await generate_questions(FakeQuestionWriter(), batch)
         questions += await store_questions(context.session, batch, generated)
     await context.session.flush()

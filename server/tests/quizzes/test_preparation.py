@@ -226,6 +226,20 @@ async def test_weak_only_quiz_draws_on_every_note_of_the_standard(
     assert any("digests worn-out parts" in question["stem"] for question in quiz["questions"])
 
 
+async def test_weak_only_quiz_covers_a_standard_that_has_no_unseen_questions(
+    student_client: AsyncClient, session: AsyncSession, note: Note, run_jobs: RunJobs
+) -> None:
+    with_unseen = await create_questions(session, note, 13)
+    without_unseen = await create_questions(session, note, 3, section_index=1)
+    await answer_questions(student_client, with_unseen[:3] + without_unseen, [WRONG] * 6)
+
+    response = await student_client.post("/quizzes", json={"weakOnly": True, "questionCount": 6})
+    quiz = await finish_quiz_job(student_client, response.json(), run_jobs)
+
+    standard_codes = [question["standardCode"] for question in quiz["questions"]]
+    assert standard_codes.count(without_unseen[0].standard_code) == 3
+
+
 async def test_weak_only_quiz_without_weak_standards_is_refused(
     student_client: AsyncClient, questions: list[Question]
 ) -> None:

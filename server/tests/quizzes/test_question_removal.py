@@ -42,6 +42,18 @@ async def test_report_repairs_the_notebook_and_the_statistics(
     assert await get_stat_counts(student_client) == [(2, 2)]
 
 
+async def test_reported_question_leaves_the_results(
+    student_client: AsyncClient, note: Note, questions: list[Question]
+) -> None:
+    quiz = await start_quiz(student_client, note, len(questions))
+    await answer_quiz(student_client, quiz, [WRONG] + [CORRECT] * 4)
+
+    await report_question(student_client, get_question_ids(quiz)[0])
+
+    items = await get_items(student_client, f"/quizzes/{quiz['id']}/results")
+    assert [item["result"] for item in items] == ["correct"] * 4
+
+
 async def test_question_reported_during_a_quiz_is_not_graded(
     student_client: AsyncClient, note: Note, questions: list[Question]
 ) -> None:

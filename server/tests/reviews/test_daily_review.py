@@ -128,6 +128,29 @@ async def test_exam_scope_comes_before_tomorrows_subjects_and_weak_standards(
     ]
 
 
+async def test_tomorrows_subject_matches_a_note_across_spacing_and_numerals(
+    student_client: AsyncClient, session: AsyncSession, student: User
+) -> None:
+    note = await create_study_note(session, student, subject="영어I")
+    await create_answered_questions(student_client, session, note, [WRONG])
+
+    [item] = await get_items(
+        student_client, "/reviews/today", date=get_date(1), tomorrowSubject="영어 Ⅰ"
+    )
+
+    assert item["reason"] == "tomorrow"
+
+
+@pytest.mark.usefixtures("thirty_missed")
+async def test_report_does_not_reopen_a_finished_review(student_client: AsyncClient) -> None:
+    question_ids = await get_review_ids(student_client, 1)
+    await answer_review(student_client, 1, question_ids, [WRONG] * 20)
+
+    await student_client.put(f"/questions/{question_ids[0]}/report", json={"reason": "unclear"})
+
+    assert await get_review_ids(student_client, 1) == []
+
+
 async def test_reported_question_leaves_the_review(
     student_client: AsyncClient, session: AsyncSession, biology: Note
 ) -> None:

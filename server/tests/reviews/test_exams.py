@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 from httpx import AsyncClient
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.notes.models import Note
@@ -21,13 +22,29 @@ from tests.quizzes.factories import (
 from tests.reviews.factories import START_DATE, build_plan, get_date, save_exam
 
 
-@pytest.fixture
-async def midterms(session: AsyncSession, school: School) -> None:
-    for day_offset in (14, 15):
+async def set_midterm_days(session: AsyncSession, school: School, *day_offsets: int) -> None:
+    await session.execute(delete(DayStatus).where(DayStatus.school_id == school.id))
+    for day_offset in day_offsets:
         day = START_DATE + timedelta(days=day_offset)
         await save_row(
             session, DayStatus(school_id=school.id, date=day, kind="exam", label="Midterms")
         )
+
+
+@pytest.fixture
+async def midterms(session: AsyncSession, school: School) -> None:
+    await set_midterm_days(session, school, 14, 15)
+
+
+@pytest.fixture
+async def midterms_plan(midterms: None, school_student_client: AsyncClient) -> None:
+    [exam] = await get_items(school_student_client, "/exams")
+    plans = [
+        {"subject": subject, "date": get_date(day_offset), "units": ["Unit 1"]}
+        for subject, day_offset in [("Biology", 14), ("History", 15)]
+    ]
+    body = {"name": exam["name"], "startDate": exam["startDate"], "subjects": plans}
+    (await school_student_client.put(f"/exams/{exam['id']}", json=body)).raise_for_status()
 
 
 @pytest.mark.usefixtures("midterms")
@@ -50,6 +67,37 @@ async def test_plan_stays_with_its_calendar_exam_to_the_last_day(
     assert await get_items(school_student_client, "/exams", date=get_date(15)) == [
         exam | {"subjects": [plan]}
     ]
+
+
+@pytest.mark.usefixtures("midterms_plan")
+@pytest.mark.parametrize(
+    ("exam_days", "expected_subject_days"),
+    [((21, 22), (21, 22)), ((7, 8), (7, 8)), ((11, 14, 15), (14, 15)), ((15,), (15, 15))],
+)
+async def test_plan_follows_a_rescheduled_calendar_exam(
+    school_student_client: AsyncClient,
+    session: AsyncSession,
+    school: School,
+    exam_days: tuple[int, ...],
+    expected_subject_days: tuple[int, ...],
+) -> None:
+    await set_midterm_days(session, school, *exam_days)
+
+    [exam] = await get_items(school_student_client, "/exams")
+
+    assert exam["isFromCalendar"]
+    assert [plan["date"] for plan in exam["subjects"]] == list(map(get_date, expected_subject_days))
+
+
+@pytest.mark.usefixtures("midterms_plan")
+async def test_plan_of_a_finished_exam_does_not_move_to_the_next_one(
+    school_student_client: AsyncClient, session: AsyncSession, school: School
+) -> None:
+    await set_midterm_days(session, school, 14, 15, 28)
+
+    [exam] = await get_items(school_student_client, "/exams", date=get_date(20))
+
+    assert exam["subjects"] == []
 
 
 async def test_added_exam_is_listed_until_its_last_subject(
