@@ -16,7 +16,7 @@ QUANTITY = re.compile(r"(?<![\w.,-])[1-9]\d{0,3}(?=%|년|명|개|배|억|만|시
 # A word is taken for a noun when a particle, an article or a preposition marks it.
 KOREAN_NOUN = re.compile(r"(?<![가-힣])([가-힣]{2,6})(?<![과와서로에])(?:을|를|의)(?![가-힣])")
 ENGLISH_NOUN = re.compile(
-    r"\b(?:[Tt]he|[Aa]n?|with|of|in|add) (?:[a-z]+ )??([a-z]{4,})(?<!ed|ly)"
+    r"\b(?:[Tt]he|[Aa]n?|with|of|in|add) (?:[a-z]+ )??([a-z]{4,})(?<!ed|ly)(?<!ing)"
     r"(?=[.,;:]| (?:of|is|are|and|in|to|with|that)\b)"
 )
 GENERIC_TERM = re.compile(
@@ -24,7 +24,8 @@ GENERIC_TERM = re.compile(
     r"|참고|예|기존|이상|이하|다음|대량|별도|각각|우리|이것|그것|하나",
     re.IGNORECASE,
 )
-INTRODUCTION = re.compile(r"(?:^|: )(?:Let|Here) ")
+DEPENDS_ON_CONTEXT = re.compile(r"(?:^|: )(?:Let|Here|That is)\b| of such ")
+LABELLED_SENTENCE = re.compile(r"\*\*(?P<label>[^*(]+?)(?: \([^*]+\))?\*\*: (?P<text>.+)")
 KOREAN_PARTICLE = r"(?:으로|에서|[을를의은는이가에와과로도])?"
 
 
@@ -61,7 +62,7 @@ def parse_section(text: str) -> SectionFacts:
         # Exam points are advice about the body, or repeat its sentences.
         elif not block.startswith(("# ", "> ", "$$")):
             facts.sentences.extend(
-                sentence
+                merge_label(sentence)
                 for line in block.splitlines()
                 for sentence in split_sentences(LIST_MARKER.sub("", line))
                 if len(sentence) in SENTENCE_LENGTHS and is_complete(sentence)
@@ -70,9 +71,19 @@ def parse_section(text: str) -> SectionFacts:
 
 
 def is_complete(sentence: str) -> bool:
-    """False for a sentence that only introduces a list, a formula or its variables."""
-    is_introduction = sentence.endswith((":", ")*")) or INTRODUCTION.search(sentence)
-    return not is_introduction and sentence.count("**") % 2 == 0
+    """False for a sentence that introduces a list or a formula, or continues the previous one."""
+    is_dependent = sentence.endswith((":", ")*")) or DEPENDS_ON_CONTEXT.search(sentence)
+    return not is_dependent and sentence.count("**") % 2 == 0
+
+
+def merge_label(sentence: str) -> str:
+    """Turn "**Mode**: The mode is…" into "The **mode** is…", where the term can be blanked."""
+    if match := LABELLED_SENTENCE.fullmatch(sentence):
+        term_pattern = rf"(?i)\b{re.escape(match['label'])}\b"
+        text, count = re.subn(term_pattern, r"**\g<0>**", remove_bold(match["text"]), count=1)
+        if count:
+            return text
+    return sentence
 
 
 def find_bold_terms(sentence: str) -> list[str]:

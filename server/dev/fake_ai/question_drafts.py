@@ -19,6 +19,7 @@ MAX_SHORT_ANSWER_WORD_COUNT = 2
 MAX_ORDERED_FLOW_LENGTH = 100
 MAX_CHOICE_LENGTH = 140
 MIN_CONTEXT_LENGTH = 12
+MAX_NOUN_FREQUENCY = 5
 HANGUL_FINAL_COUNT = 28
 
 # Each entry is (English, Korean).
@@ -52,33 +53,56 @@ class Vocabulary:
     sentences_by_bold_term: dict[str, str]
     # The longest first, since those tend to be the subject's own terms.
     nouns: list[str]
+    # The noun to blank in each sentence that has no bold term.
+    nouns_by_sentence: dict[str, str]
+
+
+def assign_nouns(sentences: list[str], nouns: list[str]) -> dict[str, str]:
+    """Use each noun once, skipping bold terms and nouns frequent enough to be guessed."""
+    text = " ".join(sentences)
+    unused_nouns = [
+        noun
+        for noun in nouns
+        if text.count(noun) <= MAX_NOUN_FREQUENCY and f"**{noun}**" not in text
+    ]
+    nouns_by_sentence: dict[str, str] = {}
+    for sentence in sentences:
+        candidates = (
+            noun
+            for noun in unused_nouns
+            if note_facts.contains_noun(sentence, noun) and can_blank(sentence, noun)
+        )
+        if not list_blankable_terms(sentence) and (noun := next(candidates, None)):
+            nouns_by_sentence[sentence] = noun
+            unused_nouns.remove(noun)
+    return nouns_by_sentence
 
 
 def build_vocabulary(sections: list[SectionFacts]) -> Vocabulary:
     sentences = [sentence for section in sections for sentence in section.sentences]
-    return Vocabulary(
-        {
-            term: sentence
-            for sentence in reversed(sentences)
-            for term in note_facts.find_bold_terms(sentence)
-        },
-        sorted(dict.fromkeys(note_facts.find_nouns(" ".join(sentences))), key=len, reverse=True),
-    )
+    nouns = sorted(dict.fromkeys(note_facts.find_nouns(" ".join(sentences))), key=len, reverse=True)
+    sentences_by_bold_term = {
+        term: sentence
+        for sentence in reversed(sentences)
+        for term in note_facts.find_bold_terms(sentence)
+    }
+    return Vocabulary(sentences_by_bold_term, nouns, assign_nouns(sentences, nouns))
 
 
 def format_template(name: str, language_sample: str, *values: str) -> str:
     return TEMPLATES[name][is_korean(language_sample)].format(*values)
 
 
-def get_shape(term: str) -> tuple[bool, bool, bool]:
+def get_shape(term: str) -> tuple[bool, ...]:
     """Return the traits by which the words around a blank would rule `term` out."""
     ends_in_hangul = HANGUL.match(term[-1]) is not None
     has_final_consonant = ends_in_hangul and (ord(term[-1]) - ord("가")) % HANGUL_FINAL_COUNT > 0
-    return term[0].isdigit(), has_final_consonant, term.endswith("s")
+    return term[0].isdigit(), has_final_consonant, term.endswith("s"), term[0].lower() in "aeiou"
 
 
 def match_case(term: str, answer: str) -> str:
-    if term[1:] != term[1:].lower() or answer[1:] != answer[1:].lower():
+    is_proper_name = "’" in term
+    if is_proper_name or term[1:] != term[1:].lower() or answer[1:] != answer[1:].lower():
         return term
     return (term[0].upper() if answer[0].isupper() else term[0].lower()) + term[1:]
 
@@ -137,13 +161,15 @@ def can_blank(sentence: str, term: str) -> bool:
     return occurs_once and len(plain) - len(term) >= MIN_CONTEXT_LENGTH
 
 
+def list_blankable_terms(sentence: str) -> list[str]:
+    return [term for term in note_facts.find_bold_terms(sentence) if can_blank(sentence, term)]
+
+
 def draft_sentence_questions(
     sentence: str, vocabulary: Vocabulary, section_text: str
 ) -> Iterator[Draft]:
-    """Blank the sentence's bold terms and quantities, or failing those its longest noun."""
-    bold_terms = [
-        term for term in note_facts.find_bold_terms(sentence) if can_blank(sentence, term)
-    ]
+    """Blank the sentence's bold terms and quantities, or failing those one of its nouns."""
+    bold_terms = list_blankable_terms(sentence)
     for term in bold_terms:
         terms = list(vocabulary.sentences_by_bold_term)
         distractors = rank_distractors(term, terms, sentence, section_text)
@@ -152,13 +178,9 @@ def draft_sentence_questions(
     for quantity in note_facts.find_quantities(sentence)[:1]:
         if can_blank(sentence, quantity) and not any(quantity in term for term in bold_terms):
             yield draft_cloze(sentence, quantity, vary_quantity(quantity), "")
-    if bold_terms:
-        return
-    for noun in vocabulary.nouns:
-        if note_facts.contains_noun(sentence, noun) and can_blank(sentence, noun):
-            distractors = rank_distractors(noun, vocabulary.nouns, sentence, section_text)
-            yield draft_cloze(sentence, noun, distractors, "")
-            return
+    if noun := vocabulary.nouns_by_sentence.get(sentence):
+        distractors = rank_distractors(noun, vocabulary.nouns, sentence, section_text)
+        yield draft_cloze(sentence, noun, distractors, "")
 
 
 def draft_table_questions(table: Table, heading: str) -> Iterator[Draft]:

@@ -29,11 +29,20 @@ async def write_questions(text: str) -> list[GeneratedQuestion]:
         (SENTENCES, ["소화계", "호흡계", "순환계", "배설계"]),
         (TABLE, ["Glycolysis – Cytoplasm"]),
         (FLOW, [FLOW]),
+        ("**Mode**: The mode is the most frequent value of a sample.", ["mode"]),
         ("Green plants store the energy of sunlight.", ["sunlight"]),
     ],
 )
 async def test_answers_come_from_the_notes_own_text(text: str, expected_answers: list[str]) -> None:
     assert [question.answer for question in await write_questions(text)] == expected_answers
+
+
+async def test_noun_is_the_answer_of_only_one_question() -> None:
+    text = "Fry the onions slowly in butter. Brush the warm loaf with butter."
+
+    answers = [question.answer for question in await write_questions(text)]
+
+    assert answers.count("butter") == 1
 
 
 async def test_distractors_are_the_notes_other_terms() -> None:
