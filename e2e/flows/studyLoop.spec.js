@@ -34,8 +34,8 @@ test("a finished lesson leads to a note, a graded quiz and the next day's review
   await expect(app.getText("quizzes:results.byStandard")).toBeVisible();
   const { items: wrongItems } = await app.api.get("/wrong-items");
 
-  // The server dates the quiz by its own clock, so the next day is counted from the real time.
-  const tomorrow = addDays(new Date(), 1);
+  // The server dates the quiz by its own clock, not by the preview's.
+  const tomorrow = addDays(new Date(wrongItems[0].lastMissedAt), 1);
   await app.setClock(tomorrow);
   await app.open("/student/home");
   await app.getButton("reviews:review.title").click();

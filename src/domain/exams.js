@@ -1,6 +1,8 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 
+import { shiftDate } from "./schoolCalendar";
+
 /** Returns the number of days from `today` to `date`, both "yyyy-MM-dd". */
 export function countDaysUntil(date, today) {
   return differenceInCalendarDays(parseISO(date), parseISO(today));
@@ -16,11 +18,13 @@ export function replaceSubjects(exam, subjects) {
   };
 }
 
-/** Returns `exam` starting on `startDate`. Subjects on the old start date move with it. */
+/** Returns `exam` starting on `startDate`, with its subjects moved by the same number of days. */
 export function moveExam(exam, startDate) {
-  const subjects = exam.subjects.map((plan) =>
-    plan.date === exam.startDate ? { ...plan, date: startDate } : plan,
-  );
+  const dayOffset = countDaysUntil(startDate, exam.startDate);
+  const subjects = exam.subjects.map((plan) => ({
+    ...plan,
+    date: shiftDate(plan.date, dayOffset),
+  }));
   return replaceSubjects({ ...exam, startDate }, subjects);
 }
 

@@ -10,10 +10,10 @@ const EXAM = {
   ],
 };
 
-test("moving an exam moves only the subjects of its first day", () => {
-  const { subjects } = moveExam(EXAM, "2027-04-27");
+test("postponing an exam postpones each of its subjects", () => {
+  const { subjects } = moveExam(EXAM, "2027-05-03");
 
-  expect(subjects.map((plan) => plan.date)).toEqual(["2027-04-27", "2027-04-28"]);
+  expect(subjects.map((plan) => plan.date)).toEqual(["2027-05-03", "2027-05-05"]);
 });
 
 test("an added exam ends with its last subject", () => {

@@ -16,6 +16,8 @@ import { formatCountdown } from "./examText";
 import { SubjectPlanSheet } from "./SubjectPlanSheet";
 import { UnitRow } from "./UnitRow";
 
+const compareUnitNames = (first, second) => first.localeCompare(second, "ko", { numeric: true });
+
 function SubjectPlan({ examId, plan, units, onEdit }) {
   const { t } = useTranslation("reviews");
   const today = useToday();
@@ -34,7 +36,7 @@ function SubjectPlan({ examId, plan, units, onEdit }) {
         aria-label={`${plan.subject} ${subtitle}, ${t("common:edit")}`}
         onPress={onEdit}
       />
-      {[...plan.units].sort().map((name) => (
+      {[...plan.units].sort(compareUnitNames).map((name) => (
         <UnitRow key={name} examId={examId} name={name} progress={findProgress(name)} />
       ))}
     </ListGroup>

@@ -27,7 +27,7 @@ export function ExamSheet({ exam, onSaved, onDeleted, onClose }) {
   });
 
   async function saveForm({ name, startDate }) {
-    const baseExam = exam ?? { id: randomUUID(), isFromCalendar: false, subjects: [] };
+    const baseExam = exam ?? { id: randomUUID(), startDate, isFromCalendar: false, subjects: [] };
     const savedExam = moveExam({ ...baseExam, name: name.trim() }, startDate);
     await saveExam(savedExam);
     onClose();

@@ -43,7 +43,9 @@ export function AccuracyChart({ stats, threshold }) {
   return (
     <Card>
       <AppText role="heading" aria-level={2} variant="heading">
-        {t("standards.chartTitle")}
+        {shownStats.length < stats.length
+          ? t("standards.partialChartTitle", { shownCount: shownStats.length })
+          : t("standards.chartTitle")}
       </AppText>
       <View accessible role="img" aria-label={t("standards.chartLabel")} style={styles.chart}>
         <BarChart

@@ -13,21 +13,22 @@ import { openQuestionTutor } from "./quizRoutes";
 import { RESULT_APPEARANCES } from "./quizText";
 import { ReportButton } from "./ReportButton";
 
-function AnswerLine({ label, result, text, isMarkdown }) {
-  const { isLargeText } = useTheme();
+const MAX_INLINE_ANSWER_LENGTH = 24;
+
+function AnswerLine({ label, result, text, isMarkdown, isStacked }) {
   const { icon, tone } = RESULT_APPEARANCES[result];
   const hue = useTone(tone);
-  const Container = isLargeText ? Column : Row;
+  const Container = isStacked ? Column : Row;
 
   return (
-    <Container gap="sm" style={[styles.line, { backgroundColor: hue.tint }]}>
+    <Container gap={isStacked ? "xs" : "sm"} style={[styles.line, { backgroundColor: hue.tint }]}>
       <Row gap="xs" style={styles.label}>
         <Icon name={icon} size={16} color={hue.accent} />
         <AppText variant="caption" weight="semibold" color={hue.text}>
           {label}
         </AppText>
       </Row>
-      <Column grow={!isLargeText}>
+      <Column grow={!isStacked}>
         {isMarkdown ? (
           <RichText isInline weight="semibold">
             {text}
@@ -43,7 +44,10 @@ function AnswerLine({ label, result, text, isMarkdown }) {
 /** The student's response with its `result`, the correct answer and the explanation. */
 export function AnswerExplanation({ item, result }) {
   const { t } = useTranslation("quizzes");
+  const { isLargeText } = useTheme();
   const hasResponse = isAnswered(item.response);
+  const isStacked =
+    isLargeText || Math.max(item.response.length, item.answer.length) > MAX_INLINE_ANSWER_LENGTH;
 
   return (
     <Column gap="md">
@@ -52,6 +56,7 @@ export function AnswerExplanation({ item, result }) {
           <AnswerLine
             label={t("explanation.response")}
             result={result}
+            isStacked={isStacked}
             text={hasResponse ? item.response : t("explanation.noResponse")}
             isMarkdown={hasResponse && item.type === "mcq"}
           />
@@ -60,6 +65,7 @@ export function AnswerExplanation({ item, result }) {
           isMarkdown
           label={t(result === "pending" ? "explanation.modelAnswer" : "explanation.answer")}
           result="correct"
+          isStacked={isStacked}
           text={item.answer}
         />
       </Column>

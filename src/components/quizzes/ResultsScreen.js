@@ -78,7 +78,7 @@ function ResultsFooter({ isRetry }) {
           grow
           variant="outline"
           tone="neutral"
-          label={t("notebook.shortTitle")}
+          label={t("results.openNotebook")}
           onPress={openWrongAnswers}
         />
       )}

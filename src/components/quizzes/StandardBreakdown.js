@@ -8,6 +8,8 @@ import { Column, Row } from "../Layout";
 import { ListGroup } from "../ListGroup";
 import { ProgressBar } from "../ProgressBar";
 
+const MAX_INLINE_STATEMENT_LENGTH = 30;
+
 export function WeakBadge() {
   const { t } = useTranslation("quizzes");
   return <Badge icon="alert-circle" tone="exam" label={t("standards.weak")} />;
@@ -17,12 +19,13 @@ function StandardRow({ standard }) {
   const { t } = useTranslation("quizzes");
   const { isLargeText } = useTheme();
   const { statement, correct, total, isWeak } = standard;
-  const Header = isLargeText ? Column : Row;
+  const isStacked = isLargeText || statement.length > MAX_INLINE_STATEMENT_LENGTH;
+  const Header = isStacked ? Column : Row;
 
   return (
     <Column gap="sm" style={styles.row}>
       <Header gap="sm">
-        <Column grow={!isLargeText}>
+        <Column grow={!isStacked}>
           <AppText weight="semibold">{statement}</AppText>
         </Column>
         <Row>

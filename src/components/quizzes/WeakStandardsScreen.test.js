@@ -16,9 +16,9 @@ const WEAK_STAT = {
   hasEnoughData: true,
 };
 
-async function renderStats(stat) {
+async function renderStats(...stats) {
   mockApi.onGet("/progress").reply(200, PROGRESS);
-  mockApi.onGet("/standard-stats").reply(200, { items: [stat], nextCursor: null });
+  mockApi.onGet("/standard-stats").reply(200, { items: stats, nextCursor: null });
   const view = await renderScreen(<WeakStandardsScreen />);
   await screen.findByRole("img", { name: /Bar chart/ });
   return view;
@@ -30,6 +30,17 @@ test("gives each bar's statement, counts and status as text", async () => {
   for (const text of ["Explain metabolism", "Biology · 1 of 4 correct", "Weak", "Weak below 60%"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test("says so when the chart has room for only some of the standards", async () => {
+  const stats = Array.from({ length: 30 }, (_, index) => ({
+    ...WEAK_STAT,
+    standardCode: `${index}`,
+  }));
+
+  await renderStats(...stats);
+
+  expect(screen.getByRole("heading", { name: /Accuracy of the first \d+/ })).toBeOnTheScreen();
 });
 
 test("opens a weak-standards quiz from Practice these", async () => {

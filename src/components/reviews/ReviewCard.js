@@ -16,16 +16,16 @@ export function ReviewCard() {
   }
   const count = review.items.length;
   const subjects = new Set(review.items.map((question) => question.subject));
-  const restingTitle = t(review.answeredCount > 0 ? "review.allDone" : "review.nothingDue");
+  const summary = [t("quizzes:questionCount", { count }), ...subjects].join(" · ");
+  const emptyTitle = t(review.answeredCount > 0 ? "review.allDone" : "review.nothingDue");
 
   return (
     <ListGroup>
       <ListRow
         icon={count > 0 ? "refresh" : "checkmark-done"}
         tone={count > 0 ? "notes" : "success"}
-        title={count > 0 ? t("review.title") : restingTitle}
-        subtitle={count > 0 ? [...subjects].join(" · ") : describeNextReview(review)}
-        value={count > 0 ? t("quizzes:questionCount", { count }) : undefined}
+        title={count > 0 ? t("review.title") : emptyTitle}
+        subtitle={count > 0 ? summary : describeNextReview(review)}
         onPress={() => router.push("/student/review")}
       />
     </ListGroup>
