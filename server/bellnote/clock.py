@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 
 SCHOOL_TIME_ZONE = ZoneInfo("Asia/Seoul")
 ACADEMIC_YEAR_START_MONTH = 3
+CLASS_ASSIGNMENT_MONTH = 2
 
 
 class Clock(Protocol):
@@ -22,3 +23,8 @@ def get_school_date(moment: datetime) -> date:
 
 def get_academic_year(day: date) -> int:
     return day.year if day.month >= ACADEMIC_YEAR_START_MONTH else day.year - 1
+
+
+def get_assignment_year(day: date) -> int:
+    """Return the latest academic year whose classes a school has assigned by `day`."""
+    return day.year if day.month >= CLASS_ASSIGNMENT_MONTH else day.year - 1

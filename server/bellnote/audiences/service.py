@@ -12,9 +12,10 @@ from sqlalchemy.orm import InstrumentedAttribute
 from bellnote.accounts.queries import CLASS_SORT_KEYS
 from bellnote.audiences.schemas import AudienceClass, StoredAudience
 from bellnote.clock import (
-    ACADEMIC_YEAR_START_MONTH,
+    CLASS_ASSIGNMENT_MONTH,
     SCHOOL_TIME_ZONE,
     get_academic_year,
+    get_assignment_year,
     get_school_date,
 )
 from bellnote.events.service import Audience, publish_event
@@ -40,13 +41,13 @@ def build_audience_condition(
 
 
 def get_placement_start(student: User, now: datetime) -> datetime:
-    """Return the start of the academic year in which `student` joined their current class.
+    """Return the first day of the February in which the class of `student` was assigned.
 
     Anything older that names this class was meant for the class's previous students.
     """
-    current_year = get_academic_year(get_school_date(now))
-    year = min(student.academic_year or current_year, current_year)
-    return datetime(year, ACADEMIC_YEAR_START_MONTH, 1, tzinfo=SCHOOL_TIME_ZONE)
+    today = get_school_date(now)
+    year = min(student.academic_year or get_academic_year(today), get_assignment_year(today))
+    return datetime(year, CLASS_ASSIGNMENT_MONTH, 1, tzinfo=SCHOOL_TIME_ZONE)
 
 
 def build_member_condition(
@@ -56,9 +57,10 @@ def build_member_condition(
     conditions = [_build_active_student_condition(school_id)]
     if audience:
         conditions.append(or_(*(_build_target_condition(target) for target in audience)))
-    item_year = get_academic_year(get_school_date(item_time))
-    if item_year < get_academic_year(get_school_date(now)):
-        conditions.append(User.academic_year <= item_year)
+    today = get_school_date(now)
+    item_year = get_assignment_year(get_school_date(item_time))
+    if item_year < get_assignment_year(today):
+        conditions.append(func.coalesce(User.academic_year, get_academic_year(today)) <= item_year)
     return and_(*conditions)
 
 

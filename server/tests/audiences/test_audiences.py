@@ -87,6 +87,43 @@ async def test_student_moved_ahead_of_march_still_gets_current_notices(
     assert len(response.json()["items"]) == 1
 
 
+async def test_student_moved_in_february_does_not_inherit_the_ending_years_notices(
+    session: AsyncSession, school: School, staff: User, sign_in: SignIn, clock: FakeClock
+) -> None:
+    clock.set(datetime(2031, 2, 20, tzinfo=UTC))
+    await create_notice(session, staff, posted_at=datetime(2030, 11, 1, tzinfo=UTC))
+    student = await create_school_student(session, school, academic_year=2031)
+
+    response = await (await sign_in(student)).get("/notices")
+
+    assert response.json()["items"] == []
+
+
+async def test_february_notice_for_a_new_class_is_still_visible_in_march(
+    session: AsyncSession, school: School, staff: User, sign_in: SignIn, clock: FakeClock
+) -> None:
+    clock.set(datetime(2031, 3, 2, tzinfo=UTC))
+    await create_notice(session, staff, posted_at=datetime(2031, 2, 25, tzinfo=UTC))
+    student = await create_school_student(session, school, academic_year=2031)
+
+    response = await (await sign_in(student)).get("/notices")
+
+    assert len(response.json()["items"]) == 1
+
+
+async def test_student_moved_in_february_is_not_counted_for_the_ending_years_notice(
+    session: AsyncSession, school: School, staff: User, sign_in: SignIn, clock: FakeClock
+) -> None:
+    clock.set(datetime(2031, 2, 20, tzinfo=UTC))
+    notice = await create_notice(session, staff, posted_at=datetime(2030, 11, 1, tzinfo=UTC))
+    await create_school_student(session, school, academic_year=2030)
+    await create_school_student(session, school, academic_year=2031)
+
+    response = await (await sign_in(staff)).get(f"/staff/notices/{notice.id}/readership")
+
+    assert response.json()["studentCount"] == 1
+
+
 async def test_classes_are_listed_in_numeric_order_with_their_active_school_accounts(
     session: AsyncSession, school: School, staff_client: AsyncClient
 ) -> None:

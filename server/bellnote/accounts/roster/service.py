@@ -26,14 +26,12 @@ from bellnote.accounts.roster.schemas import (
     RosterPreview,
 )
 from bellnote.accounts.schemas import Account
-from bellnote.clock import get_academic_year
+from bellnote.clock import get_academic_year, get_assignment_year
 from bellnote.schools.errors import DepartmentRequiredError
 from bellnote.schools.schemas import SchoolClassItem
 from bellnote.schools.service import SECONDARY_GRADE_COUNT, list_school_classes
 from bellnote.users.models import User
 
-# Schools assign the next year's classes in February.
-CLASS_ASSIGNMENT_MONTH = 2
 MIN_KNOWN_STUDENT_COUNT = 3
 
 
@@ -132,7 +130,7 @@ def infer_academic_year(
             for entry in entries
         )
 
-    default_year = get_academic_year(today) + (today.month == CLASS_ASSIGNMENT_MONTH)
+    default_year = get_assignment_year(today)
     best_year = max([default_year, *year_options], key=count_known_students)
     known_count = count_known_students(best_year)
     # A few namesakes in an adjacent grade are coincidence.
