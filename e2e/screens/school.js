@@ -8,6 +8,7 @@ const LARGE_SCHOOL_CLASSES = Array.from({ length: 24 }, (_, index) => ({
   department: null,
   studentCount: 27,
 }));
+const LONG_NAME = "Maximiliana Featherstonehaugh-Papadakis";
 const MISSING_ID = "00000000-0000-4000-8000-000000000000";
 
 /** Returns a catalogue `path`: the screen of the first item in the list `apiPath` that matches. */
@@ -110,6 +111,19 @@ const staffScreens = [
   },
   { name: "staff-assessments", path: "/staff/assessments" },
   { name: "staff-assessment", path: REVIEW_PATH },
+  {
+    name: "staff-assessment-long",
+    path: `/staff/assessments/${MISSING_ID}`,
+    async arrange(app) {
+      const { items } = await app.api.get("/staff/assessments");
+      const counts = { submittedCount: 512, lateCount: 128, missingCount: 260 };
+      const title = Array(3).fill(items[0].title).join(", ");
+      const student = { id: MISSING_ID, displayName: LONG_NAME, grade: 2, className: "10" };
+      const path = `/staff/assessments/${MISSING_ID}`;
+      await app.stubApi(path, { ...items[0], ...counts, id: MISSING_ID, title });
+      await app.stubApi(`${path}/students*`, { items: [{ student, submission: null }] });
+    },
+  },
   {
     name: "staff-submission",
     path: REVIEW_PATH,

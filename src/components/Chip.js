@@ -51,7 +51,6 @@ export function Chip({
 
 /** A single choice among `options` ({value, label}). It wraps unless `isScrollable`. */
 export function ChipGroup({ label, options, value, onChange, tone, isScrollable = false }) {
-  const styles = useStyles();
   const group = (
     <Row role="radiogroup" aria-label={label} wrap={!isScrollable}>
       {options.map((option) => (
@@ -68,9 +67,13 @@ export function ChipGroup({ label, options, value, onChange, tone, isScrollable 
     </Row>
   );
 
-  if (!isScrollable) {
-    return group;
-  }
+  return isScrollable ? <ChipScroller>{group}</ChipScroller> : group;
+}
+
+/** Scrolls one row of chips horizontally, across the screen's gutters. */
+export function ChipScroller({ children }) {
+  const styles = useStyles();
+
   return (
     <ScrollView
       horizontal
@@ -79,7 +82,7 @@ export function ChipGroup({ label, options, value, onChange, tone, isScrollable 
       style={styles.scroll}
       contentContainerStyle={styles.scrollContent}
     >
-      {group}
+      {children}
     </ScrollView>
   );
 }

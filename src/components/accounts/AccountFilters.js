@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "../Chip";
+import { Chip, ChipScroller } from "../Chip";
 import { Row } from "../Layout";
 import { ListGroup } from "../ListGroup";
 import { OptionRow } from "../ListRow";
@@ -66,27 +66,29 @@ export function AccountFilters({ filters, classes, onChange }) {
   }));
 
   return (
-    <Row wrap>
-      <FilterChip
-        title={t("filters.role")}
-        options={roleOptions}
-        value={filters.role}
-        onChange={(role) => onChange({ role })}
-      />
-      {filters.role === "student" && (
+    <ChipScroller>
+      <Row>
         <FilterChip
-          title={t("fields.className")}
-          options={[{ label: t("filters.allClasses") }, ...classOptions]}
-          value={filters.schoolClass}
-          onChange={(schoolClass) => onChange({ ...filters, schoolClass })}
+          title={t("filters.role")}
+          options={roleOptions}
+          value={filters.role}
+          onChange={(role) => onChange({ role })}
         />
-      )}
-      <FilterChip
-        title={t("filters.status")}
-        options={[{ label: t("filters.allActive") }, ...statusOptions]}
-        value={filters.status}
-        onChange={(status) => onChange({ ...filters, status })}
-      />
-    </Row>
+        {filters.role === "student" && (
+          <FilterChip
+            title={t("fields.className")}
+            options={[{ label: t("filters.allClasses") }, ...classOptions]}
+            value={filters.schoolClass}
+            onChange={(schoolClass) => onChange({ ...filters, schoolClass })}
+          />
+        )}
+        <FilterChip
+          title={t("filters.status")}
+          options={[{ label: t("filters.allActive") }, ...statusOptions]}
+          value={filters.status}
+          onChange={(status) => onChange({ ...filters, status })}
+        />
+      </Row>
+    </ChipScroller>
   );
 }

@@ -6,12 +6,11 @@ import { useAccountList, useAccountSummary } from "../../hooks/accounts/useAccou
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { getFieldConstraints } from "../../services/fieldRules";
 import { EmptyState } from "../EmptyState";
-import { PagedList } from "../PagedList";
 import { ConnectionBanner } from "../school/StaffParts";
 import { SearchField } from "../SearchField";
 import { AccountFilters } from "./AccountFilters";
 import { formatPosition, getStatusBadge } from "./labels";
-import { BadgeRow, GroupedItem } from "./ListParts";
+import { BadgeRow, GroupedList } from "../school/ListParts";
 import { SignInSummaryCard } from "./SignInSummaryCard";
 
 const DEFAULT_FILTERS = { role: "student" };
@@ -78,20 +77,14 @@ export function AccountList() {
   );
 
   return (
-    <PagedList
+    <GroupedList
       query={{
         ...listQuery,
         refetch: () => Promise.all([listQuery.refetch(), summaryQuery.refetch()]),
       }}
-      items={listQuery.data}
       header={header}
       empty={empty}
-      ItemSeparatorComponent={null}
-      renderItem={({ item, index }) => (
-        <GroupedItem isFirst={index === 0} isLast={index === listQuery.data.length - 1}>
-          <AccountRow account={item} />
-        </GroupedItem>
-      )}
+      renderRow={(account) => <AccountRow account={account} />}
     />
   );
 }

@@ -26,7 +26,7 @@ import { SectionHeader } from "../SectionHeader";
 import { StudentFormSheet } from "./AccountForms";
 import { CredentialCard } from "./CredentialCard";
 import { formatPosition, getStatusBadge } from "./labels";
-import { BadgeRow } from "./ListParts";
+import { BadgeRow } from "../school/ListParts";
 
 const LOG_ICONS = {
   created: "person-add",

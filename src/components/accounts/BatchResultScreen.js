@@ -20,7 +20,7 @@ import { joinLabels } from "../school/labels";
 import { Screen, useContentPadding } from "../Screen";
 import { copyCredential } from "./CredentialCard";
 import { formatPosition } from "./labels";
-import { GroupedItem } from "./ListParts";
+import { GroupedItem } from "../school/ListParts";
 
 function BatchProgress({ run }) {
   const { t } = useTranslation("accounts");

@@ -7,12 +7,11 @@ import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
 import { ListRow } from "../ListRow";
-import { PagedList } from "../PagedList";
 import { formatTarget } from "../school/labels";
 import { Screen } from "../Screen";
 import { BatchResultScreen } from "./BatchResultScreen";
 import { formatPosition } from "./labels";
-import { GroupedItem } from "./ListParts";
+import { GroupedList } from "../school/ListParts";
 
 /** New temporary passwords for the students who have not signed in, optionally of one class. */
 export function ReissueScreen({ grade, className, department }) {
@@ -39,20 +38,16 @@ export function ReissueScreen({ grade, className, department }) {
         )
       }
     >
-      <PagedList
+      <GroupedList
         query={query}
-        items={students}
         header={
           students.length > 0 ? (
             <Banner tone="exam" icon="warning" message={t("reissue.warning")} />
           ) : undefined
         }
         empty={<EmptyState icon="checkmark-done" tone="success" title={t("reissue.empty")} />}
-        ItemSeparatorComponent={null}
-        renderItem={({ item, index }) => (
-          <GroupedItem isFirst={index === 0} isLast={index === students.length - 1}>
-            <ListRow title={item.displayName} subtitle={formatPosition(item)} />
-          </GroupedItem>
+        renderRow={(student) => (
+          <ListRow title={student.displayName} subtitle={formatPosition(student)} />
         )}
       />
     </Screen>

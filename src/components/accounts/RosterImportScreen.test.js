@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildAccount, buildCredential } from "../../../testing/accountFactories";
-import { mockApi, renderScreen, STAFF_MEMBER } from "../../../testing/render";
+import { mockApi, pressButton, renderScreen, STAFF_MEMBER } from "../../../testing/render";
 import { RosterImportScreen } from "./RosterImportScreen";
 
 const BATCH_PATH = "/accounts/roster/batches";
@@ -27,10 +27,6 @@ function createAccounts({ data }) {
 
 const getSentBatches = () =>
   mockApi.history.post.filter(({ url }) => url === BATCH_PATH).map(({ data }) => JSON.parse(data));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openPreview(preview, status = 200) {
   const view = await renderScreen(<RosterImportScreen />, { user: STAFF_MEMBER });

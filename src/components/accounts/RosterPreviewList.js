@@ -9,7 +9,7 @@ import { joinLabels } from "../school/labels";
 import { useContentPadding } from "../Screen";
 import { SectionHeader } from "../SectionHeader";
 import { formatPosition } from "./labels";
-import { BadgeRow, GroupedItem } from "./ListParts";
+import { BadgeRow, GroupedItem } from "../school/ListParts";
 
 const ACTION_BADGES = {
   choose: { icon: "help-circle", tone: "exam" },

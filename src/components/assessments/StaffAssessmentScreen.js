@@ -15,11 +15,10 @@ import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
 import { Icon } from "../Icon";
 import { Column, Row } from "../Layout";
-import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
-import { PagedList } from "../PagedList";
 import { DetailState } from "../school/DetailState";
 import { formatAudience, formatStudentClass, joinLabels } from "../school/labels";
+import { GroupedList } from "../school/ListParts";
 import { ConnectionBanner, RecordMenu } from "../school/StaffParts";
 import { Screen } from "../Screen";
 import { SegmentedControl } from "../SegmentedControl";
@@ -34,25 +33,23 @@ function RosterRow({ student, submission }) {
   const badge = <SubmissionBadge status={getSubmissionStatus(submission)} />;
 
   return (
-    <ListGroup>
-      <ListRow
-        title={student.displayName}
-        subtitle={joinLabels(
-          formatStudentClass(student),
-          submission && t("fileCount", { count: submission.files.length }),
-          submission?.comment && t("comment.badge"),
-        )}
-        trailing={
-          <Row gap="xs">
-            {!isLargeText && <Column>{badge}</Column>}
-            {submission && <Icon name="chevron-forward" size={18} color="textSecondary" />}
-          </Row>
-        }
-        onPress={submission ? () => router.push(`/staff/submissions/${submission.id}`) : undefined}
-      >
-        {isLargeText && badge}
-      </ListRow>
-    </ListGroup>
+    <ListRow
+      title={student.displayName}
+      subtitle={joinLabels(
+        formatStudentClass(student),
+        submission && t("fileCount", { count: submission.files.length }),
+        submission?.comment && t("comment.badge"),
+      )}
+      trailing={
+        <Row gap="xs">
+          {!isLargeText && <Column>{badge}</Column>}
+          {submission && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+        </Row>
+      }
+      onPress={submission ? () => router.push(`/staff/submissions/${submission.id}`) : undefined}
+    >
+      {isLargeText && <Row>{badge}</Row>}
+    </ListRow>
   );
 }
 
@@ -105,7 +102,7 @@ function AssessmentReview({ assessment }) {
       }
       footer={<ArchiveButton assessment={assessment} />}
     >
-      <PagedList
+      <GroupedList
         query={rosterQuery}
         keyExtractor={({ student }) => student.id}
         header={
@@ -118,7 +115,7 @@ function AssessmentReview({ assessment }) {
           </>
         }
         empty={<EmptyState icon="people" tone="school" title={t(`roster.${status ?? "all"}`)} />}
-        renderItem={({ item }) => <RosterRow {...item} />}
+        renderRow={(item) => <RosterRow {...item} />}
       />
     </Screen>
   );

@@ -4,12 +4,29 @@ import { createStylesHook, RADIUS, useTheme } from "../../theme";
 import { Badge } from "../Badge";
 import { Row } from "../Layout";
 import { ListRow } from "../ListRow";
+import { PagedList } from "../PagedList";
 
 /** Draws one item of a virtualized list as a row of a ListGroup. */
 export function GroupedItem({ isFirst, isLast, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+  );
+}
+
+/** A PagedList that looks like one ListGroup. `renderRow` receives an item. */
+export function GroupedList({ query, renderRow, ...props }) {
+  return (
+    <PagedList
+      query={query}
+      ItemSeparatorComponent={null}
+      renderItem={({ item, index }) => (
+        <GroupedItem isFirst={index === 0} isLast={index === query.data.length - 1}>
+          {renderRow(item)}
+        </GroupedItem>
+      )}
+      {...props}
+    />
   );
 }
 
