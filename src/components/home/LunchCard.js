@@ -97,6 +97,6 @@ export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
   title: { flexShrink: 1 },
-  titleText: { flexShrink: 1, gap: 0, columnGap: SPACING.sm },
+  titleText: { flexShrink: 1, rowGap: 0 },
   link: { flexShrink: 0, marginVertical: -6, marginRight: -SPACING.xs },
 });

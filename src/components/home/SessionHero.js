@@ -8,7 +8,7 @@ import { formatPeriod, formatTimeRange, joinParts } from "../timetable/slotText"
 import { BellCountdown, BellProgressBar } from "./BellCountdown";
 import { HeroBadge, HeroCard, HeroDetail, HeroFooter } from "./HeroCard";
 
-const LONG_TITLE_LENGTH = 10;
+const LONG_TITLE_LENGTH = 9;
 const INTERVAL_ICONS = { beforeSchool: "partly-sunny", break: "cafe", lunch: "restaurant" };
 
 function describePeriod(schoolDay, slot, t) {
@@ -75,7 +75,8 @@ export function SessionHero({ schoolDay, progress, gradient, notices }) {
   const { icon, badge, title } = currentSlot
     ? describePeriod(schoolDay, currentSlot, t)
     : { icon: INTERVAL_ICONS[kind], badge: t("bellAt", { time: end }), title: t(`states.${kind}`) };
-  const estimateText = schoolDay.bellSource === "estimate" && t("estimated");
+  const estimateText =
+    schoolDay.bellSource === "estimate" && t(start ? "estimated" : "timetable:bells.estimate");
 
   return (
     <HeroCard gradient={gradient} notices={notices}>

@@ -9,10 +9,24 @@ import { GridText } from "./GridText";
 import { describeSlot } from "./slotText";
 
 const SHORT_SUBJECT_LENGTH = 4;
+const LONG_LATIN_WORD = /^[a-z]{8,}$/i;
 
-/** Hangul wraps between syllables, but a Latin word that does not fit reads better shortened. */
-function getSubjectLineCount(subject, maxLineCount) {
-  return /^[a-z]+$/i.test(subject) ? 1 : maxLineCount;
+/** Hangul wraps between syllables, but a long Latin word reads better condensed on one line. */
+function SubjectText({ subject, color, maxLineCount }) {
+  const styles = useStyles();
+  const isCondensed = LONG_LATIN_WORD.test(subject);
+
+  return (
+    <GridText
+      variant={subject.length > SHORT_SUBJECT_LENGTH ? "micro" : "caption"}
+      weight="semibold"
+      color={color}
+      numberOfLines={isCondensed ? 1 : maxLineCount}
+      style={isCondensed ? styles.condensed : styles.padded}
+    >
+      {subject}
+    </GridText>
+  );
 }
 
 function CancelledContent({ slot }) {
@@ -50,14 +64,7 @@ function LessonContent({ slot, hue, ownStart }) {
         </View>
       )}
       {slot.subject && (
-        <GridText
-          variant={slot.subject.length > SHORT_SUBJECT_LENGTH ? "micro" : "caption"}
-          weight="semibold"
-          color={hue.text}
-          numberOfLines={getSubjectLineCount(slot.subject, maxLineCount)}
-        >
-          {slot.subject}
-        </GridText>
+        <SubjectText subject={slot.subject} color={hue.text} maxLineCount={maxLineCount} />
       )}
       {detail && (
         <View style={styles.marks}>
@@ -109,6 +116,8 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   },
   free: { borderWidth: 1, borderStyle: "dashed", borderColor: tones.neutral.border },
   cancelled: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  condensed: { letterSpacing: -0.75 },
+  padded: { paddingHorizontal: 2 },
   struck: { textDecorationLine: "line-through" },
   marks: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 2 },
   ring: {
