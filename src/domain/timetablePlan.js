@@ -15,7 +15,7 @@ export function isEditablePeriod(period) {
   return period >= 1 && period <= MAX_PERIOD_COUNT;
 }
 
-export function isSameCell(first, second) {
+function isSameCell(first, second) {
   return first.weekday === second.weekday && first.period === second.period;
 }
 

@@ -107,9 +107,9 @@ def build_class_list(school: School, items: list[SchoolClassItem]) -> SchoolClas
             # Sorting by length first puts class 2 before class 10.
             key=lambda item: (
                 item.grade,
-                item.department or "",
                 len(item.class_name),
                 item.class_name,
+                item.department or "",
             ),
         ),
         grade_count=max([level_grade_count, *(item.grade for item in items)]),

@@ -1,12 +1,14 @@
 import datetime as dt
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bellnote.clock import get_academic_year
 from bellnote.timetable.bells import get_manual_bell_schedule
 from bellnote.timetable.day_rows import ClassScope, load_school_rows
 from bellnote.timetable.day_rules import build_day
 from bellnote.timetable.errors import InvalidDateRangeError
-from bellnote.timetable.models import ALL_GRADES
+from bellnote.timetable.models import ALL_GRADES, ClassLesson
 from bellnote.timetable.schemas import SCHOOL_WEEKDAY_COUNT, Day, ResolvedDayStatus
 from bellnote.users.models import User
 
@@ -52,6 +54,18 @@ def build_manual_day(date: dt.date) -> Day:
     )
 
 
+async def has_imported_lessons(session: AsyncSession, scope: ClassScope, date: dt.date) -> bool:
+    """Return whether the class has an imported lesson in the academic year of `date`."""
+    lessons = select(ClassLesson).filter_by(
+        school_id=scope.school_id,
+        grade=scope.grade,
+        class_name=scope.class_name,
+        academic_year=get_academic_year(date),
+        source="import",
+    )
+    return bool(await session.scalar(select(lessons.exists())))
+
+
 async def list_days(
     session: AsyncSession, scope: ClassScope | None, first_date: dt.date, last_date: dt.date
 ) -> list[Day]:
@@ -61,7 +75,17 @@ async def list_days(
     level, staff_periods, rows_by_date = await load_school_rows(
         session, scope, first_date, last_date
     )
-    return [build_day(date, rows_by_date[date.isoformat()], level, staff_periods) for date in dates]
+    days = [build_day(date, rows_by_date[date.isoformat()], level, staff_periods) for date in dates]
+    # Where the timetable is imported, a weekly staff lesson is a correction and not the whole day.
+    staff_only_days = [
+        day
+        for day in days
+        if {lesson["source"] for lesson in rows_by_date[day.date.isoformat()].lessons} == {"staff"}
+    ]
+    if staff_only_days and await has_imported_lessons(session, scope, staff_only_days[0].date):
+        for day in staff_only_days:
+            day.is_published = False
+    return days
 
 
 async def list_class_subjects(session: AsyncSession, user: User, date: dt.date) -> list[str]:

@@ -34,6 +34,17 @@ async def test_classes_are_listed_in_numeric_order(
     assert [item["className"] for item in response.json()["items"]] == ["2", "10"]
 
 
+async def test_classes_are_ordered_by_name_before_department(
+    session: AsyncSession, school: School, student_client: AsyncClient
+) -> None:
+    for class_name, department in [("2", ""), ("1", "조리과"), ("1", "전기과")]:
+        await create_lesson(session, school, class_name=class_name, department=department)
+
+    response = await student_client.get(f"/schools/{school.id}/classes")
+
+    assert [item["className"] for item in response.json()["items"]] == ["1", "1", "2"]
+
+
 async def test_joining_a_class_gives_its_lessons(
     session: AsyncSession, school: School, student_client: AsyncClient
 ) -> None:

@@ -49,6 +49,23 @@ async def test_date_without_rows_is_unpublished_and_normal(
     )
 
 
+async def test_staff_lesson_publishes_a_date_of_a_class_without_imports(
+    session: AsyncSession, school: School, school_student_client: AsyncClient
+) -> None:
+    await create_lesson(session, school, source="staff")
+
+    assert (await fetch_day(school_student_client))["isPublished"] is True
+
+
+async def test_staff_lesson_does_not_publish_a_date_that_awaits_its_import(
+    session: AsyncSession, school: School, school_student_client: AsyncClient
+) -> None:
+    await create_lesson(session, school, date=WEDNESDAY - timedelta(weeks=1))
+    await create_lesson(session, school, source="staff")
+
+    assert (await fetch_day(school_student_client))["isPublished"] is False
+
+
 async def test_estimate_extends_to_the_last_lesson(
     session: AsyncSession, school: School, school_student_client: AsyncClient
 ) -> None:

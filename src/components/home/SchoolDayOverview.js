@@ -18,10 +18,10 @@ import { TodayLessons } from "./TodayLessons";
 /** On a day off without a lunch, the next lunch is the one to plan for. */
 function selectLunchDay(schoolDays, schoolDay) {
   const isDayOff = schoolDay.kind === "holiday" || schoolDay.kind === "weekend";
-  if (!isDayOff) {
-    return schoolDay;
-  }
-  return schoolDays.find((candidate) => candidate.date >= schoolDay.date && findLunch(candidate));
+  const nextLunchDay = schoolDays.find(
+    (candidate) => candidate.date >= schoolDay.date && findLunch(candidate),
+  );
+  return isDayOff && nextLunchDay ? nextLunchDay : schoolDay;
 }
 
 /** Home's content. It re-renders at a bell; only the countdown follows each minute. */
@@ -48,7 +48,7 @@ export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
           <TimetableSetup />
         </Card>
       )}
-      {hasSchool && lunchDay && (
+      {hasSchool && (
         <LunchCard
           schoolDay={lunchDay}
           isToday={lunchDay === schoolDay}

@@ -90,6 +90,14 @@ test("previews Monday on a weekend", async () => {
   expect(await screen.findByText("Next · Mon, Mar 22")).toBeOnTheScreen();
 });
 
+test("links to Lunch on a weekend that has no menu ahead", async () => {
+  mockSchoolDays();
+
+  await renderHome({ now: new Date(2027, 2, 20, 10, 5) });
+
+  expect(await screen.findByRole("button", { name: "This week" })).toBeOnTheScreen();
+});
+
 test("labels an exam day", async () => {
   mockSchoolDays({ dayFields: { [WEDNESDAY]: { status: createDayStatus({ kind: "exam" }) } } });
 
