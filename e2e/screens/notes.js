@@ -11,7 +11,7 @@ async function getReaderPath(app) {
 const getCopyPath = async (app) => `/student/notes/${(await copySeedNote(app)).id}`;
 
 const LONG_LABELS = {
-  subject: "과학탐구실험/생명과학 (심화) 100% Advanced Biology",
+  subject: "과학탐구실험/생명과학 (심화) 100% Biology",
   unit: "Ⅱ. 세포와 물질대사: 세포 호흡과 발효, 그리고 광합성의 명반응과 탄소 고정 반응 비교",
   title: "Cellular respiration, fermentation and photosynthesis: 중간고사 대비 총정리 학습지",
 };

@@ -50,7 +50,7 @@ export function TableBlock({ table, scale }) {
       </RichText>
     )),
   );
-  return <DataTable rows={rows} textRows={textRows} scale={scale} />;
+  return <DataTable rows={rows} textRows={textRows} textStyle={{ variant: "body", scale }} />;
 }
 
 export function ExamPointCallout({ children }) {

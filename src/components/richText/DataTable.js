@@ -1,48 +1,35 @@
 import { useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
-import { createStylesHook, RADIUS, SPACING, useTheme } from "../../theme";
+import { createStylesHook, RADIUS, SPACING } from "../../theme";
+import { estimateColumnWidths } from "./columnWidths";
+import { useFontSize } from "./useFontSize";
 
 const CELL_PADDING = 10;
-const CHARACTER_WIDTH = 7.2;
-// In characters. A column wraps down to WRAP_LENGTH or its longest word; then the table scrolls.
-const MIN_LENGTH = 3;
-const WRAP_LENGTH = 9;
-const MAX_LENGTH = 24;
 
-/** Estimates width in Latin letters: Hangul and Hanja count twice, and a TeX command once. */
-function getDisplayLength(text) {
-  return text
-    .replace(/\\[a-z]+/gi, ".")
-    .replace(/[$*{}^_]/g, "")
-    .replace(/[\u1100-\uFFFF]/g, "..").length;
-}
-
-function getColumnStyle(texts, characterWidth) {
-  const getMaxLength = (parts) =>
-    Math.min(MAX_LENGTH, Math.max(MIN_LENGTH, ...parts.map(getDisplayLength)));
-  const convertToWidth = (length) => length * characterWidth + 2 * CELL_PADDING;
-  const textLength = getMaxLength(texts);
-  const wordLength = getMaxLength(texts.join(" ").match(/\$[^$]+\$|\S+/g) ?? []);
+function getColumnStyle(texts, emSize) {
+  const { preferredWidth, minWidth } = estimateColumnWidths(texts);
+  const convertToCellWidth = (width) => width * emSize + 2 * CELL_PADDING;
 
   return {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: convertToWidth(textLength),
-    minWidth: convertToWidth(Math.max(wordLength, Math.min(textLength, WRAP_LENGTH))),
+    flexBasis: convertToCellWidth(preferredWidth),
+    minWidth: convertToCellWidth(minWidth),
   };
 }
 
-/** `rows` are arrays of cell elements, the header first. `textRows` has their text, for sizing. */
-export function DataTable({ rows, textRows, scale = 1 }) {
+/**
+ * `rows` are arrays of cell elements, the header first. Columns are sized from their text in
+ * `textRows` and the `variant` and `scale` in `textStyle`.
+ */
+export function DataTable({ rows, textRows, textStyle }) {
   const styles = useStyles();
-  const { textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const emSize = useFontSize(textStyle);
   const [frameWidth, setFrameWidth] = useState(0);
-  const characterWidth = CHARACTER_WIDTH * textScale * fontScale * scale;
   const columnStyles = textRows[0].map((_, columnIndex) => {
     const texts = textRows.map((row) => row[columnIndex] ?? "");
-    return getColumnStyle(texts, characterWidth);
+    return getColumnStyle(texts, emSize);
   });
   const minWidth = columnStyles.reduce((sum, column) => sum + column.minWidth, 0);
 

@@ -3,11 +3,12 @@ import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-n
 import { SvgXml } from "react-native-svg";
 
 import { useIsScreenReaderEnabled } from "../../hooks/useIsScreenReaderEnabled";
-import { getTextMetrics, SPACING, useColor, useTheme } from "../../theme";
+import { SPACING, useColor } from "../../theme";
 import { describeFormula } from "./formulaSpeech";
 import { getFormulaSvg } from "./formulaSvg";
 import { TextStyleContext } from "./RichTextContext";
 import { TextBlock } from "./TextBlock";
+import { useFontSize } from "./useFontSize";
 
 // TeX's x-height is lower than Pretendard's.
 const FORMULA_SIZE_RATIO = 1.08;
@@ -21,11 +22,7 @@ export function isTallFormula(tex) {
 }
 
 function useEmSize() {
-  const { variant, scale } = useContext(TextStyleContext);
-  const { textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const { style, maxFontSizeMultiplier } = getTextMetrics(variant, textScale * scale);
-  return style.fontSize * Math.min(fontScale, maxFontSizeMultiplier) * FORMULA_SIZE_RATIO;
+  return useFontSize(useContext(TextStyleContext)) * FORMULA_SIZE_RATIO;
 }
 
 function FormulaImage({ label, svg, emSize, style }) {

@@ -97,11 +97,12 @@ function renderTextGroup(node, children, parents) {
   );
 }
 
-function renderTable(node, children) {
+function MarkdownTable({ node, children }) {
+  const textStyle = useContext(TextStyleContext);
   const textRows = node.children.flatMap((part) =>
     part.children.map((row) => row.children.map(getNodeText)),
   );
-  return <DataTable key={node.key} rows={children.flat()} textRows={textRows} />;
+  return <DataTable rows={children.flat()} textRows={textRows} textStyle={textStyle} />;
 }
 
 /** How react-native-markdown-display draws each node that `markdownParser.js` can produce. */
@@ -144,7 +145,11 @@ export const RENDER_RULES = {
     </Box>
   ),
   hr: (node) => <Divider key={node.key} />,
-  table: renderTable,
+  table: (node, children) => (
+    <MarkdownTable key={node.key} node={node}>
+      {children}
+    </MarkdownTable>
+  ),
   thead: passChildren,
   tbody: passChildren,
   tr: passChildren,
