@@ -111,6 +111,15 @@ export const screens = [
     steps: (app) => app.getField("notes:reader.readingMode").click(),
   },
   {
+    name: "reading-mode-selection",
+    login: NEW_STUDENT,
+    path: getCopyPath,
+    async steps(app, page) {
+      await app.getField("notes:reader.readingMode").click();
+      await page.getByText(/^(물질대사에는|Each reaction)/).click();
+    },
+  },
+  {
     name: "contents",
     login: "student",
     path: getReaderPath,

@@ -28,7 +28,7 @@ function ContentsRow({ title, isCurrent, isBookmarked, onPress }) {
       }
       onPress={onPress}
     >
-      {isLargeText && badge}
+      {isLargeText && isCurrent && <Row>{badge}</Row>}
     </ListRow>
   );
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-n
 import { SvgXml } from "react-native-svg";
 
 import { useIsScreenReaderEnabled } from "../../hooks/useIsScreenReaderEnabled";
-import { SPACING, useColor } from "../../theme";
+import { GUTTER, SPACING, useColor } from "../../theme";
 import { describeFormula } from "./formulaSpeech";
 import { getFormulaSvg } from "./formulaSvg";
 import { TextStyleContext } from "./RichTextContext";
@@ -14,6 +14,8 @@ import { useFontSize } from "./useFontSize";
 const FORMULA_SIZE_RATIO = 1.08;
 // An inline formula cannot wrap, so it shrinks to at most this share of the window's width.
 const MAX_INLINE_WIDTH_RATIO = 0.68;
+// A cut-off formula can look complete, so a block shrinks this far before it scrolls.
+const MIN_BLOCK_SIZE_RATIO = 0.7;
 const MAX_LINE_HEIGHT_EM = 1.6;
 
 /** Whether the inline formula `tex`, such as a matrix, is taller than a line of text. */
@@ -54,10 +56,16 @@ export function InlineFormula({ tex }) {
 }
 
 export function BlockFormula({ tex }) {
-  const emSize = useEmSize();
+  const { width: windowWidth } = useWindowDimensions();
+  const preferredEmSize = useEmSize();
   const svg = getFormulaSvg(tex, true);
   if (!svg) return <TextBlock>{tex}</TextBlock>;
 
+  const fittingEmSize = (windowWidth - 2 * GUTTER) / svg.width;
+  const emSize = Math.max(
+    Math.min(preferredEmSize, fittingEmSize),
+    preferredEmSize * MIN_BLOCK_SIZE_RATIO,
+  );
   return (
     <ScrollView horizontal tabIndex={0} style={styles.block} contentContainerStyle={styles.content}>
       <FormulaImage label={describeFormula(tex, true)} svg={svg} emSize={emSize} />
