@@ -8,11 +8,12 @@ from fastapi import FastAPI
 import bellnote.models  # noqa: F401 (foreign keys resolve only once every table is registered)
 from bellnote.adapters import Adapters
 from bellnote.auth.form_guard import FormGuardMiddleware
+from bellnote.body_limit_middleware import BodyLimitErrorMiddleware
 from bellnote.database import create_pooled_engine, create_session_factory
 from bellnote.error_handlers import ERROR_RESPONSES, register_error_handlers
 from bellnote.events.broker import EventBroker
 from bellnote.logs import AccessLogMiddleware
-from bellnote.request_limits import DEFAULT_MAX_BODY_SIZE, BodyLimitErrorMiddleware
+from bellnote.request_limits import DEFAULT_MAX_BODY_SIZE
 from bellnote.routers import FEATURE_ROUTERS
 from bellnote.schemas import ApiModel
 from bellnote.transaction_middleware import TransactionMiddleware
