@@ -29,12 +29,12 @@ MAX_PROBLEM_COUNT = 5
 MIN_ENGLISH_WORD_COUNT = 3
 
 
-def detect_language(text: str, default_language: str) -> str:
-    """Return the language of `text`; a formula or a photo alone has `default_language`."""
+def detect_language(text: str) -> str | None:
+    """Return the language of `text`, or None for a formula or a few words."""
     if re.search(r"[가-힣]", text):
         return "ko"
     is_english = len(re.findall(r"\b[A-Za-z]{2,}\b", text)) >= MIN_ENGLISH_WORD_COUNT
-    return "en" if is_english else default_language
+    return "en" if is_english else None
 
 
 async def load_conversation(
@@ -42,7 +42,7 @@ async def load_conversation(
     media_store: MediaStore,
     thread: ChatThread,
     message: ChatMessage,
-    language: str,
+    student_language: str,
 ) -> Conversation:
     history = await load_history(session, message)
     problems = await load_problems(session, thread)
@@ -53,7 +53,8 @@ async def load_conversation(
     )
     earlier_image_key = next((item.image_key for item in history[::-1] if item.image_key), None)
     request = TutorRequest(
-        student_language=LANGUAGE_NAMES[language],
+        # Not the detected language: a Korean student may paste an English exercise.
+        student_language=LANGUAGE_NAMES[student_language],
         note_excerpts=select_excerpts(await load_excerpts(session, thread), query),
         quote=thread.quote,
         missed_question=missed_question,
@@ -68,6 +69,7 @@ async def load_conversation(
     replies = [item for item in history if item.role == MessageRole.TUTOR]
     problem_id = replies[-1].problem_id if replies else None
     current_problem = next((item for item in problems if item.id == problem_id), None)
+    language = detect_language(message.text) or student_language
     return Conversation(request, language, problems, current_problem)
 
 

@@ -31,6 +31,7 @@ ANSWER_LABELS = {"ko": "정답", "en": "Answer"}
 @dataclass(frozen=True)
 class Conversation:
     request: TutorRequest
+    # The language of the texts that the server adds to a reply.
     language: str
     # The rows behind `request.problems`, in the same order.
     problems: list[ChatProblem]

@@ -54,11 +54,11 @@ async def answer_message(
     if stored_reply := await find_reply(session, message):
         return stored_reply
 
-    language = detect_language(message.text, student.language)
+    language = detect_language(message.text) or student.language
     if expresses_distress(message.text):
         reply = Reply(ReplyKind.SUPPORT, create_support_text(language))
     else:
-        reply = await request_reply(session, adapters, thread, message, language)
+        reply = await request_reply(session, adapters, thread, message, student.language)
 
     thread = await get_thread(session, student.id, thread_id, for_update=True)
     if stored_reply := await find_reply(session, message):
@@ -108,10 +108,12 @@ async def request_reply(
     adapters: Adapters,
     thread: ChatThread,
     message: ChatMessage,
-    language: str,
+    student_language: str,
 ) -> Reply:
     await consume_rate_limit(session, DAILY_MESSAGE_LIMIT, thread.user_id, adapters.clock.now())
-    conversation = await load_conversation(session, adapters.media_store, thread, message, language)
+    conversation = await load_conversation(
+        session, adapters.media_store, thread, message, student_language
+    )
     # Keeps the student's message if the provider fails, and frees the connection for the call.
     await session.commit()
     try:

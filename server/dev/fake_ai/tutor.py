@@ -3,10 +3,12 @@
 import asyncio
 import logging
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from fractions import Fraction
 
+from bellnote.ai.schemas import LANGUAGE_NAMES
 from bellnote.ai.tutor import MissedQuestion, ProblemAnalysis, TutorDraft, TutorRequest
+from bellnote.tutor.context import detect_language
 from bellnote.tutor.hints import REQUIRED_HINT_COUNT
 from dev.fake_ai.ocr import OcrUnavailableError, recognize_text
 from dev.fake_ai.text import measure_overlap, split_sentences, translate
@@ -49,6 +51,8 @@ class NoteSentence:
 
 class FakeTutor:
     async def draft_reply(self, request: TutorRequest) -> TutorDraft:
+        if language := detect_language(request.text):
+            request = replace(request, student_language=LANGUAGE_NAMES[language])
         return await asyncio.to_thread(draft_reply, request)
 
 

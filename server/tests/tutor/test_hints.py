@@ -176,6 +176,17 @@ async def test_failed_message_is_resent_without_duplication(
     ]
 
 
+async def test_pasted_exercise_does_not_change_the_student_language(
+    student_client: AsyncClient, thread: str, mock: MockProvider
+) -> None:
+    await student_client.patch("/me", json={"language": "ko"})
+    mock.replies = [create_draft(HINT)]
+
+    await send_message(student_client, thread, "She ___ to school every day.")
+
+    assert mock.requests[0].documents[0]["student_language"] == "Korean"
+
+
 async def test_refusal_is_reported(
     student_client: AsyncClient, thread: str, mock: MockProvider
 ) -> None:
