@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 /** Part of every key. Increment it, with a migration, when a stored shape changes. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** A JSON key-value view of the AsyncStorage entries under one prefix. */
 export function createStorage(namespace) {

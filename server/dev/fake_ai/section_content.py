@@ -1,6 +1,7 @@
 """Body, flow and exam points of one section, from the blocks under its heading."""
 
 import re
+from itertools import chain
 
 from dev.fake_ai.ocr import UNREAD_LINE
 from dev.fake_ai.page_blocks import PROSE_WORD, Block
@@ -32,6 +33,7 @@ INSTRUCTION = re.compile(r"^(?!For|One|Then|But|And)[A-Z][a-z]+(,| (a|in|on|off|
 FORMULA_SETUP = re.compile(r"^Let |:$")
 ARROW = re.compile(r"\s*(?:→|->|⇒)\s*")
 MIN_WORD_COUNT = 2
+MAX_PARAGRAPH_SENTENCE_COUNT = 3
 MIN_FLOW_LENGTH = 3
 MAX_EXAM_POINT_COUNT = 2
 MAX_EXAM_POINT_LENGTH = 170
@@ -102,13 +104,21 @@ def render_formula_notice(blocks: list[Block]) -> str:
     if not terms:
         return ""
     notice = "원본 쪽에서 볼 수식" if is_korean(terms) else "Formulas on the original page"
-    return f"*{notice}: {terms}*"
+    return f"({notice}: {terms})"
+
+
+def split_long_paragraph(block: Block) -> list[Block]:
+    sentences = read_sentences(block)
+    is_long = block.kind == "paragraph" and len(sentences) > MAX_PARAGRAPH_SENTENCE_COUNT
+    if not is_long or sentences[-1].endswith(":"):
+        return [block]
+    return [Block("bullet", sentence) for sentence in sentences]
 
 
 def render_body(blocks: list[Block]) -> str:
     body = ""
     is_in_list = False
-    for block in blocks:
+    for block in chain.from_iterable(map(split_long_paragraph, blocks)):
         if not (markdown := render_block(block)):
             continue
         prefix = LIST_PREFIXES.get(block.kind, "")

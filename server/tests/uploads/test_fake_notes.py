@@ -63,6 +63,12 @@ def test_definition_becomes_the_exam_point() -> None:
     assert section.exam_points == ["A leaf pore is called a stoma."]
 
 
+def test_long_paragraph_becomes_a_list() -> None:
+    [section] = write_pages("Rain\nWater warms. Vapour rises. Clouds form. Rain falls.").sections
+
+    assert section.body == "- Water warms.\n- Vapour rises.\n- Clouds form.\n- Rain falls."
+
+
 def test_item_is_joined_across_a_page_break() -> None:
     [section] = write_pages("❏ 뿌리\n❍ 뿌리털은 흙 속의", "물과 양분을 흡수한다.").sections
 
@@ -78,7 +84,7 @@ def test_title_page_is_cited_by_the_section_before_it() -> None:
 def test_formula_lost_in_extraction_is_referred_to_the_page() -> None:
     [section] = write_pages("Sums\n❒ Series – Let n be whole. We have:\nS =\nXn\ni=1").sections
 
-    assert section.body == "*Formulas on the original page: Series*"
+    assert section.body == "(Formulas on the original page: Series)"
 
 
 @pytest.mark.skipif(shutil.which("tesseract") is None, reason="needs Tesseract")
