@@ -11,10 +11,8 @@ test("a new student goes from sign-in to a graded quiz on their own handout", as
 }) => {
   await app.open();
   await app.getField("auth:code.label").fill(await requestEmailCode(app));
-  for (const step of ["class", "bell-times", "electives", "allergies"]) {
-    await page
-      .getByRole("heading", { name: app.t(`onboarding:steps.${step}`), exact: true })
-      .waitFor();
+  for (const stepNumber of [1, 2, 3, 4]) {
+    await app.getText("onboarding:stepCount", { stepNumber, stepCount: 4 }).waitFor();
     await app.getButton("common:skip").click();
   }
 
