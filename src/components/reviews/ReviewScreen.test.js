@@ -41,7 +41,7 @@ test("shows a review that was answered offline as done on its tile", async () =>
     </>
   );
   await renderScreen(element, { now: NOW });
-  await screen.findByText("1 due");
+  await screen.findByText("1 / 1");
   await setOnline(false);
 
   await answerReview();
