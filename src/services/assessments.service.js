@@ -5,6 +5,9 @@ import { enqueueWrite } from "./writeQueue";
 
 export const SUBMISSION_WRITE = "assessments.submit";
 
+// The server counts the roster of every item, so the time grows with the page size.
+const STAFF_PAGE_SIZE = 15;
+
 /** @returns {Promise<Schemas["Page_StudentAssessment_"]>} */
 export async function fetchAssessmentPage({ deadline, cursor, signal }) {
   return (await apiClient.get("/assessments", { params: { deadline, cursor }, signal })).data;
@@ -43,7 +46,7 @@ export function getArchiveDownload({ id, title }) {
 
 /** @returns {Promise<Schemas["Page_StaffAssessment_"]>} */
 export async function fetchStaffAssessmentPage({ deadline, isOwnOnly, cursor, signal }) {
-  const params = { deadline, ownOnly: isOwnOnly, cursor };
+  const params = { deadline, ownOnly: isOwnOnly, cursor, limit: STAFF_PAGE_SIZE };
   return (await apiClient.get("/staff/assessments", { params, signal })).data;
 }
 

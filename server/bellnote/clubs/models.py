@@ -30,7 +30,7 @@ class Club(AudienceEntity):
 
 class ClubApplication(Entity):
     __tablename__ = "club_applications"
-    __table_args__ = (UniqueConstraint("club_id", "user_id"),)
+    __table_args__ = (UniqueConstraint("club_id", "user_id"), Index(None, "club_id", "status"))
 
     club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id", ondelete="CASCADE"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
