@@ -648,6 +648,12 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_club_applications_club_id_status"),
+        "club_applications",
+        ["club_id", "status"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_club_applications_user_id"), "club_applications", ["user_id"], unique=False
     )
     op.create_table(
@@ -1347,6 +1353,7 @@ def downgrade() -> None:
     op.drop_table("notes")
     op.drop_table("exam_subjects")
     op.drop_index(op.f("ix_club_applications_user_id"), table_name="club_applications")
+    op.drop_index(op.f("ix_club_applications_club_id_status"), table_name="club_applications")
     op.drop_table("club_applications")
     op.drop_table("user_allergies")
     op.drop_index(op.f("ix_uploads_user_id"), table_name="uploads")

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "../../../testing/actions";
 import { buildAccount, buildCredential } from "../../../testing/accountFactories";
 import { mockApi, renderScreen, setOnline, STAFF_MEMBER } from "../../../testing/render";
 import { AccountList } from "./AccountList";
@@ -8,10 +9,6 @@ import { AddAccountsScreen } from "./AddAccountsScreen";
 import { ReissueScreen } from "./ReissueScreen";
 
 const renderAsStaff = (element) => renderScreen(element, { user: STAFF_MEMBER });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function renderAccount(overrides) {
   const account = buildAccount({ log: [], ...overrides });

@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "../../../testing/actions";
 import { buildAccount, buildCredential } from "../../../testing/accountFactories";
-import { mockApi, pressButton, renderScreen, STAFF_MEMBER } from "../../../testing/render";
+import { mockApi, renderScreen, STAFF_MEMBER } from "../../../testing/render";
 import { RosterImportScreen } from "./RosterImportScreen";
 
 const BATCH_PATH = "/accounts/roster/batches";

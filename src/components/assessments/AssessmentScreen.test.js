@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "../../../testing/actions";
 import {
   mockApi,
   renderAppHook,
@@ -27,11 +28,6 @@ const SUBMISSION = {
   files: [{ id: "file-1", name: "draft.hwp", mediaType: "application/x-hwp", byteCount: 2048 }],
 };
 const PICKED_FILE = { uri: "file:///a", name: "essay.pdf", mimeType: "application/pdf", size: 9 };
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 async function renderAssessment({ submission = null, now = BEFORE_DEADLINE } = {}) {
   mockApi.onGet("/assessments/essay").reply(200, { ...ASSESSMENT, submission });

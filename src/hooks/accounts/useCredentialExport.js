@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { buildSlipsHtml } from "../../components/accounts/slipsHtml";
@@ -18,25 +18,27 @@ export function useCredentialExport(credentials) {
   const { t, i18n } = useTranslation("accounts");
   const { printer, files } = useAdapters();
   const user = useCurrentUser();
+  const hasSharedRef = useRef(false);
 
   async function shareSpreadsheet() {
     const content = await createCredentialSpreadsheet(credentials, i18n.language);
+    hasSharedRef.current = true;
     await files.shareContent({ content, name: t("slips.fileName"), mimeType: XLSX_MIME_TYPE });
   }
 
-  const sharing = useMutation({ mutationFn: shareSpreadsheet, onError: showError });
-  const hasShared = !sharing.isIdle;
-
   // The share sheet needs a file, which must not keep the passwords on the phone.
-  useEffect(() => {
-    if (hasShared) return () => files.deleteTemporaryFiles();
-  }, [files, hasShared]);
+  useEffect(
+    () => () => {
+      if (hasSharedRef.current) files.deleteTemporaryFiles();
+    },
+    [files],
+  );
 
   return {
     printing: useMutation({
       mutationFn: () => printer.printHtml(buildSlipsHtml(credentials, user.schoolName)),
       onError: showError,
     }),
-    sharing,
+    sharing: useMutation({ mutationFn: shareSpreadsheet, onError: showError }),
   };
 }
