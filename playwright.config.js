@@ -81,5 +81,6 @@ export default defineConfig({
     { name: "flows", testMatch: "flows/*.spec.js" },
     { name: "accessibility", testMatch: "accessibility.spec.js" },
     { name: "screenshots", testMatch: "screenshots.spec.js", use: { deviceScaleFactor: 2 } },
+    { name: "timing", testMatch: "screenTiming.spec.js" },
   ],
 });
