@@ -4,11 +4,11 @@ import logging
 import os
 import unicodedata
 from dataclasses import dataclass
-from typing import BinaryIO
+from typing import Any, BinaryIO, cast
 from urllib.parse import unquote
 
 from PIL import Image, UnidentifiedImageError
-from pypdf import PasswordType, PdfReader
+from pypdf import PageObject, PasswordType, PdfReader
 
 from bellnote.uploads.errors import (
     FileDamagedError,
@@ -19,7 +19,12 @@ from bellnote.uploads.errors import (
     PdfPasswordProtectedError,
 )
 from bellnote.uploads.images import IMAGE_FORMATS, get_pixel_limit
-from bellnote.uploads.limits import MAX_FILE_NAME_LENGTH, MAX_IMAGE_BYTES
+from bellnote.uploads.limits import (
+    MAX_FILE_NAME_LENGTH,
+    MAX_FULLY_DECODED_PIXELS,
+    MAX_IMAGE_BYTES,
+    MAX_PAGE_COUNT,
+)
 from bellnote.uploads.schemas import UploadKind
 
 logger = logging.getLogger(__name__)
@@ -50,19 +55,22 @@ def inspect_file(stream: BinaryIO, file_name: str) -> FileInfo:
     if not header:
         raise FileDamagedError
     if PDF_SIGNATURE in header and not header.startswith(IMAGE_SIGNATURES):
-        return FileInfo(UploadKind.PDF, count_pdf_pages(stream))
+        return FileInfo(UploadKind.PDF, inspect_pdf(stream))
     if file_name.lower().endswith(HWP_SUFFIXES) or any(item in header for item in HWP_SIGNATURES):
         raise HwpUnsupportedError
     check_image(stream, has_image_signature=header.startswith(IMAGE_SIGNATURES))
     return FileInfo(UploadKind.IMAGE, 1)
 
 
-def count_pdf_pages(stream: BinaryIO) -> int:
+def inspect_pdf(stream: BinaryIO) -> int:
+    """Return the page count of a usable PDF."""
     try:
         reader = PdfReader(stream)
         # A PDF with only an owner password opens with the empty user password.
         is_locked = reader.is_encrypted and reader.decrypt("") == PasswordType.NOT_DECRYPTED
-        page_count = 0 if is_locked else len(reader.pages)
+        pages = [] if is_locked else reader.pages
+        page_count = len(pages)
+        has_too_many_pixels = any(map(has_oversized_image, pages[:MAX_PAGE_COUNT]))
     except Exception as error:
         # pypdf raises arbitrary built-in exceptions for malformed input.
         logger.info("Refused a PDF after %s", type(error).__name__)
@@ -71,7 +79,23 @@ def count_pdf_pages(stream: BinaryIO) -> int:
         raise PdfPasswordProtectedError
     if page_count < 1:
         raise FileDamagedError
+    if has_too_many_pixels:
+        raise ImageTooManyPixelsError
     return page_count
+
+
+def has_oversized_image(page: PageObject) -> bool:
+    """PDFium would run out of memory on such an image and render the page without it."""
+    try:
+        xobjects = cast(Any, page)["/Resources"]["/XObject"]
+    except (KeyError, TypeError):
+        return False
+    images = [xobjects[name] for name in xobjects if "/BitsPerComponent" in xobjects[name]]
+    return any(
+        image["/BitsPerComponent"] > 1
+        and image["/Width"] * image["/Height"] > MAX_FULLY_DECODED_PIXELS
+        for image in images
+    )
 
 
 def check_image(stream: BinaryIO, *, has_image_signature: bool) -> None:

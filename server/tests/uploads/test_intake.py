@@ -7,6 +7,8 @@ from uuid import uuid4
 import pytest
 from httpx import AsyncClient
 from PIL import Image
+from pypdf import PdfWriter
+from pypdf.generic import NameObject, NumberObject
 
 from bellnote.media import MediaStore
 from bellnote.request_limits import MEGABYTE
@@ -34,6 +36,16 @@ def create_jpeg_header(width: int, height: int, *, progressive: bool = False) ->
     return jpeg.replace(struct.pack(">HH", 200, 300), struct.pack(">HH", height, width), 1)
 
 
+def create_pdf_with_image(width: int, height: int) -> bytes:
+    writer = PdfWriter(clone_from=BytesIO(encode_image(Image.new("RGB", (8, 8)), "PDF")))
+    image = writer.pages[0]["/Resources"]["/XObject"]["/image"]
+    image[NameObject("/Width")] = NumberObject(width)
+    image[NameObject("/Height")] = NumberObject(height)
+    output = BytesIO()
+    writer.write(output)
+    return output.getvalue()
+
+
 NOISY_PHOTO = encode_image(Image.effect_noise((200, 200), 64))
 REFUSED_FILES = {
     "over 10 MB": (create_photo() + bytes(10 * MEGABYTE), "image_too_large"),
@@ -44,6 +56,7 @@ REFUSED_FILES = {
         "image_too_many_pixels",
     ),
     "10 gigapixels": (create_png_header(100_000, 100_000), "image_too_many_pixels"),
+    "64 megapixels in a PDF": (create_pdf_with_image(8_000, 8_000), "image_too_many_pixels"),
     "31 pages": (create_numbered_pdf(31), "too_many_pages"),
     "user password": (create_pdf(user_password="secret"), "pdf_password_protected"),
     "truncated PDF": (create_pdf()[:300], "file_damaged"),
