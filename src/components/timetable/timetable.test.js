@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import BellTimeSettingsScreen from "../../../app/settings/bell-times";
 import TimetableScreen from "../../../app/student/(tabs)/timetable";
 import ElectivesScreen from "../../../app/student/electives";
+import { pressButton } from "../../../testing/actions";
 import { mockApi, renderScreen, SCHOOL_STUDENT, setOnline } from "../../../testing/render";
 import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
 import { createDayStatus, PERIODS, WEDNESDAY } from "../../../testing/schoolDayFactories";
@@ -21,10 +22,6 @@ function renderStudentScreen(element, options) {
 
 function findButton(name) {
   return screen.findByRole("button", { name });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await findButton(name));
 }
 
 describe("the week", () => {
