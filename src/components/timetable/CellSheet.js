@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -24,6 +23,7 @@ import { FormTextField } from "../FormTextField";
 import { Row } from "../Layout";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
+import { openSubject } from "../notes/noteRoutes";
 import { Sheet } from "../Sheet";
 import { SwitchRow } from "../SwitchRow";
 import { formatPeriod, formatTimeRange, joinParts } from "./slotText";
@@ -122,7 +122,7 @@ export function CellSheet({ plan, schoolDay, slot, onClose }) {
   async function openNotes() {
     if (!isDirty || (await confirmDiscard())) {
       onClose();
-      router.push({ pathname: "/student/subjects/[subject]", params: { subject: slot.subject } });
+      openSubject(slot.subject);
     }
   }
 

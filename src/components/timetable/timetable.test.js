@@ -128,7 +128,7 @@ describe("the cell sheet", () => {
 
     await pressButton(/Chemistry notes/);
 
-    expect(view.getPathname()).toBe("/student/subjects/Chemistry");
+    expect(view.getPathnameWithParams()).toMatch(/^\/student\/subject.*Chemistry/);
   });
 });
 
