@@ -22,7 +22,7 @@ async function saveNoteWithLongLabels(app) {
 }
 
 async function getSubjectPath(app) {
-  return `/student/subjects/${encodeURIComponent((await getSeedNote(app)).subject)}`;
+  return `/student/subject?subject=${encodeURIComponent((await getSeedNote(app)).subject)}`;
 }
 
 function describeReaderState(name, ...buttonKeys) {
@@ -61,7 +61,7 @@ export const screens = [
       await page.getByText(LONG_LABELS.title).waitFor();
     },
   },
-  { name: "subject-empty", login: NEW_STUDENT, path: "/student/subjects/Music" },
+  { name: "subject-empty", login: NEW_STUDENT, path: "/student/subject?subject=Music" },
   { name: "bookmarks", login: "student", path: "/student/bookmarks" },
   { name: "bookmarks-empty", login: NEW_STUDENT, path: "/student/bookmarks" },
   { name: "search", login: "student", path: "/student/search" },

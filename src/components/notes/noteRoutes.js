@@ -4,8 +4,9 @@ export function openNote(id, sectionId) {
   router.push({ pathname: "/student/notes/[id]", params: { id, ...(sectionId && { sectionId }) } });
 }
 
+/** The name is free text such as "..", which cannot be a path segment. */
 export function openSubject(subject) {
-  router.push({ pathname: "/student/subjects/[subject]", params: { subject } });
+  router.push({ pathname: "/student/subject", params: { subject } });
 }
 
 export function openUpload(subject) {
