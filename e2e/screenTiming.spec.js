@@ -7,7 +7,7 @@ const PATHS_BY_LOGIN = {
     "/student/timetable",
     "/student/lunch",
     "/student/study",
-    "/student/subjects/생명과학",
+    "/student/subject?subject=생명과학",
     "/student/bookmarks",
     "/student/wrong-answers",
     "/student/weak-standards",

@@ -128,7 +128,7 @@ describe("the cell sheet", () => {
 
     await pressButton(/Chemistry notes/);
 
-    expect(view.getPathnameWithParams()).toMatch(/^\/student\/subject.*Chemistry/);
+    expect(view.getPathnameWithParams()).toBe("/student/subject?subject=Chemistry");
   });
 });
 
