@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from bellnote.adapters import AppAdapters
 from bellnote.auth.models import AuthSession
@@ -16,6 +16,17 @@ from bellnote.idempotency import begin_idempotent_write
 from bellnote.users.models import AccountType, Role, User
 
 bearer_scheme = HTTPBearer(auto_error=False)
+
+# Built once, because every request runs it.
+TOKEN_OWNER_STATEMENT = (
+    select(User)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .where(
+        AuthSession.id == bindparam("auth_session_id"),
+        AuthSession.expires_at > bindparam("now"),
+        User.is_active,
+    )
+)
 
 
 class PasswordChangeRequiredError(ForbiddenError):
@@ -38,15 +49,8 @@ AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
 async def get_token_owner(
     auth_session_id: AuthSessionId, session: DatabaseSession, adapters: AppAdapters
 ) -> User:
-    user = await session.scalar(
-        select(User)
-        .join(AuthSession, AuthSession.user_id == User.id)
-        .where(
-            AuthSession.id == auth_session_id,
-            AuthSession.expires_at > adapters.clock.now(),
-            User.is_active,
-        )
-    )
+    parameters = {"auth_session_id": auth_session_id, "now": adapters.clock.now()}
+    user = await session.scalar(TOKEN_OWNER_STATEMENT, parameters)
     if user is None:
         raise UnauthorizedError
     return user
