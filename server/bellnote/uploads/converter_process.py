@@ -1,6 +1,7 @@
 """The child process of `conversion`: writes `<index>.jpg` and `<index>.txt` for each source."""
 
 import json
+import os
 import sys
 from pathlib import Path
 
@@ -9,6 +10,8 @@ from bellnote.uploads.pdf_pages import convert_pdf_page
 
 # The header checks cannot see the images inside a PDF, one of which can take gigabytes.
 MAX_MEMORY_BYTES = 768 * 1024 * 1024
+# The API converts photos too, and its requests must get the processor first.
+NICE_INCREMENT = 15
 
 
 def convert_sources(output_directory: Path, sources: list[tuple[str, int | None]]) -> None:
@@ -21,14 +24,15 @@ def convert_sources(output_directory: Path, sources: list[tuple[str, int | None]
         (output_directory / f"{index}.txt").write_text(text, encoding="utf-8")
 
 
-def limit_memory() -> None:
+def limit_resources() -> None:
     # macOS does not enforce this limit, and Windows has no `resource` module.
     if sys.platform == "linux":
         import resource
 
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+        os.nice(NICE_INCREMENT)
 
 
 if __name__ == "__main__":
-    limit_memory()
+    limit_resources()
     convert_sources(Path(sys.argv[1]), json.load(sys.stdin))

@@ -2,10 +2,8 @@
 
 import logging
 import os
-import unicodedata
 from dataclasses import dataclass
 from typing import Any, BinaryIO, cast
-from urllib.parse import unquote
 
 from PIL import Image, UnidentifiedImageError
 from pypdf import PageObject, PasswordType, PdfReader
@@ -20,7 +18,6 @@ from bellnote.uploads.errors import (
 )
 from bellnote.uploads.images import IMAGE_FORMATS, get_pixel_limit
 from bellnote.uploads.limits import (
-    MAX_FILE_NAME_LENGTH,
     MAX_FULLY_DECODED_PIXELS,
     MAX_IMAGE_BYTES,
     MAX_PAGE_COUNT,
@@ -41,12 +38,6 @@ HWP_SUFFIXES = (".hwp", ".hwpx")
 class FileInfo:
     kind: UploadKind
     page_count: int
-
-
-def decode_file_name(file_name: str | None) -> str:
-    """Phones send names percent-encoded, and iOS decomposes Hangul."""
-    name = unicodedata.normalize("NFC", unquote(file_name or ""))
-    return "".join(filter(str.isprintable, name))[-MAX_FILE_NAME_LENGTH:]
 
 
 def inspect_file(stream: BinaryIO, file_name: str) -> FileInfo:

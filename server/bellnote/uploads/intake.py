@@ -11,9 +11,10 @@ from typing import BinaryIO
 from fastapi import UploadFile
 
 from bellnote.errors import AppError
+from bellnote.file_names import decode_file_name
 from bellnote.uploads.conversion import ConversionError, PageSource, convert_pages
 from bellnote.uploads.errors import FileDamagedError, TooManyPagesError
-from bellnote.uploads.inspection import decode_file_name, inspect_file
+from bellnote.uploads.inspection import inspect_file
 from bellnote.uploads.limits import MAX_PAGE_COUNT
 from bellnote.uploads.schemas import UploadKind
 
@@ -36,7 +37,7 @@ async def inspect_files(files: Sequence[UploadFile]) -> list[ReceivedFile]:
         raise TooManyPagesError(details={"pageCount": len(files)})
     received_files = []
     for index, file in enumerate(files):
-        name = decode_file_name(file.filename)
+        name = decode_file_name(file.filename or "")
         try:
             info = await asyncio.to_thread(inspect_file, file.file, name)
         except AppError as error:
