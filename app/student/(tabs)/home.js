@@ -1,13 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 
 import { HomeSkeleton } from "../../../src/components/home/HomeSkeleton";
 import { SchoolDayOverview } from "../../../src/components/home/SchoolDayOverview";
-import { IconButton } from "../../../src/components/IconButton";
 import { formatSchoolAndClass } from "../../../src/components/onboarding/classText";
 import { QueryState } from "../../../src/components/QueryState";
 import { Screen } from "../../../src/components/Screen";
+import { SettingsButton } from "../../../src/components/settings/SettingsButton";
 import { UpdatedLabel } from "../../../src/components/timetable/UpdatedLabel";
 import { useAllergenCodes } from "../../../src/hooks/meals/useAllergies";
 import { useUpcomingSchoolDays } from "../../../src/hooks/timetable/useSchoolDays";
@@ -16,7 +14,6 @@ import { formatDate } from "../../../src/i18n/format";
 import { useCurrentUser } from "../../../src/store/session.store";
 
 export default function HomeScreen() {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const user = useCurrentUser();
   const today = useToday();
@@ -28,13 +25,7 @@ export default function HomeScreen() {
       icon="notifications"
       title={formatDate(today, "longDate")}
       subtitle={formatSchoolAndClass(user)}
-      actions={
-        <IconButton
-          icon="settings-outline"
-          label={t("settings")}
-          onPress={() => router.push("/settings")}
-        />
-      }
+      actions={<SettingsButton />}
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
       <UpdatedLabel query={daysQuery} />

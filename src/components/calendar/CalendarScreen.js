@@ -17,10 +17,10 @@ import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { FloatingButton } from "../FloatingButton";
-import { IconButton } from "../IconButton";
 import { IconSquare } from "../IconSquare";
 import { QueryState } from "../QueryState";
 import { Screen } from "../Screen";
+import { SettingsButton } from "../settings/SettingsButton";
 import { SectionHeader } from "../SectionHeader";
 import { Skeleton } from "../Skeleton";
 import { TileRow } from "../Tile";
@@ -78,13 +78,7 @@ export function CalendarScreen() {
       tone="school"
       title={t("common:tabs.calendar")}
       subtitle={user?.schoolName}
-      actions={
-        <IconButton
-          icon="settings-outline"
-          label={t("common:settings")}
-          onPress={() => router.push("/settings")}
-        />
-      }
+      actions={<SettingsButton />}
       floatingButton={
         rangeQuery.data && (
           <FloatingButton tone="school" label={t("status.add")} onPress={() => setSheet({})} />

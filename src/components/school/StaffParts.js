@@ -12,6 +12,7 @@ import { Banner } from "../Banner";
 import { FloatingButton } from "../FloatingButton";
 import { IconButton } from "../IconButton";
 import { Screen } from "../Screen";
+import { SettingsButton } from "../settings/SettingsButton";
 
 /** The tab of `resource` ("notices", "assessments" or "clubs"); `children` is its PagedList. */
 export function StaffTabScreen({ resource, icon, children }) {
@@ -25,13 +26,7 @@ export function StaffTabScreen({ resource, icon, children }) {
       tone="school"
       title={t(`common:tabs.${resource}`)}
       subtitle={user?.schoolName}
-      actions={
-        <IconButton
-          icon="settings-outline"
-          label={t("common:settings")}
-          onPress={() => router.push("/settings")}
-        />
-      }
+      actions={<SettingsButton />}
       floatingButton={
         <FloatingButton
           tone="school"
