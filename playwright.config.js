@@ -50,7 +50,8 @@ const servers = [
   },
   {
     // Without --clear, Metro reuses the EXPO_PUBLIC_API_URL that an earlier export inlined.
-    command: `npx expo export dev --clear --platform web && npx serve --single --no-clipboard --no-compression --no-request-logging --listen tcp://${new URL(APP_URL).host} dev/dist`,
+    command: `npx expo export --clear --platform web && npx serve --single --no-clipboard --no-compression --no-request-logging --listen tcp://${new URL(APP_URL).host} dist`,
+    cwd: "dev",
     url: APP_URL,
     env: { EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: "1" },
     timeout: 600_000,
