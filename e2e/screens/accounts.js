@@ -5,9 +5,15 @@ const LIST_PATH = "/staff/accounts";
 const ADD_PATH = "/staff/accounts/new";
 const IMPORT_PATH = "/staff/accounts/import";
 
+// Other tests add students to the seeded school, but give them no student number.
+async function fetchSeededAccounts(app) {
+  const { items } = await app.api.get("/accounts?limit=200");
+  return items.filter((account) => account.studentNumber !== null);
+}
+
 // Writes are stubbed, so that the seeded school stays the same for every other screen.
 async function stubCredentials(app, path, buildBody) {
-  const { items } = await app.api.get("/accounts");
+  const items = await fetchSeededAccounts(app);
   const credentials = items.map((account, index) => ({
     account: { ...account, loginId: `km${427356 + index * 1111}` },
     temporaryPassword: `w7hc${index + 20}xpa4`,
@@ -16,12 +22,12 @@ async function stubCredentials(app, path, buildBody) {
 }
 
 async function getAccountPath(app) {
-  const { items } = await app.api.get("/accounts");
+  const items = await fetchSeededAccounts(app);
   return `${LIST_PATH}/${items[1].id}`;
 }
 
 async function previewChangedRoster(app) {
-  const { items } = await app.api.get("/accounts");
+  const items = await fetchSeededAccounts(app);
   const names = items.map((account) => account.displayName);
   const newName = app.language === "ko" ? "한소율" : "Zoe Han";
   const lines = [
