@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -28,7 +29,9 @@ async def get_health() -> HealthResponse:
 
 
 @asynccontextmanager
-async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A full collection would otherwise pause requests to scan every imported module's objects.
+    gc.freeze()
     yield
     await app.state.event_broker.close()
     await app.state.engine.dispose()
@@ -40,7 +43,7 @@ def create_api() -> FastAPI:
         title="Bellnote API",
         version=version("bellnote"),
         responses=ERROR_RESPONSES,
-        lifespan=close_connections_on_shutdown,
+        lifespan=manage_lifespan,
         # The interactive pages load scripts from a CDN.
         docs=None,
     )
