@@ -97,6 +97,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: "center",
     gap: SPACING.xs,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,

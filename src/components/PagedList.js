@@ -61,7 +61,13 @@ export function PagedList({ query, items = query.data, header, empty, skeleton, 
       onEndReached={query.loadMore}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={isLoaded ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
+      ListEmptyComponent={
+        isLoaded ? (
+          <View style={!header && styles.empty}>{empty}</View>
+        ) : (
+          <QueryPlaceholder query={query} skeleton={skeleton} />
+        )
+      }
       ListFooterComponent={<NextPageFooter query={query} />}
       {...props}
     />
@@ -70,6 +76,7 @@ export function PagedList({ query, items = query.data, header, empty, skeleton, 
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, marginBottom: SPACING.md },
+  empty: { marginTop: 120 },
   separator: { height: 10 },
   footer: { padding: SPACING.lg },
 });
