@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from bellnote.database import Entity
@@ -11,6 +12,7 @@ class JobEntity(Entity):
 
     __abstract__ = True
 
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # When the sweep takes over: the end of the lease, retry delay or delivery timeout.
     # NULL means that no work is outstanding.
     job_due_at: Mapped[datetime | None] = mapped_column(index=True, sort_order=1)

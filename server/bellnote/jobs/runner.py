@@ -75,7 +75,7 @@ async def _claim_row(
     model = job.model
     lease_id = uuid4()
     async with session_factory.begin() as session:
-        attempt_number = await session.scalar(
+        result = await session.execute(
             update(model)
             .where(
                 model.id == row_id,
@@ -88,11 +88,13 @@ async def _claim_row(
                 job_due_at=_get_lease_expiry(adapters),
                 job_attempt_count=model.job_attempt_count + 1,
             )
-            .returning(model.job_attempt_count)
+            .returning(model.user_id, model.job_attempt_count)
         )
-    if attempt_number is None:
+        claim = result.one_or_none()
+    if claim is None:
         return None
-    return JobContext(adapters, session_factory, model, row_id, lease_id, attempt_number)
+    user_id, attempt_number = claim
+    return JobContext(adapters, session_factory, model, row_id, user_id, lease_id, attempt_number)
 
 
 async def _run_while_leased(job: JobDefinition[RowT], context: JobContext[RowT]) -> None:

@@ -15,6 +15,7 @@ from bellnote.adapters import Adapters
 from bellnote.database import SessionFactory
 from bellnote.jobs.models import JobEntity
 from bellnote.transaction_hooks import call_after_commit
+from bellnote.users.locking import AccountDeletedError, lock_student
 
 # A message that no worker claims within this time is assumed lost and is sent again.
 DELIVERY_TIMEOUT = timedelta(seconds=60)
@@ -32,13 +33,18 @@ class JobContext(Generic[RowT]):
     session_factory: SessionFactory
     model: type[RowT]
     row_id: UUID
+    user_id: UUID
     lease_id: UUID
     attempt_number: int
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[tuple[AsyncSession, RowT]]:
-        """Yield a session and the locked row, or raise LeaseLostError. Commits on exit."""
+        """Yield a session and the row under the student's lock, or raise LeaseLostError."""
         async with self.session_factory.begin() as session:
+            try:
+                await lock_student(session, self.user_id)
+            except AccountDeletedError as error:
+                raise LeaseLostError(f"User {self.user_id} is deleted") from error
             row = await session.scalar(
                 select(self.model)
                 .where(self.model.id == self.row_id, self.model.job_lease_id == self.lease_id)

@@ -14,15 +14,14 @@ from bellnote.pagination import PageRequest, fetch_page
 from bellnote.schemas import Page
 
 
-async def _lock_section(
+async def _check_section(
     session: AsyncSession, user_id: UUID, note_id: UUID, section_id: UUID
 ) -> None:
-    """Raise unless the section is in the student's note, and keep the note from being deleted."""
+    """Raise unless the section is in the student's note."""
     found_id = await session.scalar(
         select(Section.id)
         .join(Note)
         .where(Section.id == section_id, Note.id == note_id, Note.user_id == user_id)
-        .with_for_update(read=True, key_share=True, of=Note)
     )
     if found_id is None:
         raise NoteNotFoundError
@@ -31,7 +30,7 @@ async def _lock_section(
 async def add_bookmark(
     session: AsyncSession, user_id: UUID, note_id: UUID, section_id: UUID, now: datetime
 ) -> None:
-    await _lock_section(session, user_id, note_id, section_id)
+    await _check_section(session, user_id, note_id, section_id)
     await session.execute(
         insert(Bookmark)
         .values(user_id=user_id, note_id=note_id, section_id=section_id, created_at=now)
@@ -42,7 +41,7 @@ async def add_bookmark(
 async def remove_bookmark(
     session: AsyncSession, user_id: UUID, note_id: UUID, section_id: UUID
 ) -> None:
-    await _lock_section(session, user_id, note_id, section_id)
+    await _check_section(session, user_id, note_id, section_id)
     await session.execute(delete(Bookmark).where(Bookmark.section_id == section_id))
 
 
@@ -74,7 +73,7 @@ async def save_position(
     session: AsyncSession, user_id: UUID, note_id: UUID, position: ReadingPosition, now: datetime
 ) -> None:
     """Keep the position read last, which an offline phone may not be the last to send."""
-    await _lock_section(session, user_id, note_id, position.section_id)
+    await _check_section(session, user_id, note_id, position.section_id)
     # A phone whose clock is ahead must not block later positions.
     read_at = min(position.read_at, now)
     values = {"section_id": position.section_id, "offset": position.offset, "read_at": read_at}

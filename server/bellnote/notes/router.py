@@ -25,16 +25,17 @@ from bellnote.notes.schemas import (
 )
 from bellnote.pagination import Pagination
 from bellnote.schemas import Page, StorableText
+from bellnote.users.locking import WITH_STUDENT_LOCK
 
 router = APIRouter(tags=["notes"])
 router.include_router(link_pages.router)
 
 
-async def lock_note(note_id: UUID, session: DatabaseSession, student: CurrentStudent) -> Note:
-    return await service.get_note(session, student.id, note_id, for_update=True)
+async def get_own_note(note_id: UUID, session: DatabaseSession, student: CurrentStudent) -> Note:
+    return await service.get_note(session, student.id, note_id)
 
 
-LockedNote = Annotated[Note, Depends(lock_note)]
+OwnNote = Annotated[Note, Depends(get_own_note)]
 
 
 @router.get("/library")
@@ -70,31 +71,30 @@ async def list_notes(
 
 
 @router.get("/notes/{note_id}")
-async def get_note(
-    note_id: UUID, session: DatabaseSession, student: CurrentStudent, adapters: AppAdapters
-) -> NoteDetail:
-    note = await service.get_note(session, student.id, note_id)
+async def get_note(note: OwnNote, session: DatabaseSession, adapters: AppAdapters) -> NoteDetail:
     return await service.build_note_detail(session, note, adapters.settings.public_url)
 
 
-@router.patch("/notes/{note_id}", status_code=204)
-async def update_note(update: NoteUpdate, note: LockedNote, session: DatabaseSession) -> None:
+@router.patch("/notes/{note_id}", status_code=204, dependencies=[WITH_STUDENT_LOCK])
+async def update_note(update: NoteUpdate, note: OwnNote, session: DatabaseSession) -> None:
     await service.update_note(session, note, update)
 
 
-@router.delete("/notes/{note_id}", status_code=204)
-async def delete_note(note: LockedNote, session: DatabaseSession, adapters: AppAdapters) -> None:
+@router.delete("/notes/{note_id}", status_code=204, dependencies=[WITH_STUDENT_LOCK])
+async def delete_note(note: OwnNote, session: DatabaseSession, adapters: AppAdapters) -> None:
     await service.delete_note(session, adapters, note)
 
 
-@router.put("/notes/{note_id}/sections/{section_id}", status_code=204)
+@router.put(
+    "/notes/{note_id}/sections/{section_id}", status_code=204, dependencies=[WITH_STUDENT_LOCK]
+)
 async def correct_section(
-    section_id: UUID, correction: SectionCorrection, note: LockedNote, session: DatabaseSession
+    section_id: UUID, correction: SectionCorrection, note: OwnNote, session: DatabaseSession
 ) -> None:
     await service.correct_section(session, note, section_id, correction)
 
 
-@router.put("/notes/{note_id}/position", status_code=204)
+@router.put("/notes/{note_id}/position", status_code=204, dependencies=[WITH_STUDENT_LOCK])
 async def save_position(
     note_id: UUID,
     position: ReadingPosition,
@@ -112,7 +112,9 @@ async def list_bookmarks(
     return await reading.list_bookmarks(session, student.id, page)
 
 
-@router.put("/notes/{note_id}/bookmarks/{section_id}", status_code=204)
+@router.put(
+    "/notes/{note_id}/bookmarks/{section_id}", status_code=204, dependencies=[WITH_STUDENT_LOCK]
+)
 async def add_bookmark(
     note_id: UUID,
     section_id: UUID,
@@ -123,20 +125,22 @@ async def add_bookmark(
     await reading.add_bookmark(session, student.id, note_id, section_id, now)
 
 
-@router.delete("/notes/{note_id}/bookmarks/{section_id}", status_code=204)
+@router.delete(
+    "/notes/{note_id}/bookmarks/{section_id}", status_code=204, dependencies=[WITH_STUDENT_LOCK]
+)
 async def remove_bookmark(
     note_id: UUID, section_id: UUID, session: DatabaseSession, student: CurrentStudent
 ) -> None:
     await reading.remove_bookmark(session, student.id, note_id, section_id)
 
 
-@router.put("/notes/{note_id}/share")
-async def share_note(note: LockedNote, adapters: AppAdapters) -> ShareLink:
+@router.put("/notes/{note_id}/share", dependencies=[WITH_STUDENT_LOCK])
+async def share_note(note: OwnNote, adapters: AppAdapters) -> ShareLink:
     return sharing.share_note(note, adapters.settings.public_url)
 
 
-@router.delete("/notes/{note_id}/share", status_code=204)
-async def revoke_share(note: LockedNote) -> None:
+@router.delete("/notes/{note_id}/share", status_code=204, dependencies=[WITH_STUDENT_LOCK])
+async def revoke_share(note: OwnNote) -> None:
     sharing.revoke_share(note)
 
 
@@ -146,7 +150,7 @@ async def get_shared_note(token: str, session: DatabaseSession, user: CurrentUse
     return await sharing.build_shared_note(session, note, user.id)
 
 
-@router.put("/shared-notes/{token}/copy")
+@router.put("/shared-notes/{token}/copy", dependencies=[WITH_STUDENT_LOCK])
 async def save_shared_note(
     token: str, session: DatabaseSession, student: CurrentStudent, adapters: AppAdapters
 ) -> NoteLabels:

@@ -23,18 +23,13 @@ from bellnote.standards.service import get_statements
 from bellnote.uploads.storage import delete_unused_pages
 
 
-async def get_note(
-    session: AsyncSession, user_id: UUID, note_id: UUID, *, for_update: bool = False
-) -> Note:
-    """Return the student's note with its sections. `for_update` serialises changes to it."""
-    statement = (
+async def get_note(session: AsyncSession, user_id: UUID, note_id: UUID) -> Note:
+    """Return the student's note with its sections."""
+    note = await session.scalar(
         select(Note)
         .where(Note.id == note_id, Note.user_id == user_id)
         .options(selectinload(Note.sections))
     )
-    if for_update:
-        statement = statement.with_for_update(key_share=True)
-    note = await session.scalar(statement)
     if note is None:
         raise NoteNotFoundError
     return note

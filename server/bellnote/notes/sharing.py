@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from bellnote.adapters import Adapters
-from bellnote.database import acquire_transaction_lock
 from bellnote.notes.creation import SectionContent, create_note
 from bellnote.notes.errors import NoteNotSharedError
 from bellnote.notes.models import Note
@@ -64,7 +63,6 @@ async def build_shared_note(session: AsyncSession, note: Note, user_id: UUID) ->
 
 async def save_copy(session: AsyncSession, adapters: Adapters, note: Note, user_id: UUID) -> Note:
     """Return the student's copy of `note`, without page scans, creating it on the first call."""
-    await acquire_transaction_lock(session, f"note-copy:{user_id}:{note.id}")
     # The copy refers to `note`, so its owner must not delete it before the commit.
     source_lock = (
         select(Note.id).where(Note.id == note.id).with_for_update(read=True, key_share=True)

@@ -25,9 +25,10 @@ from bellnote.quizzes.models import (
     ReportReason,
     WrongItem,
 )
-from bellnote.quizzes.progress import lock_progress, rebuild_progress
+from bellnote.quizzes.progress import rebuild_progress
 from bellnote.quizzes.schemas import AttemptsInput
 from bellnote.quizzes.service import get_quiz, list_active_questions
+from bellnote.users.locking import lock_student
 
 logger = logging.getLogger(__name__)
 
@@ -123,7 +124,7 @@ async def record_attempts(
     submission: AttemptsInput,
     results_by_question_id: dict[UUID, AttemptResult],
 ) -> list[Attempt]:
-    await lock_progress(session, user_id)
+    await lock_student(session, user_id)
     # Read again under the lock: a parallel request may have answered or reported a question.
     quiz = await get_quiz(session, user_id, submission.quiz_id) if submission.quiz_id else None
     answers = await load_answers(session, user_id, submission)
@@ -161,7 +162,6 @@ async def decide_attempt(
     session: AsyncSession, user_id: UUID, attempt_id: UUID, result: AttemptResult
 ) -> Attempt | None:
     """Give a pending attempt its result; the first decision is final. None if it is not found."""
-    await lock_progress(session, user_id)
     attempt = await session.scalar(
         select(Attempt).where(Attempt.id == attempt_id, Attempt.user_id == user_id)
     )
@@ -176,7 +176,6 @@ async def decide_attempt(
 async def void_question(
     session: AsyncSession, user_id: UUID, question_id: UUID, reason: ReportReason
 ) -> None:
-    await lock_progress(session, user_id)
     question = await session.scalar(
         select(Question).where(Question.id == question_id, Question.user_id == user_id)
     )

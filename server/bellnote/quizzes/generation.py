@@ -16,7 +16,6 @@ from bellnote.quizzes.filtering import (
 )
 from bellnote.quizzes.models import Question, QuestionType
 from bellnote.quizzes.planning import Batch, list_earlier_questions
-from bellnote.quizzes.progress import lock_progress
 from bellnote.quizzes.text import contains_quote, format_section_text
 
 
@@ -53,7 +52,6 @@ async def store_questions(
     session: AsyncSession, batch: Batch, questions: Sequence[Question]
 ) -> list[Question]:
     """Store `questions`, checking them again: the note may have changed during the AI calls."""
-    await lock_progress(session, batch.user_id)
     sections = await session.scalars(select(Section).where(Section.id.in_(batch.section_ids)))
     texts_by_section_id = {section.id: format_section_text(section) for section in sections}
     supported = [

@@ -86,7 +86,6 @@ class Quiz(JobEntity):
     __tablename__ = "quizzes"
     __table_args__ = (Index(None, "user_id", "started_at"),)
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     kind: Mapped[QuizKind]
     title: Mapped[str | None]
     # The scope of a note, an exam and a weak-standards quiz respectively.
@@ -127,7 +126,6 @@ class Attempt(JobEntity):
 
     # Orders attempts whose `created_at` is equal.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     question_id: Mapped[UUID] = mapped_column(
         ForeignKey("questions.id", ondelete="CASCADE"), index=True
     )

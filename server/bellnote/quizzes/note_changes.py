@@ -5,14 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.notes.models import Note, Section
 from bellnote.quizzes.models import Question, QuestionStatus
-from bellnote.quizzes.progress import lock_progress, rebuild_progress, rebuild_standard_stats
+from bellnote.quizzes.progress import rebuild_progress, rebuild_standard_stats
 from bellnote.quizzes.text import contains_quote, format_section_text
 
 
 async def retire_unsupported_questions(session: AsyncSession, section: Section) -> None:
     """Retire the questions whose quote is no longer in the corrected `section`."""
     note = await session.get_one(Note, section.note_id)
-    await lock_progress(session, note.user_id)
     questions = await session.scalars(
         select(Question).where(
             Question.section_id == section.id, Question.status == QuestionStatus.ACTIVE
@@ -29,7 +28,6 @@ async def retire_unsupported_questions(session: AsyncSession, section: Section) 
 
 async def delete_note_questions(session: AsyncSession, note: Note) -> None:
     """Delete the questions of `note` with their attempts. Call it before deleting `note`."""
-    await lock_progress(session, note.user_id)
     standard_codes = await session.scalars(
         delete(Question).where(Question.note_id == note.id).returning(Question.standard_code)
     )

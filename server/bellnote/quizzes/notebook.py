@@ -18,7 +18,7 @@ from bellnote.quizzes.models import (
     WrongItem,
     WrongItemStatus,
 )
-from bellnote.quizzes.progress import lock_progress, rebuild_progress
+from bellnote.quizzes.progress import rebuild_progress
 from bellnote.quizzes.results import explain_questions
 from bellnote.quizzes.schemas import (
     MAX_QUESTION_COUNT,
@@ -91,7 +91,6 @@ async def count_wrong_items_by_subject(
 async def set_wrong_item_status(
     session: AsyncSession, user_id: UUID, question_id: UUID, status: WrongItemStatus
 ) -> None:
-    await lock_progress(session, user_id)
     item = await session.scalar(
         select(WrongItem).where(WrongItem.question_id == question_id, WrongItem.user_id == user_id)
     )

@@ -1,7 +1,7 @@
 """Rebuilds WrongItem, StandardStat and ReviewCard rows from attempts.
 
 The rows are recomputed, never incremented, so a replayed request, a late verdict and a removed
-question all lead to the same values. Callers hold `lock_progress`.
+question all lead to the same values. Callers hold `lock_student`.
 """
 
 from collections import defaultdict
@@ -11,7 +11,6 @@ from uuid import UUID
 from sqlalchemy import and_, delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bellnote.database import acquire_transaction_lock
 from bellnote.quizzes.models import (
     Attempt,
     AttemptResult,
@@ -30,11 +29,6 @@ COUNTS_TOWARDS_ACCURACY = and_(
     Question.status != QuestionStatus.VOIDED,
 )
 CORRECT_COUNT = func.count().filter(Attempt.result == AttemptResult.CORRECT)
-
-
-async def lock_progress(session: AsyncSession, user_id: UUID) -> None:
-    """Serialise changes to one student's questions and attempts until the transaction ends."""
-    await acquire_transaction_lock(session, f"quiz-progress:{user_id}")
 
 
 async def rebuild_progress(

@@ -29,6 +29,7 @@ from bellnote.quizzes.schemas import (
     WrongItemStatusInput,
 )
 from bellnote.schemas import Page
+from bellnote.users.locking import WITH_STUDENT_LOCK
 
 router = APIRouter(tags=["quizzes"])
 
@@ -40,7 +41,7 @@ async def get_own_quiz(quiz_id: UUID, student: CurrentStudent, session: Database
 OwnQuiz = Annotated[Quiz, Depends(get_own_quiz)]
 
 
-@router.post("/quizzes", status_code=status.HTTP_201_CREATED)
+@router.post("/quizzes", status_code=status.HTTP_201_CREATED, dependencies=[WITH_STUDENT_LOCK])
 async def create_quiz(
     body: QuizInput, student: CurrentStudent, session: DatabaseSession, adapters: AppAdapters
 ) -> QuizDetail:
@@ -66,13 +67,15 @@ async def get_quiz(quiz: OwnQuiz, session: DatabaseSession) -> QuizDetail:
     return await service.present_quiz(session, quiz)
 
 
-@router.delete("/quizzes/{quiz_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete(
+    "/quizzes/{quiz_id}", status_code=status.HTTP_204_NO_CONTENT, dependencies=[WITH_STUDENT_LOCK]
+)
 async def delete_quiz(quiz: OwnQuiz, session: DatabaseSession) -> None:
     """Discard a quiz. Its questions and any recorded attempts remain."""
     await session.delete(quiz)
 
 
-@router.post("/quizzes/{quiz_id}/retry")
+@router.post("/quizzes/{quiz_id}/retry", dependencies=[WITH_STUDENT_LOCK])
 async def retry_quiz_preparation(
     quiz: OwnQuiz, session: DatabaseSession, adapters: AppAdapters
 ) -> QuizDetail:
@@ -100,7 +103,7 @@ async def create_attempts(
     )
 
 
-@router.put("/attempts/{attempt_id}/decision")
+@router.put("/attempts/{attempt_id}/decision", dependencies=[WITH_STUDENT_LOCK])
 async def decide_attempt(
     attempt_id: UUID, body: DecisionInput, student: CurrentStudent, session: DatabaseSession
 ) -> AttemptItem:
@@ -113,7 +116,11 @@ async def decide_attempt(
     return items[0]
 
 
-@router.put("/questions/{question_id}/report", status_code=status.HTTP_204_NO_CONTENT)
+@router.put(
+    "/questions/{question_id}/report",
+    status_code=status.HTTP_204_NO_CONTENT,
+    dependencies=[WITH_STUDENT_LOCK],
+)
 async def report_question(
     question_id: UUID, body: ReportInput, student: CurrentStudent, session: DatabaseSession
 ) -> None:
@@ -139,7 +146,9 @@ async def list_wrong_item_subjects(
     return Page(items=await notebook.count_wrong_items_by_subject(session, student.id))
 
 
-@router.post("/wrong-items/quizzes", status_code=status.HTTP_201_CREATED)
+@router.post(
+    "/wrong-items/quizzes", status_code=status.HTTP_201_CREATED, dependencies=[WITH_STUDENT_LOCK]
+)
 async def create_retry_quiz(
     body: WrongItemFilter, student: CurrentStudent, session: DatabaseSession, now: CurrentTime
 ) -> QuizDetail:
@@ -147,7 +156,11 @@ async def create_retry_quiz(
     return await service.present_quiz(session, quiz)
 
 
-@router.put("/wrong-items/{question_id}/status", status_code=status.HTTP_204_NO_CONTENT)
+@router.put(
+    "/wrong-items/{question_id}/status",
+    status_code=status.HTTP_204_NO_CONTENT,
+    dependencies=[WITH_STUDENT_LOCK],
+)
 async def set_wrong_item_status(
     question_id: UUID, body: WrongItemStatusInput, student: CurrentStudent, session: DatabaseSession
 ) -> None:

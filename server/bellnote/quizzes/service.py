@@ -67,9 +67,9 @@ async def start_note_quiz(
     if note is None:
         raise NotFoundError("This note no longer exists.")
     first_set = await session.scalar(
-        select(Quiz)
-        .where(Quiz.note_id == note.id, Quiz.started_at.is_(None), Quiz.status != QuizStatus.FAILED)
-        .with_for_update(key_share=True)
+        select(Quiz).where(
+            Quiz.note_id == note.id, Quiz.started_at.is_(None), Quiz.status != QuizStatus.FAILED
+        )
     )
     if first_set is None:
         return await start_quiz(session, adapters, build_note_quiz(note, question_count))
@@ -125,7 +125,6 @@ async def schedule_generation(session: AsyncSession, adapters: Adapters, quiz: Q
 
 
 async def retry_preparation(session: AsyncSession, adapters: Adapters, quiz: Quiz) -> None:
-    await session.refresh(quiz, with_for_update={"key_share": True})
     if quiz.status is QuizStatus.FAILED:
         await schedule_generation(session, adapters, quiz)
 

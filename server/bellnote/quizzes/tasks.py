@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.ai.errors import AiError
+from bellnote.jobs.concurrency import run_to_completion
 from bellnote.jobs.service import JobContext, JobDefinition, end_job
 from bellnote.quizzes.attempts import decide_attempt
 from bellnote.quizzes.generation import generate_questions, store_questions
@@ -52,7 +53,7 @@ async def generate_missing_questions(context: JobContext[Quiz]) -> None:
     async def run_batch(batch: Batch) -> None:
         async with semaphore:
             questions = await generate_questions(context.adapters.ai_client.questions, batch)
-        async with context.session_factory.begin() as session:
+        async with context.begin_transaction() as (session, _quiz):
             stored = await store_questions(session, batch, questions)
         productive_section_ids = {question.section_id for question in stored}
         exhausted_section_ids.update(batch.asked_section_ids - productive_section_ids)
@@ -62,11 +63,7 @@ async def generate_missing_questions(context: JobContext[Quiz]) -> None:
             batches = await plan_batches(session, quiz, exhausted_section_ids)
         if not batches:
             return
-        # Every batch finishes and is stored before a failure is raised, so a retry repeats less.
-        outcomes = await asyncio.gather(*map(run_batch, batches), return_exceptions=True)
-        for outcome in outcomes:
-            if isinstance(outcome, BaseException):
-                raise outcome
+        await run_to_completion(map(run_batch, batches))
 
 
 async def mark_quiz_failed(_session: AsyncSession, quiz: Quiz) -> None:
@@ -80,8 +77,7 @@ async def judge_attempt(context: JobContext[Attempt]) -> None:
     [result] = await grade_answers(
         context.adapters.ai_client.questions, [AnsweredQuestion(question, attempt.response)]
     )
-    # Not `begin_transaction`: the progress lock is always taken before the attempt's row lock.
-    async with context.session_factory.begin() as session:
+    async with context.begin_transaction() as (session, attempt):
         await decide_attempt(session, attempt.user_id, attempt.id, result)
 
 

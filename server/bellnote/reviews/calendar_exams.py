@@ -7,17 +7,13 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bellnote.database import acquire_transaction_lock
 from bellnote.reviews.models import Exam, ExamSubject
 from bellnote.reviews.schemas import ExamItem
 from bellnote.timetable.exams import list_exam_periods
+from bellnote.users.locking import lock_student
 from bellnote.users.models import User
 
 MAX_RESCHEDULE_OFFSET = timedelta(days=30)
-
-
-async def lock_exams(session: AsyncSession, user_id: UUID) -> None:
-    await acquire_transaction_lock(session, f"exams:{user_id}")
 
 
 def derive_exam_id(user_id: UUID, start_date: date) -> UUID:
@@ -43,19 +39,33 @@ async def move_rescheduled_plans(
     session: AsyncSession, user: User, calendar_exams: Sequence[ExamItem], day: date
 ) -> None:
     """Move each plan whose start date left the calendar to the nearest exam of the same name."""
-    await lock_exams(session, user.id)
+    # Almost every call finds nothing to move, and stays a read without a lock.
+    if not await list_plan_moves(session, user, calendar_exams, day):
+        return
+    await lock_student(session, user.id)
+    for plan, target in await list_plan_moves(session, user, calendar_exams, day):
+        await session.delete(plan)
+        session.add(build_moved_plan(plan, target))
+
+
+async def list_plan_moves(
+    session: AsyncSession, user: User, calendar_exams: Sequence[ExamItem], day: date
+) -> list[tuple[Exam, ExamItem]]:
     stored_exams = await session.scalars(
-        select(Exam).where(Exam.user_id == user.id, Exam.end_date >= day - MAX_RESCHEDULE_OFFSET)
+        select(Exam)
+        .where(Exam.user_id == user.id, Exam.end_date >= day - MAX_RESCHEDULE_OFFSET)
+        .execution_options(populate_existing=True)
     )
     plans = [exam for exam in stored_exams if exam.id == derive_exam_id(user.id, exam.start_date)]
     planned_ids = {plan.id for plan in plans}
+    moves = []
     for plan in plans:
         unplanned_exams = [exam for exam in calendar_exams if exam.id not in planned_ids]
         target = find_rescheduled_exam(plan, unplanned_exams)
         if target is not None and not await is_on_calendar(session, user, plan):
-            await session.delete(plan)
-            session.add(build_moved_plan(plan, target))
+            moves.append((plan, target))
             planned_ids.add(target.id)
+    return moves
 
 
 def find_rescheduled_exam(plan: Exam, calendar_exams: Sequence[ExamItem]) -> ExamItem | None:

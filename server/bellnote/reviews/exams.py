@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.errors import NotFoundError
 from bellnote.notes.models import Note
-from bellnote.reviews.calendar_exams import list_calendar_exams, lock_exams, move_rescheduled_plans
+from bellnote.reviews.calendar_exams import list_calendar_exams, move_rescheduled_plans
 from bellnote.reviews.models import Exam, ExamSubject
 from bellnote.reviews.schemas import ExamInput, ExamItem, ExamSubjectPlan
 from bellnote.users.models import User
@@ -55,7 +55,6 @@ async def list_exams(session: AsyncSession, user: User, day: date) -> list[ExamI
 
 
 async def save_exam(session: AsyncSession, user_id: UUID, exam_id: UUID, body: ExamInput) -> None:
-    await lock_exams(session, user_id)
     exam = await session.get(Exam, exam_id) or Exam(id=exam_id, user_id=user_id)
     if exam.user_id != user_id:
         raise ExamNotFoundError

@@ -16,6 +16,7 @@ from bellnote.reviews.models import Exam
 from bellnote.reviews.schemas import DailyReview, ExamInput, ExamItem, ExamQuizInput, UnitReadiness
 from bellnote.schemas import Page
 from bellnote.timetable.days import list_class_subjects
+from bellnote.users.locking import WITH_STUDENT_LOCK
 
 router = APIRouter(tags=["reviews"])
 
@@ -63,7 +64,9 @@ async def list_exams(
     return Page(items=await exams.list_exams(session, student, day))
 
 
-@router.put("/exams/{exam_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.put(
+    "/exams/{exam_id}", status_code=status.HTTP_204_NO_CONTENT, dependencies=[WITH_STUDENT_LOCK]
+)
 async def save_exam(
     exam_id: UUID, body: ExamInput, student: CurrentStudent, session: DatabaseSession
 ) -> None:
@@ -71,7 +74,9 @@ async def save_exam(
     await exams.save_exam(session, student.id, exam_id, body)
 
 
-@router.delete("/exams/{exam_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete(
+    "/exams/{exam_id}", status_code=status.HTTP_204_NO_CONTENT, dependencies=[WITH_STUDENT_LOCK]
+)
 async def delete_exam(exam: OwnExam, session: DatabaseSession) -> None:
     await session.delete(exam)
 
@@ -81,7 +86,11 @@ async def list_unit_readiness(exam: OwnExam, session: DatabaseSession) -> Page[U
     return Page(items=await readiness.list_unit_readiness(session, exam))
 
 
-@router.post("/exams/{exam_id}/quizzes", status_code=status.HTTP_201_CREATED)
+@router.post(
+    "/exams/{exam_id}/quizzes",
+    status_code=status.HTTP_201_CREATED,
+    dependencies=[WITH_STUDENT_LOCK],
+)
 async def create_exam_quiz(
     body: ExamQuizInput,
     exam: OwnExam,

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Integer
+from sqlalchemy import ForeignKey, Index, Integer
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,8 +12,8 @@ from bellnote.uploads.schemas import UploadFailure, UploadKind, UploadStage, Upl
 
 class Upload(JobEntity):
     __tablename__ = "uploads"
+    __table_args__ = (Index(None, "user_id"),)
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     kind: Mapped[UploadKind]
     file_name: Mapped[str | None]
     # The subject that the student chose, if any.

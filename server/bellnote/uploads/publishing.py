@@ -7,7 +7,6 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.ai.notes import GeneratedSection, GeneratedSections, Outline
-from bellnote.database import acquire_transaction_lock
 from bellnote.jobs.service import JobContext, end_job
 from bellnote.notes.creation import SectionContent, create_note
 from bellnote.quizzes.service import create_first_set
@@ -28,9 +27,6 @@ async def publish_notes(context: JobContext[Upload], outline: Outline) -> None:
         if not units:
             raise NoReadablePagesError(f"all {upload.page_count} pages were skipped")
 
-        # Concurrent uploads of one student would otherwise miss each other's names and could
-        # deadlock on the topics that they share.
-        await acquire_transaction_lock(session, f"publish-notes:{upload.user_id}")
         units_by_subject = await list_units_by_subject(session, upload.user_id)
         subject = find_existing_name(outline.subject, units_by_subject)
         now = context.adapters.clock.now()

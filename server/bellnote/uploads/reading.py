@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.ai.notes import SourcePage
 from bellnote.ai.schemas import JpegImage
+from bellnote.jobs.concurrency import run_to_completion
 from bellnote.jobs.service import JobContext
 from bellnote.uploads import storage
-from bellnote.uploads.concurrency import run_to_completion
 from bellnote.uploads.conversion import (
     PAGES_PER_PROCESS,
     PageSource,
@@ -58,7 +58,7 @@ async def render_pages(
         for page in pages
     ]
     converted_pages = await convert_pages(sources)
-    # The row lock keeps a cancellation from deleting the directory between these writes.
+    # The student's lock keeps a cancellation from deleting the directory between these writes.
     async with context.begin_transaction() as (session, locked_upload):
         for page, converted_page in zip(pages, converted_pages, strict=True):
             key = storage.build_page_key(upload.user_id, upload.id, page.number)

@@ -14,6 +14,7 @@ from bellnote.uploads import service
 from bellnote.uploads.limits import MAX_PAGE_COUNT, MAX_REQUEST_BYTES
 from bellnote.uploads.models import Upload
 from bellnote.uploads.schemas import UploadCreate, UploadResponse
+from bellnote.users.locking import WITH_STUDENT_LOCK
 
 router = APIRouter(prefix="/uploads", tags=["uploads"])
 
@@ -55,7 +56,7 @@ async def get_upload(
     return response
 
 
-@router.post("/{upload_id}/retry")
+@router.post("/{upload_id}/retry", dependencies=[WITH_STUDENT_LOCK])
 async def retry_upload(
     upload_id: UUID, student: CurrentStudent, session: DatabaseSession, adapters: AppAdapters
 ) -> UploadResponse:
@@ -64,14 +65,14 @@ async def retry_upload(
     return response
 
 
-@router.post("/{upload_id}/dismiss", status_code=204)
+@router.post("/{upload_id}/dismiss", status_code=204, dependencies=[WITH_STUDENT_LOCK])
 async def dismiss_upload(
     upload_id: UUID, student: CurrentStudent, session: DatabaseSession
 ) -> None:
     await service.dismiss_upload(session, student.id, upload_id)
 
 
-@router.delete("/{upload_id}", status_code=204)
+@router.delete("/{upload_id}", status_code=204, dependencies=[WITH_STUDENT_LOCK])
 async def cancel_upload(
     upload_id: UUID, student: CurrentStudent, session: DatabaseSession, adapters: AppAdapters
 ) -> None:

@@ -32,6 +32,7 @@ from bellnote.uploads.schemas import (
     UploadResponse,
     UploadStatus,
 )
+from bellnote.users.locking import lock_student
 
 DAILY_PAGE_LIMIT = RateLimit(
     "upload_pages", DAILY_PAGE_ALLOWANCE, timedelta(days=1), DailyUploadLimitError
@@ -52,6 +53,8 @@ async def create_upload(
     received_files = await inspect_files(files)
     photos = await convert_photos(received_files)
 
+    await lock_student(session, user_id)
+    # Another student may be sending the same `upload_id`.
     await acquire_transaction_lock(session, f"upload:{upload_id}")
     if existing_upload := await session.get(Upload, upload_id):
         if existing_upload.user_id != user_id:
@@ -109,11 +112,10 @@ async def store_files(
         first_page += file.page_count
 
 
-async def get_upload(
-    session: AsyncSession, user_id: UUID, upload_id: UUID, *, for_update: bool = False
-) -> Upload:
-    statement = select(Upload).where(Upload.id == upload_id, Upload.user_id == user_id)
-    upload = await session.scalar(statement.with_for_update() if for_update else statement)
+async def get_upload(session: AsyncSession, user_id: UUID, upload_id: UUID) -> Upload:
+    upload = await session.scalar(
+        select(Upload).where(Upload.id == upload_id, Upload.user_id == user_id)
+    )
     if upload is None:
         raise NotFoundError
     return upload
@@ -133,7 +135,7 @@ async def retry_upload(
     session: AsyncSession, adapters: Adapters, user_id: UUID, upload_id: UUID
 ) -> Upload:
     """Resume a failed upload. Any other upload is returned unchanged."""
-    upload = await get_upload(session, user_id, upload_id, for_update=True)
+    upload = await get_upload(session, user_id, upload_id)
     if upload.status != UploadStatus.FAILED:
         return upload
     if upload.error == UploadFailure.NO_READABLE_PAGES:
@@ -155,14 +157,14 @@ async def retry_upload(
 async def cancel_upload(
     session: AsyncSession, adapters: Adapters, user_id: UUID, upload_id: UUID
 ) -> None:
-    upload = await get_upload(session, user_id, upload_id, for_update=True)
+    upload = await get_upload(session, user_id, upload_id)
     if upload.status == UploadStatus.DONE:
         raise UploadAlreadyDoneError
     await storage.delete_upload(session, adapters, upload)
 
 
 async def dismiss_upload(session: AsyncSession, user_id: UUID, upload_id: UUID) -> None:
-    upload = await get_upload(session, user_id, upload_id, for_update=True)
+    upload = await get_upload(session, user_id, upload_id)
     upload.is_dismissed = upload.status == UploadStatus.DONE
 
 

@@ -40,7 +40,7 @@ async def delete_upload(session: AsyncSession, adapters: Adapters, upload: Uploa
 
 async def delete_unused_pages(session: AsyncSession, adapters: Adapters, upload_id: UUID) -> None:
     """Delete the pages that no note cites any more, and the upload once it has no note."""
-    upload = await session.get(Upload, upload_id, with_for_update=True)
+    upload = await session.get(Upload, upload_id)
     if upload is None:
         return
     citations = await session.scalars(
