@@ -1,13 +1,12 @@
 """Writes a ZIP as a stream of chunks."""
 
+import asyncio
 import io
 import zipfile
-from collections.abc import AsyncIterable, AsyncIterator, Iterator
+from collections.abc import AsyncIterable, AsyncIterator
 from dataclasses import dataclass
 from datetime import datetime
 from typing import IO, Any
-
-from fastapi.concurrency import iterate_in_threadpool
 
 CHUNK_BYTE_COUNT = 256 * 1024
 
@@ -47,11 +46,13 @@ async def stream_archive(entries: AsyncIterable[ArchiveEntry]) -> AsyncIterator[
             # Streaming readers cannot find the end of a stored member that has no leading size.
             member.compress_type = zipfile.ZIP_DEFLATED
             with archive.open(member, "w") as destination:
-                async for _ in iterate_in_threadpool(_copy_chunks(entry.content, destination)):
+                is_copied = False
+                while not is_copied:
+                    is_copied = await asyncio.to_thread(_copy_chunk, entry.content, destination)
                     yield buffer.take_bytes()
     yield buffer.take_bytes()
 
 
-def _copy_chunks(source: IO[bytes], destination: IO[bytes]) -> Iterator[int]:
-    while chunk := source.read(CHUNK_BYTE_COUNT):
-        yield destination.write(chunk)
+def _copy_chunk(source: IO[bytes], destination: IO[bytes]) -> bool:
+    """Return whether the end of `source`, a buffered file, was reached."""
+    return destination.write(source.read(CHUNK_BYTE_COUNT)) < CHUNK_BYTE_COUNT

@@ -3,8 +3,9 @@ import zipfile
 
 import pytest
 from httpx import AsyncClient
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+from bellnote.assessments.archive import CHUNK_BYTE_COUNT
 from bellnote.assessments.downloads import list_archive_directories, open_archive_entries
 from bellnote.assessments.models import Assessment
 from bellnote.database import SessionFactory
@@ -17,6 +18,7 @@ from tests.assessments.factories import (
 )
 from tests.factories import create_school_student
 from tests.fixture_types import SignIn
+from tests.statements import record_get_statements
 
 
 async def download_archive(client: AsyncClient, assessment: Assessment) -> zipfile.ZipFile:
@@ -100,3 +102,43 @@ async def test_archive_completes_a_submission_replaced_between_its_files(
     await submit_files(client, assessment)
 
     assert [entry.content.read() async for entry in entries] == [b"%PDF-2"]
+
+
+async def test_archive_omits_a_student_deleted_during_the_download(
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    media_store: MediaStore,
+    school_student_client: AsyncClient,
+    assessment: Assessment,
+) -> None:
+    await submit_files(school_student_client, assessment)
+    directories = await list_archive_directories(session, assessment, Language.KOREAN)
+
+    await school_student_client.delete("/me")
+
+    entries = open_archive_entries(session_factory, media_store, directories)
+    assert [entry.name async for entry in entries] == []
+
+
+@pytest.mark.parametrize("byte_count", [CHUNK_BYTE_COUNT, 2 * CHUNK_BYTE_COUNT + 1])
+async def test_archive_holds_a_file_of_whole_or_partial_chunks(
+    school_student_client: AsyncClient,
+    staff_client: AsyncClient,
+    assessment: Assessment,
+    byte_count: int,
+) -> None:
+    content = PDF_CONTENT.ljust(byte_count)
+    await submit_files(school_student_client, assessment, ("large.pdf", content))
+
+    archive = await download_archive(staff_client, assessment)
+
+    assert [archive.read(name) for name in archive.namelist()] == [content]
+
+
+@pytest.mark.usefixtures("mixed_class")
+async def test_archive_takes_no_statement_per_submission(
+    engine: AsyncEngine, staff_client: AsyncClient, assessment: Assessment
+) -> None:
+    path = f"/staff/assessments/{assessment.id}/archive"
+
+    assert len(await record_get_statements(engine, staff_client, path)) == 3

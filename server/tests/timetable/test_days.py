@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 from httpx import AsyncClient
-from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from bellnote.schools.models import School, SchoolLevel
@@ -12,6 +11,7 @@ from bellnote.timetable.exams import ExamPeriod, list_exam_periods
 from bellnote.timetable.models import CalendarEvent, PersonalDayStatus
 from bellnote.users.models import User
 from tests.factories import create_school, save_row
+from tests.statements import record_get_statements
 from tests.timetable.factories import (
     SHORT_PERIODS,
     WEDNESDAY,
@@ -168,16 +168,7 @@ async def test_reversed_or_long_range_is_refused(
 async def test_days_take_two_statements_including_authentication(
     engine: AsyncEngine, school_student_client: AsyncClient, path: str
 ) -> None:
-    statements = []
-
-    def record_statement(**arguments: object) -> None:
-        statements.append(arguments["statement"])
-
-    event.listen(engine.sync_engine, "before_cursor_execute", record_statement, named=True)
-    response = await school_student_client.get(path)
-    event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
-
-    assert (response.status_code, len(statements)) == (200, 2)
+    assert len(await record_get_statements(engine, school_student_client, path)) == 2
 
 
 async def test_class_subjects_leave_out_cancelled_periods(
