@@ -5,10 +5,11 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, literal, select, union_all
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.accounts.queries import ROSTER_SORT_KEYS
+from bellnote.assessments.counts import count_submissions
 from bellnote.assessments.models import Assessment, Submission, SubmissionFile
 from bellnote.assessments.schemas import (
     AssessmentFields,
@@ -73,26 +74,12 @@ async def list_staff_assessments(
 async def build_staff_assessments(
     session: AsyncSession, assessments: Sequence[Assessment], now: datetime
 ) -> list[StaffAssessment]:
-    """Add the submission counts of all `assessments` with one statement."""
-    if not assessments:
-        return []
-    counts = [
-        func.count().filter(condition).label(f"{status}_count")
-        for status, condition in STATUS_CONDITIONS.items()
-    ]
-    statements = [
-        _select_roster(assessment, now).with_only_columns(literal(index).label("index"), *counts)
-        for index, assessment in enumerate(assessments)
-    ]
-    rows = await session.execute(union_all(*statements).order_by("index"))
+    counts = await count_submissions(session, assessments, now)
     return [
         StaffAssessment(
-            **dict(AssessmentFields.model_validate(assessment)),
-            submitted_count=row.submitted_count,
-            late_count=row.late_count,
-            missing_count=row.missing_count,
+            **dict(AssessmentFields.model_validate(assessment)), **counts[assessment.id]._asdict()
         )
-        for assessment, row in zip(assessments, rows, strict=True)
+        for assessment in assessments
     ]
 
 

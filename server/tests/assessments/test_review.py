@@ -1,9 +1,9 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from fastapi import FastAPI
 from httpx import AsyncClient, Response
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from bellnote.assessments.models import Assessment
 from bellnote.media import MediaStore
@@ -16,8 +16,9 @@ from tests.assessments.factories import (
     submit_files,
 )
 from tests.audiences.support import build_target, get_item_values, record_events
-from tests.factories import create_staff
+from tests.factories import create_school_student, create_staff
 from tests.fakes import FakeClock
+from tests.statements import record_get_statements
 
 
 def build_assessment_input(due_at: datetime) -> dict[str, object]:
@@ -55,6 +56,63 @@ async def test_list_counts_each_assessments_submitted_late_and_missing_students(
     assert get_item_values(response, "submittedCount") == [0, 1]
     assert get_item_values(response, "lateCount") == [0, 1]
     assert get_item_values(response, "missingCount") == [4, 1]
+
+
+async def test_list_counts_assessments_with_one_audience_separately(
+    session: AsyncSession,
+    staff: User,
+    staff_client: AsyncClient,
+    school_student_client: AsyncClient,
+    assessment: Assessment,
+) -> None:
+    await create_assessment(session, staff, due_at=assessment.due_at + timedelta(days=1))
+    await submit_files(school_student_client, assessment)
+
+    response = await staff_client.get("/staff/assessments")
+
+    assert get_item_values(response, "missingCount") == [0, 1]
+
+
+async def test_list_counts_no_current_student_as_missing_in_a_previous_year(
+    session: AsyncSession, school: School, staff: User, staff_client: AsyncClient, clock: FakeClock
+) -> None:
+    clock.set(datetime(2026, 5, 1, tzinfo=UTC))
+    await create_school_student(session, school, academic_year=2026)
+    for year in (2026, 2025):
+        await create_assessment(session, staff, due_at=datetime(year, 4, 1, tzinfo=UTC))
+
+    response = await staff_client.get("/staff/assessments", params={"deadline": "past"})
+
+    assert get_item_values(response, "missingCount") == [1, 0]
+
+
+async def test_submitter_who_left_the_class_does_not_reduce_the_missing_count(
+    session: AsyncSession,
+    school: School,
+    school_student: User,
+    school_student_client: AsyncClient,
+    staff_client: AsyncClient,
+    assessment: Assessment,
+) -> None:
+    await create_school_student(session, school)
+    await submit_files(school_student_client, assessment)
+    school_student.class_name = "4"
+    await session.commit()
+
+    item = (await staff_client.get(f"/staff/assessments/{assessment.id}")).json()
+
+    assert (item["submittedCount"], item["missingCount"]) == (1, 1)
+
+
+async def test_list_takes_no_statement_or_subquery_per_assessment(
+    engine: AsyncEngine, session: AsyncSession, staff: User, staff_client: AsyncClient
+) -> None:
+    for grade in (1, 2, 3):
+        await create_assessment(session, staff, audience=[build_target(grade)])
+
+    statements = await record_get_statements(engine, staff_client, "/staff/assessments")
+
+    assert [statement.count("SELECT") for statement in statements] == [1, 1, 1, 1]
 
 
 async def test_own_only_filter_hides_colleagues_assessments(
