@@ -8,8 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, Table, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, Table, Text, cast, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -22,6 +21,9 @@ from bellnote.users.models import User
 from bellnote.users.note_markdown import render_note
 
 EXPORT_LIMIT = RateLimit("data_export", 10, timedelta(hours=1))
+NOTE_BATCH_SIZE = 100
+# Less than half the time of the default level, for a ZIP that is about 13% larger.
+DEFLATE_LEVEL = 3
 
 # Credentials, derived data and the answers that the tutor withholds. Every other table that
 # cascades from `users` is exported.
@@ -46,20 +48,36 @@ EXCLUDED_COLUMNS = {
 async def export_user_data(session: AsyncSession, user: User, now: datetime) -> bytes:
     """Build the ZIP in memory, so that no copy remains on disk after an account deletion."""
     await consume_rate_limit(session, EXPORT_LIMIT, user.id, now)
-    notes = await session.scalars(
+    files = await render_note_files(session, user) | await load_record_files(session, user.id)
+    await session.commit()
+    return await asyncio.to_thread(build_archive, files)
+
+
+async def render_note_files(session: AsyncSession, user: User) -> dict[str, str]:
+    """Return Markdown by path. Other requests run between the batches of notes."""
+    notes = await session.stream_scalars(
         select(Note)
         .where(Note.user_id == user.id)
         .order_by(Note.created_at, Note.id)
         .options(selectinload(Note.sections))
+        .execution_options(yield_per=NOTE_BATCH_SIZE)
     )
-    note_list = list(notes)
-    records: dict[str, list[dict[str, Any]]] = {}
-    for table in Base.metadata.sorted_tables:
-        statement = select_owned_records(table, user.id)
-        if statement is not None and (rows := (await session.execute(statement)).mappings().all()):
-            records[table.name] = [dict(row) for row in rows]
-    await session.commit()
-    return await asyncio.to_thread(build_archive, user, note_list, records)
+    reserved_paths: set[str] = set()
+    return {
+        reserve_note_path(note, reserved_paths): render_note(note, user.language)
+        async for note in notes
+    }
+
+
+async def load_record_files(session: AsyncSession, user_id: UUID) -> dict[str, str]:
+    """Return JSON by path. PostgreSQL serializes it, so Python builds no object per row."""
+    columns = [
+        select(cast(func.json_agg(statement.subquery().table_valued()), Text)).label(table.name)
+        for table in Base.metadata.sorted_tables
+        if (statement := select_owned_records(table, user_id)) is not None
+    ]
+    contents = (await session.execute(select(*columns))).mappings().one()
+    return {f"records/{name}.json": content for name, content in contents.items() if content}
 
 
 def select_owned_records(table: Table, user_id: UUID) -> Select[*tuple[Any, ...]] | None:
@@ -94,15 +112,11 @@ def build_ownership_condition(table: Table, user_id: UUID) -> ColumnElement[bool
     return or_(*conditions) if conditions else None
 
 
-def build_archive(user: User, notes: list[Note], records: dict[str, list[dict[str, Any]]]) -> bytes:
+def build_archive(files: dict[str, str]) -> bytes:
     output = io.BytesIO()
-    reserved_paths: set[str] = set()
-    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:
-        for note in notes:
-            path = reserve_note_path(note, reserved_paths)
-            archive.writestr(path, render_note(note, user.language))
-        for table_name, rows in records.items():
-            archive.writestr(f"records/{table_name}.json", to_json(rows, indent=2))
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED, compresslevel=DEFLATE_LEVEL) as archive:
+        for path, content in files.items():
+            archive.writestr(path, content)
     return output.getvalue()
 
 

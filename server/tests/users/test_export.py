@@ -7,13 +7,14 @@ from zipfile import ZipFile
 
 import pytest
 from httpx import AsyncClient
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from bellnote.notes.models import Note, Section
 from bellnote.users.export import reserve_note_path
 from bellnote.users.models import Language, User
 from bellnote.users.note_markdown import render_note
 from tests.quizzes.factories import create_questions, create_study_note
+from tests.statements import record_get_statements
 from tests.used_account import PRIVATE_MARKER, UsedAccount
 
 
@@ -64,6 +65,27 @@ async def test_export_leaves_no_temporary_file(
     await download_export(student_client)
 
     assert await asyncio.to_thread(lambda: list(tmp_path.iterdir())) == []
+
+
+async def test_export_has_the_notes_of_every_batch(
+    student_client: AsyncClient,
+    student: User,
+    session: AsyncSession,
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    monkeypatch.setattr("bellnote.users.export.NOTE_BATCH_SIZE", 2)
+    for _ in range(3):
+        await create_study_note(session, student)
+
+    files = await download_export(student_client)
+
+    assert ["\n## " in files[name] for name in files if name.endswith(".md")] == [True] * 3
+
+
+async def test_export_takes_no_statement_per_table(
+    engine: AsyncEngine, used_account: UsedAccount
+) -> None:
+    assert len(await record_get_statements(engine, used_account.client, "/me/export")) == 5
 
 
 def test_note_path_stays_inside_the_archive() -> None:
