@@ -15,6 +15,7 @@ from bellnote.school_import.columns import FileKind
 from bellnote.school_import.directory import save_schools
 from bellnote.school_import.parser import FileParser, SchoolKey, StagedRow
 from bellnote.school_import.reader import ResponseSummary, read_neis_records
+from bellnote.school_import.renames import apply_department_renames
 from bellnote.school_import.staging import STAGING_PLANS, StagingPlan
 from bellnote.schools.service import lock_schools, rebuild_school_classes
 
@@ -77,6 +78,7 @@ async def merge_staged_rows(
         session, plan.insert_missing_rows, is_complete=is_complete
     )
     if result.kind == "timetable" and (result.saved_count or result.removed_count):
+        await apply_department_renames(session)
         dates = await session.scalars(text("SELECT DISTINCT date FROM incoming_rows"))
         await rebuild_school_classes(session, school_ids, dates)
     await session.execute(text("DROP TABLE staged_rows, incoming_rows"))

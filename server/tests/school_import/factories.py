@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from bellnote.school_import.columns import COLUMN_ALIASES
 from bellnote.school_import.service import ImportResult, import_file
 from bellnote.schools.models import School
+from bellnote.schools.service import list_school_classes
 from bellnote.timetable.day_rows import ClassScope
 from bellnote.timetable.days import list_days
 from bellnote.timetable.schemas import Day
@@ -92,6 +93,11 @@ async def import_rows(session: AsyncSession, *rows: NeisRow) -> ImportResult:
 async def get_imported_school(session: AsyncSession) -> School:
     statement = select(School).filter_by(school_code=SCHOOL_VALUES["school_code"])
     return (await session.scalars(statement.execution_options(populate_existing=True))).one()
+
+
+async def list_imported_departments(session: AsyncSession) -> set[str | None]:
+    school = await get_imported_school(session)
+    return {item.department for item in await list_school_classes(session, school.id, WEDNESDAY)}
 
 
 async def get_imported_day(session: AsyncSession, grade: int = 2, department: str = "") -> Day:

@@ -4,7 +4,6 @@ import pytest
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.meals.models import Meal
-from bellnote.schools.service import list_school_classes
 from tests.factories import save_row
 from tests.school_import.factories import (
     build_event_row,
@@ -15,13 +14,9 @@ from tests.school_import.factories import (
     get_imported_school,
     get_imported_subjects,
     import_rows,
+    list_imported_departments,
 )
 from tests.timetable.factories import WEDNESDAY, create_lesson
-
-
-async def list_departments(session: AsyncSession) -> set[str | None]:
-    school = await get_imported_school(session)
-    return {item.department for item in await list_school_classes(session, school.id, WEDNESDAY)}
 
 
 async def test_directory_skips_blank_codes_and_keeps_the_first_repeated_one(
@@ -105,7 +100,7 @@ async def test_departments_on_one_date_are_separate_classes(session: AsyncSessio
         build_lesson_row(department="전기과", subject="회로"),
     )
 
-    assert await list_departments(session) == {"조리과", "전기과"}
+    assert await list_imported_departments(session) == {"조리과", "전기과"}
     assert await get_imported_subjects(session, department="전기과") == ["회로"]
 
 
@@ -114,14 +109,14 @@ async def test_renamed_department_stays_one_class(session: AsyncSession) -> None
         session, build_lesson_row(lesson_date="20260512", department="보통과"), build_lesson_row()
     )
 
-    assert await list_departments(session) == {None}
+    assert await list_imported_departments(session) == {None}
     assert await get_imported_subjects(session, department="보통과") == ["문학"]
 
 
 async def test_moving_elective_belongs_to_no_class(session: AsyncSession) -> None:
     await import_rows(session, build_lesson_row(class_name=""))
 
-    assert await list_departments(session) == set()
+    assert await list_imported_departments(session) == set()
 
 
 async def test_holiday_in_every_period_is_a_holiday(session: AsyncSession) -> None:
