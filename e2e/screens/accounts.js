@@ -100,6 +100,18 @@ const accountScreens = [
     },
   },
   {
+    name: "import-name-matches",
+    path: IMPORT_PATH,
+    async steps(app, page) {
+      await previewChangedRoster(app);
+      await app.getButton("accounts:preview.decide", { count: 2 }).click();
+      await page.getByRole("radio", { name: app.t("accounts:choice.new") }).click();
+      await page.getByRole("radio", { name: app.t("accounts:choice.skip") }).click();
+      await app.getButton("accounts:preview.reviewNames", { count: 4 }).click();
+      await page.getByRole("checkbox").nth(1).click();
+    },
+  },
+  {
     name: "import-progress",
     path: IMPORT_PATH,
     async steps(app, page) {

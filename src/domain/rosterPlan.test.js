@@ -42,6 +42,14 @@ test("skipped and unchanged rows are not sent", () => {
   expect(buildBatchRows(buildRosterPlan(preview, { 0: SKIP_ROW }))).toEqual([]);
 });
 
+test("an unconfirmed suggestion is neither sent nor a leaver", () => {
+  const row = { ...UNDECIDED_ROW, candidateIds: ["a"], suggestedAccountId: "a" };
+
+  const plan = buildRosterPlan({ rows: [row], leaverIds: ["a"] }, {});
+
+  expect([buildBatchRows(plan), plan.leaverIds]).toEqual([[], []]);
+});
+
 test("a new student is numbered after an identical existing one", () => {
   const rows = buildBatchRows(buildRosterPlan(PREVIEW, { 0: NEW_STUDENT, 1: "a" }));
 

@@ -3547,6 +3547,11 @@ export interface components {
              * @description Accounts that could be this student.
              */
             candidateIds: string[];
+            /**
+             * Suggestedaccountid
+             * @description The only account of an earlier year with this name. Staff must confirm it.
+             */
+            suggestedAccountId: string | null;
         };
         /** ProfileUpdate */
         ProfileUpdate: {

@@ -83,7 +83,7 @@ async def test_parallel_imports_create_no_duplicates(staff_client: AsyncClient) 
 async def test_new_roster_moves_the_account_to_its_new_class(staff_client: AsyncClient) -> None:
     [credential] = (await import_roster(staff_client, "10301 강도윤", 2026))["credentials"]
 
-    await import_roster(staff_client, "20512 강도윤", 2027)
+    await import_roster(staff_client, "학번,이름,이전 학번\n20512,강도윤,10301", 2027)
 
     changes = {"academicYear": 2027, "grade": 2, "className": "5", "studentNumber": 12}
     assert await list_accounts(staff_client) == [credential["account"] | changes]

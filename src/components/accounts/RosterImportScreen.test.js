@@ -102,6 +102,53 @@ test("the account chosen for a namesake is the one that moves", async () => {
   expect(getSentBatches()[0].rows[0].accountId).toBe("account-2");
 });
 
+describe("a row that shares only its name with last year's account", () => {
+  async function openNameMatches() {
+    const accounts = ["Chloe Bae", "Ethan Choi"].map((name) =>
+      buildAccount({ id: name, displayName: name }),
+    );
+    const rows = accounts.map(({ id, displayName }) => ({
+      ...buildRows(1)[0],
+      displayName,
+      action: "choose",
+      candidateIds: [id],
+      suggestedAccountId: id,
+    }));
+    await openPreview({ rows, accounts });
+    mockApi.onPost(BATCH_PATH).reply(200, {});
+    await pressButton("Check 2 matching names");
+  }
+
+  async function applyNameMatches() {
+    await pressButton("Done");
+    await pressButton("Apply to 2 students");
+    await screen.findByText("The list is applied");
+    return getSentBatches()[0].rows.map((row) => [row.displayName, row.accountId]);
+  }
+
+  test("gets a new account unless it is selected", async () => {
+    await openNameMatches();
+
+    expect(await applyNameMatches()).toEqual([
+      ["Chloe Bae", null],
+      ["Ethan Choi", null],
+    ]);
+  });
+
+  test("can be searched for and excluded after all are selected", async () => {
+    await openNameMatches();
+
+    fireEvent.press(screen.getByRole("checkbox", { name: /Select all 2/ }));
+    fireEvent.changeText(screen.getByLabelText("Search by name"), "ethan");
+    fireEvent.press(screen.getByRole("checkbox", { name: /Ethan Choi/ }));
+
+    expect(await applyNameMatches()).toEqual([
+      ["Chloe Bae", "Chloe Bae"],
+      ["Ethan Choi", null],
+    ]);
+  });
+});
+
 test("leavers are deactivated only after the switch is turned on", async () => {
   await openPreview({ accounts: [buildAccount()], leaverIds: ["account-1"] });
   mockApi.onPut("/accounts/activation").reply(204);

@@ -8,11 +8,12 @@ import { ListRow } from "../ListRow";
 import { joinLabels } from "../school/labels";
 import { useContentPadding } from "../Screen";
 import { SectionHeader } from "../SectionHeader";
-import { formatPosition } from "./labels";
+import { formatPosition, formatPositionChange } from "./labels";
 import { BadgeRow, GroupedItem } from "../school/ListParts";
 
 const ACTION_BADGES = {
   choose: { icon: "help-circle", tone: "exam" },
+  confirm: { icon: "help-circle", tone: "exam" },
   update: { icon: "swap-horizontal", tone: "school" },
   create: { icon: "add-circle", tone: "success" },
   skip: { icon: "remove-circle", tone: "neutral" },
@@ -38,7 +39,7 @@ function StudentRow({ row, account, onPress }) {
   return (
     <BadgeRow
       title={isRenamed ? `${account.displayName} → ${row.displayName}` : row.displayName}
-      subtitle={[account, row].filter(Boolean).map(formatPosition).join(" → ")}
+      subtitle={formatPositionChange(account, row)}
       badge={{ ...ACTION_BADGES[row.action], label: t(`actions.${row.action}`) }}
       onPress={onPress}
     />
@@ -65,9 +66,9 @@ function buildItems(sections) {
 /** The rows that need attention first, then every change. Unchanged students are only counted. */
 export function RosterPreviewList({ plan, errors, accountsById, header, onSelectRow }) {
   const { t } = useTranslation("accounts");
-  const { choose, skip, update, create } = plan.rowsByAction;
+  const { choose, confirm, skip, update, create } = plan.rowsByAction;
   const leavers = plan.leaverIds.map((id) => accountsById[id]);
-  const items = buildItems({ errors, choose, skip, update, create, leavers });
+  const items = buildItems({ errors, choose, confirm, skip, update, create, leavers });
 
   function renderRow({ type, value }) {
     if (type === "errors") return <ErrorRow error={value} />;

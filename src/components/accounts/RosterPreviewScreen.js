@@ -19,6 +19,7 @@ import { SegmentedControl } from "../SegmentedControl";
 import { SwitchRow } from "../SwitchRow";
 import { FieldLabel } from "../TextField";
 import { Tile, TileRow } from "../Tile";
+import { NameMatchScreen } from "./NameMatchScreen";
 import { RosterPreviewList } from "./RosterPreviewList";
 import { RowChoiceSheet } from "./RowChoiceSheet";
 
@@ -51,9 +52,10 @@ export function RosterPreviewScreen({ preview, previewing, onBack, onStart }) {
   const [choices, setChoices] = useState({});
   const [selectedIndex, setSelectedIndex] = useState(null);
   const [isDeactivating, setIsDeactivating] = useState(false);
+  const [isReviewingNames, setIsReviewingNames] = useState(false);
   const plan = buildRosterPlan(preview, choices);
   const accountsById = Object.fromEntries(preview.accounts.map((account) => [account.id, account]));
-  const { choose: undecidedRows, create, update } = plan.rowsByAction;
+  const { choose: undecidedRows, confirm: nameMatchRows, create, update } = plan.rowsByAction;
   const deactivatedIds = isDeactivating ? plan.leaverIds : [];
   const changeCount = create.length + update.length + deactivatedIds.length;
 
@@ -70,6 +72,11 @@ export function RosterPreviewScreen({ preview, previewing, onBack, onStart }) {
     const nextRow = undecidedRows.find((row) => row.index !== selectedIndex);
     setChoices({ ...choices, [selectedIndex]: choice });
     setSelectedIndex(isAnsweringQuestion && nextRow ? nextRow.index : null);
+  }
+
+  function recordNameMatches(nameChoices) {
+    setChoices({ ...choices, ...nameChoices });
+    setIsReviewingNames(false);
   }
 
   function startImport() {
@@ -106,32 +113,42 @@ export function RosterPreviewScreen({ preview, previewing, onBack, onStart }) {
       )}
     </Column>
   );
-  const footer =
-    undecidedRows.length > 0 ? (
-      <Button
-        tone="exam"
-        icon="help-circle"
-        label={t("preview.decide", { count: undecidedRows.length })}
-        isLoading={previewing.isPending}
-        onPress={() => setSelectedIndex(undecidedRows[0].index)}
-      />
-    ) : (
-      <Button
-        tone="school"
-        label={changeCount ? t("preview.submit", { count: changeCount }) : t("preview.noChanges")}
-        disabled={!isOnline || changeCount === 0}
-        isLoading={previewing.isPending}
-        onPress={startImport}
+
+  function getMainAction() {
+    const question = { tone: "exam", icon: "help-circle" };
+    if (undecidedRows.length > 0) {
+      const label = t("preview.decide", { count: undecidedRows.length });
+      return { ...question, label, onPress: () => setSelectedIndex(undecidedRows[0].index) };
+    }
+    if (nameMatchRows.length > 0) {
+      const label = t("preview.reviewNames", { count: nameMatchRows.length });
+      return { ...question, label, onPress: () => setIsReviewingNames(true) };
+    }
+    return {
+      tone: "school",
+      label: changeCount ? t("preview.submit", { count: changeCount }) : t("preview.noChanges"),
+      disabled: !isOnline || changeCount === 0,
+      onPress: startImport,
+    };
+  }
+
+  if (isReviewingNames) {
+    return (
+      <NameMatchScreen
+        rows={nameMatchRows}
+        accountsById={accountsById}
+        onBack={() => setIsReviewingNames(false)}
+        onDecide={recordNameMatches}
       />
     );
-
+  }
   return (
     <Screen
       isScrollable={false}
       title={t("preview.title")}
       subtitle={previewing.variables.file?.name}
       onBack={() => discardChoices(onBack)}
-      footer={footer}
+      footer={<Button isLoading={previewing.isPending} {...getMainAction()} />}
     >
       <RosterPreviewList
         plan={plan}

@@ -20,3 +20,8 @@ export function formatPosition(account) {
   if (account.role === "staff") return i18n.t("accounts:roles.staffMember");
   return joinLabels(account.department, formatStudentClass(account));
 }
+
+/** The position of `row`, after that of its `account` if it has one. */
+export function formatPositionChange(account, row) {
+  return [account, row].filter(Boolean).map(formatPosition).join(" → ");
+}

@@ -1,7 +1,8 @@
 """Decides which existing account, if any, each roster entry denotes.
 
 A wrong match gives one student another's account, so an entry is matched only where the account
-and the entry identify each other uniquely. Staff choose in every other case.
+and the entry identify each other uniquely. A name does not identify a student across years, since a
+transfer student can share it with one who left. Staff choose in every other case.
 """
 
 from collections import Counter, defaultdict
@@ -19,6 +20,7 @@ class Match:
     action: RowAction
     account: Account | None = None
     candidates: list[Account] = field(default_factory=list)
+    suggested_account: Account | None = None
 
 
 def get_name_key(name: str) -> str:
@@ -73,9 +75,11 @@ class RosterMatcher:
         for entry in self._list_unmatched_entries():
             if identical_accounts := self._find_namesakes(entry, self._is_identical):
                 self._record_match(entry, identical_accounts[0])
-        for rule in (self._lacks_only_a_number, self._had_previous_position, self._is_promoted):
+        for rule in (self._lacks_only_a_number, self._had_previous_position):
             self._match_unique_pairs(rule)
-        return [self._build_match(entry) for entry in self.entries]
+        identified_entries = set(self.matched_accounts)
+        self._match_unique_pairs(self._is_promoted)
+        return [self._build_match(entry, entry in identified_entries) for entry in self.entries]
 
     def _is_in_roster_year(self, account: Account) -> bool:
         return account.academic_year in (None, self.academic_year)
@@ -161,11 +165,13 @@ class RosterMatcher:
             if len(accounts) == 1 and entry_counts[accounts[0].id] == 1 and accounts[0].is_active:
                 self._record_match(entry, accounts[0])
 
-    def _build_match(self, entry: RosterEntry) -> Match:
+    def _build_match(self, entry: RosterEntry, is_identified: bool) -> Match:
         if account := self.matched_accounts.get(entry):
-            if self._needs_update(account, entry):
+            if not self._needs_update(account, entry):
+                return Match("unchanged", account)
+            if is_identified:
                 return Match("update", account, [account])
-            return Match("unchanged", account)
+            return Match("choose", candidates=[account], suggested_account=account)
         probable_accounts = [
             *self._find_login_id_owners(entry),
             *self._find_namesakes(entry, self._is_probable_namesake),

@@ -58,6 +58,9 @@ class PreviewRow(StudentFields):
     action: RowAction
     account_id: UUID | None
     candidate_ids: list[UUID] = Field(description="Accounts that could be this student.")
+    suggested_account_id: UUID | None = Field(
+        description="The only account of an earlier year with this name. Staff must confirm it."
+    )
 
 
 class RosterPreview(ApiModel):

@@ -144,6 +144,7 @@ def build_preview_row(entry: RosterEntry, match: Match) -> PreviewRow:
         action=match.action,
         account_id=match.account.id if match.account else None,
         candidate_ids=[account.id for account in match.candidates],
+        suggested_account_id=match.suggested_account.id if match.suggested_account else None,
     )
 
 
