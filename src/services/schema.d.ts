@@ -4385,7 +4385,7 @@ export interface components {
          * UploadFailure
          * @enum {string}
          */
-        UploadFailure: "ai_unavailable" | "ai_invalid_output" | "ai_refused" | "file_damaged" | "no_readable_pages" | "processing_failed";
+        UploadFailure: "ai_unavailable" | "ai_invalid_output" | "ai_refused" | "file_damaged" | "image_too_many_pixels" | "no_readable_pages" | "processing_failed";
         /**
          * UploadKind
          * @enum {string}

@@ -8,8 +8,6 @@ from pathlib import Path
 from bellnote.uploads.images import convert_photo
 from bellnote.uploads.pdf_pages import convert_pdf_page
 
-# The header checks cannot see the images inside a PDF, one of which can take gigabytes.
-MAX_MEMORY_BYTES = 768 * 1024 * 1024
 # The API converts photos too, and its requests must get the processor first.
 NICE_INCREMENT = 15
 
@@ -24,15 +22,7 @@ def convert_sources(output_directory: Path, sources: list[tuple[str, int | None]
         (output_directory / f"{index}.txt").write_text(text, encoding="utf-8")
 
 
-def limit_resources() -> None:
-    # macOS does not enforce this limit, and Windows has no `resource` module.
-    if sys.platform == "linux":
-        import resource
-
-        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
-        os.nice(NICE_INCREMENT)
-
-
 if __name__ == "__main__":
-    limit_resources()
-    convert_sources(Path(sys.argv[1]), json.load(sys.stdin))
+    if sys.platform != "win32":
+        os.nice(NICE_INCREMENT)
+    convert_sources(Path(sys.argv[1]), json.loads(sys.argv[2]))

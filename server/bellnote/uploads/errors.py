@@ -13,7 +13,7 @@ class ImageTooLargeError(PayloadTooLargeError):
 
 class ImageTooManyPixelsError(InvalidRequestError):
     code = "image_too_many_pixels"
-    message = "A baseline JPEG can have at most 250 megapixels, and any other photo 52."
+    message = "A photo, or an image in a PDF, has too high a resolution. Use a smaller one."
 
 
 class TooManyPagesError(InvalidRequestError):

@@ -2,11 +2,14 @@
 
 import logging
 import os
+from collections.abc import Iterable
+from contextlib import suppress
 from dataclasses import dataclass
-from typing import Any, BinaryIO, cast
+from typing import Any, BinaryIO
 
 from PIL import Image, UnidentifiedImageError
 from pypdf import PageObject, PasswordType, PdfReader
+from pypdf.generic import StreamObject
 
 from bellnote.uploads.errors import (
     FileDamagedError,
@@ -61,7 +64,7 @@ def inspect_pdf(stream: BinaryIO) -> int:
         is_locked = reader.is_encrypted and reader.decrypt("") == PasswordType.NOT_DECRYPTED
         pages = [] if is_locked else reader.pages
         page_count = len(pages)
-        has_too_many_pixels = any(map(has_oversized_image, pages[:MAX_PAGE_COUNT]))
+        has_too_many_pixels = has_oversized_image(pages[:MAX_PAGE_COUNT])
     except Exception as error:
         # pypdf raises arbitrary built-in exceptions for malformed input.
         logger.info("Refused a PDF after %s", type(error).__name__)
@@ -75,17 +78,28 @@ def inspect_pdf(stream: BinaryIO) -> int:
     return page_count
 
 
-def has_oversized_image(page: PageObject) -> bool:
-    """PDFium would run out of memory on such an image and render the page without it."""
-    try:
-        xobjects = cast(Any, page)["/Resources"]["/XObject"]
-    except (KeyError, TypeError):
-        return False
-    images = [xobjects[name] for name in xobjects if "/BitsPerComponent" in xobjects[name]]
+def list_xobjects(pages: Iterable[PageObject]) -> list[Any]:
+    """Return the images and forms of `pages`, and those inside the forms at any depth."""
+    # Keyed by identity, because forms can be shared or refer to each other.
+    xobjects_by_id: dict[int, Any] = {}
+    containers: list[Any] = list(pages)
+    while containers:
+        with suppress(KeyError, TypeError):
+            xobjects = containers.pop()["/Resources"]["/XObject"]
+            for xobject in (xobjects[name] for name in xobjects):
+                if isinstance(xobject, StreamObject) and id(xobject) not in xobjects_by_id:
+                    xobjects_by_id[id(xobject)] = xobject
+                    containers.append(xobject)
+    return list(xobjects_by_id.values())
+
+
+def has_oversized_image(pages: Iterable[PageObject]) -> bool:
+    """Bilevel scans are exempt. An image that this misses meets the limits of `conversion`."""
     return any(
-        image["/BitsPerComponent"] > 1
-        and image["/Width"] * image["/Height"] > MAX_FULLY_DECODED_PIXELS
-        for image in images
+        "/BitsPerComponent" in xobject
+        and xobject["/BitsPerComponent"] > 1
+        and xobject["/Width"] * xobject["/Height"] > MAX_FULLY_DECODED_PIXELS
+        for xobject in list_xobjects(pages)
     )
 
 

@@ -12,8 +12,13 @@ from fastapi import UploadFile
 
 from bellnote.errors import AppError
 from bellnote.file_names import decode_file_name
-from bellnote.uploads.conversion import ConversionError, PageSource, convert_pages
-from bellnote.uploads.errors import FileDamagedError, TooManyPagesError
+from bellnote.uploads.conversion import (
+    ConversionError,
+    PageSource,
+    PageTooLargeError,
+    convert_pages,
+)
+from bellnote.uploads.errors import FileDamagedError, ImageTooManyPixelsError, TooManyPagesError
 from bellnote.uploads.inspection import inspect_file
 from bellnote.uploads.limits import MAX_PAGE_COUNT
 from bellnote.uploads.schemas import UploadKind
@@ -69,7 +74,9 @@ async def convert_photos(files: Sequence[ReceivedFile]) -> dict[int, bytes]:
             pages = await convert_pages(list(photos))
         except ConversionError as error:
             photo = photos[error.source]
-            raise FileDamagedError(details=describe_file(photo.index, photo.name)) from error
+            is_too_large = isinstance(error, PageTooLargeError)
+            error_class = ImageTooManyPixelsError if is_too_large else FileDamagedError
+            raise error_class(details=describe_file(photo.index, photo.name)) from error
     return {photo.index: page.image for photo, page in zip(photos.values(), pages, strict=True)}
 
 

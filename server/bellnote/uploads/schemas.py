@@ -33,6 +33,7 @@ class UploadFailure(StrEnum):
     AI_INVALID_OUTPUT = "ai_invalid_output"
     AI_REFUSED = "ai_refused"
     FILE_DAMAGED = "file_damaged"
+    IMAGE_TOO_MANY_PIXELS = "image_too_many_pixels"
     NO_READABLE_PAGES = "no_readable_pages"
     PROCESSING_FAILED = "processing_failed"
 

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.ai.errors import AiError, AiInvalidOutputError, AiRefusedError, AiUnavailableError
 from bellnote.jobs.service import JobContext, JobDefinition, end_job
-from bellnote.uploads.conversion import ConversionError
+from bellnote.uploads.conversion import ConversionError, PageTooLargeError
 from bellnote.uploads.models import Upload
 from bellnote.uploads.publishing import NoReadablePagesError, publish_notes
 from bellnote.uploads.reading import read_pages
@@ -17,7 +17,9 @@ from bellnote.uploads.writing import get_or_create_outline, write_missing_batche
 logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 3
+# The first match counts, so a subclass precedes its base.
 FAILURES_BY_ERROR_TYPE: dict[type[Exception], UploadFailure] = {
+    PageTooLargeError: UploadFailure.IMAGE_TOO_MANY_PIXELS,
     ConversionError: UploadFailure.FILE_DAMAGED,
     NoReadablePagesError: UploadFailure.NO_READABLE_PAGES,
     AiInvalidOutputError: UploadFailure.AI_INVALID_OUTPUT,

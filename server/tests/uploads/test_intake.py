@@ -1,5 +1,3 @@
-import struct
-import zlib
 from datetime import timedelta
 from io import BytesIO
 from uuid import uuid4
@@ -7,8 +5,6 @@ from uuid import uuid4
 import pytest
 from httpx import AsyncClient
 from PIL import Image
-from pypdf import PdfWriter
-from pypdf.generic import NameObject, NumberObject
 
 from bellnote.media import MediaStore
 from bellnote.request_limits import MEGABYTE
@@ -20,30 +16,10 @@ from tests.uploads.factories import (
     encode_image,
     post_upload,
 )
+from tests.uploads.image_files import create_image_pdf, create_jpeg_header, create_png_header
 
 ORIENTATION_TAG = 0x0112
 CAMERA_MODEL_TAG = 0x0110
-
-
-def create_png_header(width: int, height: int) -> bytes:
-    png = encode_image(Image.new("1", (1, 1)), "PNG")
-    chunk = b"IHDR" + struct.pack(">II", width, height) + png[24:29]
-    return png[:12] + chunk + struct.pack(">I", zlib.crc32(chunk)) + png[33:]
-
-
-def create_jpeg_header(width: int, height: int, *, progressive: bool = False) -> bytes:
-    jpeg = encode_image(Image.new("L", (300, 200)), progressive=progressive)
-    return jpeg.replace(struct.pack(">HH", 200, 300), struct.pack(">HH", height, width), 1)
-
-
-def create_pdf_with_image(width: int, height: int) -> bytes:
-    writer = PdfWriter(clone_from=BytesIO(encode_image(Image.new("RGB", (8, 8)), "PDF")))
-    image = writer.pages[0]["/Resources"]["/XObject"]["/image"]
-    image[NameObject("/Width")] = NumberObject(width)
-    image[NameObject("/Height")] = NumberObject(height)
-    output = BytesIO()
-    writer.write(output)
-    return output.getvalue()
 
 
 NOISY_PHOTO = encode_image(Image.effect_noise((200, 200), 64))
@@ -56,7 +32,14 @@ REFUSED_FILES = {
         "image_too_many_pixels",
     ),
     "10 gigapixels": (create_png_header(100_000, 100_000), "image_too_many_pixels"),
-    "64 megapixels in a PDF": (create_pdf_with_image(8_000, 8_000), "image_too_many_pixels"),
+    "64 megapixels in a PDF": (
+        create_image_pdf(create_jpeg_header(8_000, 8_000)),
+        "image_too_many_pixels",
+    ),
+    "64 megapixels in nested PDF forms": (
+        create_image_pdf(create_jpeg_header(8_000, 8_000), form_depth=2),
+        "image_too_many_pixels",
+    ),
     "31 pages": (create_numbered_pdf(31), "too_many_pages"),
     "user password": (create_pdf(user_password="secret"), "pdf_password_protected"),
     "truncated PDF": (create_pdf()[:300], "file_damaged"),
