@@ -5,29 +5,11 @@ import { useSubjectHue } from "../../hooks/useSubjectHue";
 import { createStylesHook, RADIUS } from "../../theme";
 import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
+import { CellText } from "./CellText";
 import { GridText } from "./GridText";
 import { describeSlot } from "./slotText";
 
 const SHORT_SUBJECT_LENGTH = 4;
-const LONG_LATIN_WORD = /^[a-z]{8,}$/i;
-
-/** Hangul wraps between syllables, but a long Latin word reads better condensed on one line. */
-function SubjectText({ subject, color, maxLineCount }) {
-  const styles = useStyles();
-  const isCondensed = LONG_LATIN_WORD.test(subject);
-
-  return (
-    <GridText
-      variant={subject.length > SHORT_SUBJECT_LENGTH ? "micro" : "caption"}
-      weight="semibold"
-      color={color}
-      numberOfLines={isCondensed ? 1 : maxLineCount}
-      style={isCondensed ? styles.condensed : styles.padded}
-    >
-      {subject}
-    </GridText>
-  );
-}
 
 function CancelledContent({ slot }) {
   const styles = useStyles();
@@ -36,12 +18,12 @@ function CancelledContent({ slot }) {
   return (
     <>
       {slot.subject && (
-        <GridText color="textSecondary" style={styles.struck}>
+        <CellText color="textSecondary" style={styles.struck}>
           {slot.subject}
-        </GridText>
+        </CellText>
       )}
       <Icon name="close-circle" size={13} color="danger" />
-      <GridText color="danger">{t("cancelled")}</GridText>
+      <CellText color="danger">{t("cancelled")}</CellText>
     </>
   );
 }
@@ -64,13 +46,19 @@ function LessonContent({ slot, hue, ownStart }) {
         </View>
       )}
       {slot.subject && (
-        <SubjectText subject={slot.subject} color={hue.text} maxLineCount={maxLineCount} />
+        <CellText
+          variant={slot.subject.length > SHORT_SUBJECT_LENGTH ? "micro" : "caption"}
+          weight="semibold"
+          color={hue.text}
+          numberOfLines={maxLineCount}
+        >
+          {slot.subject}
+        </CellText>
       )}
       {detail && (
-        <View style={styles.marks}>
-          {slot.examSubject && <Icon name="flag" size={10} color={hue.text} />}
-          <GridText color={hue.text}>{detail}</GridText>
-        </View>
+        <CellText icon={slot.examSubject && "flag"} color={hue.text}>
+          {detail}
+        </CellText>
       )}
     </>
   );
@@ -116,8 +104,6 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   },
   free: { borderWidth: 1, borderStyle: "dashed", borderColor: tones.neutral.border },
   cancelled: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  condensed: { letterSpacing: -0.75 },
-  padded: { paddingHorizontal: 2 },
   struck: { textDecorationLine: "line-through" },
   marks: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 2 },
   ring: {

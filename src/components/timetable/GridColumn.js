@@ -5,6 +5,7 @@ import { formatDate } from "../../i18n/format";
 import { createStylesHook, RADIUS, SPACING } from "../../theme";
 import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
+import { CellText } from "./CellText";
 import { GridCell } from "./GridCell";
 import { GRID_GAP, GRID_HEADER_HEIGHT } from "./gridMetrics";
 import { GridText } from "./GridText";
@@ -68,13 +69,13 @@ function HolidayBody({ schoolDay, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.holiday}>
       <Icon name={DAY_KIND_ICONS[schoolDay.kind]} color="textSecondary" />
-      <GridText variant="caption" weight="semibold" color="textSecondary">
+      <CellText variant="caption" weight="semibold" color="textSecondary">
         {getDayKindText(schoolDay)}
-      </GridText>
+      </CellText>
       {schoolDay.label && (
-        <GridText color="textSecondary" numberOfLines={6}>
+        <CellText color="textSecondary" numberOfLines={6}>
           {schoolDay.label}
-        </GridText>
+        </CellText>
       )}
     </Touchable>
   );

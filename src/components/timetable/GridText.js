@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { AppText } from "../AppText";
-import { GRID_MAX_TEXT_SCALE } from "./gridMetrics";
+import { GRID_LETTER_SPACING, GRID_MAX_TEXT_SCALE } from "./gridMetrics";
 
 export function GridText({ style, ...props }) {
   return (
@@ -17,5 +17,5 @@ export function GridText({ style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  text: { letterSpacing: -0.4 },
+  text: { letterSpacing: GRID_LETTER_SPACING },
 });

@@ -4,6 +4,7 @@ import { useTheme } from "../../theme";
 
 /** Five columns cannot grow with the text; the day list serves larger sizes. */
 export const GRID_MAX_TEXT_SCALE = 1.2;
+export const GRID_LETTER_SPACING = -0.4;
 export const GRID_GAP = 4;
 export const GRID_HEADER_HEIGHT = 44;
 
