@@ -6,7 +6,7 @@ import { subMinutes } from "date-fns/subMinutes";
 import { matchAllergens } from "./allergyMatch";
 import { getPlannedEnd } from "./focusSession";
 import { combineDateAndTime } from "./timeOfDay";
-import { listLessonSlots } from "./timetableMerge";
+import { findFirstLesson, listLessonSlots } from "./timetableMerge";
 
 // iOS keeps only the 64 soonest pending notifications.
 export const MAX_REMINDER_COUNT = 64;
@@ -28,11 +28,12 @@ function planFocusEnd({ focusSession }) {
 }
 
 function planMorningSummaries({ schoolDays, allergenCodes }) {
-  return schoolDays.flatMap(({ date, kind, bellSource, slots, meals }) => {
+  return schoolDays.flatMap((schoolDay) => {
+    const { date, kind, bellSource, slots, meals } = schoolDay;
     const listPeriods = (predicate) => slots.filter(predicate).map((slot) => slot.period);
     // The summary must arrive before phones are handed in, even when period 1 is cancelled.
     const firstBell = slots.find((slot) => slot.start)?.start;
-    const firstLesson = slots.find((slot) => slot.kind === "lesson" && slot.start);
+    const firstLesson = findFirstLesson(schoolDay);
     const flaggedDishNames = meals
       .flatMap((meal) => meal.items)
       .filter((dish) => matchAllergens(dish, allergenCodes).isFlagged)

@@ -6,6 +6,7 @@ import {
 } from "../../testing/schoolDayFactories";
 import { MAX_REMINDER_COUNT, planReminders } from "./reminderSchedule";
 import { mergeSchoolDay } from "./timetableMerge";
+import { createOverride } from "./timetablePlan";
 
 const createSchoolDay = (fields) => mergeSchoolDay(createDay(fields), createPlan());
 const createTime = (hour, minute, day = 17) => new Date(2027, 2, day, hour, minute);
@@ -82,6 +83,15 @@ test("an allergy match has a morning summary on a day without known lessons", ()
   );
 
   expect(summary).toMatchObject({ date: createTime(7, 40), flaggedDishNames: ["Gratin"] });
+});
+
+test("an elective on an unpublished day is not reported as the first class", () => {
+  const plan = createPlan({
+    overrides: [createOverride({ weekday: 3, period: 6 }, { subject: "Physics" })],
+  });
+  const schoolDays = [mergeSchoolDay(createDay({ lessons: [], isPublished: false }), plan)];
+
+  expect(planReminders(["morningSummary"], createSources({ schoolDays }))).toEqual([]);
 });
 
 test("the morning summary reports make-up lessons and the day's own bell times", () => {

@@ -3,7 +3,7 @@ import { isWeekend } from "date-fns/isWeekend";
 import { parseISO } from "date-fns/parseISO";
 
 import { SCHOOL_WEEKDAYS } from "./schoolCalendar";
-import { findOverride, isEditablePeriod } from "./timetablePlan";
+import { isEditablePeriod } from "./timetablePlan";
 
 /**
  * @typedef {import("../services/schema").components["schemas"]["Day"]} Day
@@ -73,6 +73,17 @@ function listPeriodNumbers(bells, lessons, overrides) {
   return [...new Set(numbers)].sort((first, second) => first - second);
 }
 
+/** Weekly overrides do not extend the school's exam day beyond the class's last period. */
+function listApplicableOverrides(day, plan, weekday) {
+  const isPublishedExamDay = day.status.kind === "exam" && day.lessons.length > 0;
+  const lastPeriod = isPublishedExamDay
+    ? Math.max(...day.lessons.map(({ period }) => period))
+    : Infinity;
+  return plan.overrides.filter(
+    (override) => override.weekday === weekday && override.period <= lastPeriod,
+  );
+}
+
 function findCanceller(day, plan, period) {
   if (day.status.cancelled.includes(period)) {
     return "school";
@@ -83,10 +94,10 @@ function findCanceller(day, plan, period) {
   return isCancelledByStudent ? "student" : null;
 }
 
-function mergeSlot({ day, plan, weekday, period, bells, isExamDay }) {
+function mergeSlot({ day, plan, overrides, period, bells, isExamDay }) {
   const bell = bells.periods.find(({ no }) => no === period);
   const lesson = day.lessons.find((candidate) => candidate.period === period);
-  const override = findOverride(plan, { weekday, period });
+  const override = overrides.find((candidate) => candidate.period === period);
   const elective = plan.electives.find(({ id }) => id === override?.electiveId);
   const ownSubject = override?.subject ?? elective?.name ?? null;
   const classSubject = lesson?.subject ?? null;
@@ -125,7 +136,7 @@ export function mergeSchoolDay(day, plan) {
   const status = resolveStatus(day, personalStatus);
   const bells = resolveBells(day, plan, personalStatus);
   const isOpen = status.kind === "normal" || status.kind === "exam";
-  const overrides = plan.overrides.filter((override) => override.weekday === weekday);
+  const overrides = listApplicableOverrides(day, plan, weekday);
   const periodNumbers = isOpen ? listPeriodNumbers(bells, day.lessons, overrides) : [];
   const isExamDay = status.kind === "exam";
 
@@ -136,7 +147,7 @@ export function mergeSchoolDay(day, plan) {
     bellSource: bells.source,
     isUnpublished: isOpen && plan.hasClassTimetable && !day.isPublished,
     slots: periodNumbers.map((period) =>
-      mergeSlot({ day, plan, weekday, period, bells, isExamDay }),
+      mergeSlot({ day, plan, overrides, period, bells, isExamDay }),
     ),
     events: day.events,
     meals: day.meals,
@@ -159,6 +170,17 @@ export function listScheduledSlots(schoolDay) {
 
 export function listLessonSlots(schoolDay) {
   return schoolDay.slots.filter((slot) => slot.kind === "lesson");
+}
+
+/** Returns the lesson that starts the day. It is unknown until the day is published. */
+export function findFirstLesson(schoolDay) {
+  return schoolDay.isUnpublished
+    ? undefined
+    : listLessonSlots(schoolDay).find((slot) => slot.start !== null);
+}
+
+export function listCancelledSlots(schoolDay) {
+  return schoolDay.slots.filter((slot) => slot.kind === "cancelled");
 }
 
 /**

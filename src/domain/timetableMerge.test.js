@@ -60,6 +60,21 @@ describe("overrides", () => {
     });
   });
 
+  test("an elective after the class's last exam is left out", () => {
+    const status = createDayStatus({ kind: "exam" });
+    const day = createDay({ status, lessons: createLessons(["Algebra", "English"]) });
+    const plan = createPlanWithOverride(5, { electiveId: CHEMISTRY.id });
+
+    expect(mergeSchoolDay(day, plan).slots[4].kind).toBe("free");
+  });
+
+  test("an elective stays on an exam day without class lessons", () => {
+    const day = createDay({ status: createDayStatus({ kind: "exam" }), lessons: [] });
+    const plan = createPlanWithOverride(5, { electiveId: CHEMISTRY.id });
+
+    expect(mergeSchoolDay(day, plan).slots[4].subject).toBe("Chemistry");
+  });
+
   test("an override after the last bell appears without times", () => {
     const plan = createPlanWithOverride(8, { subject: "Debate" });
 
