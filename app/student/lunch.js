@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "../../src/components/EmptyState";
@@ -19,7 +19,7 @@ import { useCurrentUser } from "../../src/store/session.store";
 export default function LunchScreen() {
   const { t } = useTranslation("meals");
   const { schoolId, schoolName } = useCurrentUser();
-  const week = useSelectedWeek();
+  const week = useSelectedWeek(useLocalSearchParams().date);
   const weekQuery = useSchoolWeek(week.weekStart);
   const allergiesQuery = useAllergenCodes();
   // A menu shown before the allergies are known would look as if nothing matched.

@@ -12,10 +12,12 @@ import { useUpcomingSchoolDays } from "../../../src/hooks/timetable/useSchoolDay
 import { useToday } from "../../../src/hooks/useToday";
 import { formatDate } from "../../../src/i18n/format";
 import { useCurrentUser } from "../../../src/store/session.store";
+import { useTheme } from "../../../src/theme";
 
 export default function HomeScreen() {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const daysQuery = useUpcomingSchoolDays();
   const allergiesQuery = useAllergenCodes();
@@ -23,7 +25,7 @@ export default function HomeScreen() {
   return (
     <Screen
       icon="notifications"
-      title={formatDate(today, "longDate")}
+      title={formatDate(today, isLargeText ? "monthDayWeekday" : "longDate")}
       subtitle={formatSchoolAndClass(user)}
       actions={<SettingsButton />}
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}

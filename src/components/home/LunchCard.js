@@ -66,7 +66,7 @@ export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
       <Row wrap={isLargeText} justify="space-between">
         <Row style={styles.title}>
           <IconSquare icon="restaurant" tone="success" size={32} />
-          <Row wrap align="baseline" style={styles.titleText}>
+          <Row wrap gap="xs" align="baseline" style={styles.title}>
             <AppText role="heading" aria-level={2} variant="heading">
               {title}
             </AppText>
@@ -77,7 +77,12 @@ export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
           isCompact
           variant="plain"
           label={t(isToday ? "lunch.week" : "common:seeAll")}
-          onPress={() => router.push("/student/lunch")}
+          onPress={() =>
+            router.push({
+              pathname: "/student/lunch",
+              params: lunch ? { date: schoolDay.date } : {},
+            })
+          }
           style={styles.link}
         />
       </Row>
@@ -97,6 +102,5 @@ export function LunchCard({ schoolDay, isToday, allergiesQuery }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },
   title: { flexShrink: 1 },
-  titleText: { flexShrink: 1, rowGap: 0 },
   link: { flexShrink: 0, marginVertical: -6, marginRight: -SPACING.xs },
 });

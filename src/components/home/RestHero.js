@@ -1,11 +1,16 @@
 import { useTranslation } from "react-i18next";
 
 import { shiftDate } from "../../domain/schoolCalendar";
-import { listLessonSlots } from "../../domain/timetableMerge";
+import { findFirstLesson, listCancelledSlots, listLessonSlots } from "../../domain/timetableMerge";
 import { formatDate } from "../../i18n/format";
 import { AppText } from "../AppText";
 import { Column, Row } from "../Layout";
-import { DAY_KIND_ICONS, getDayKindText, joinParts } from "../timetable/slotText";
+import {
+  DAY_KIND_ICONS,
+  formatCancellations,
+  getDayKindText,
+  joinParts,
+} from "../timetable/slotText";
 import { HeroBadge, HeroCard, HeroDetail, HeroFooter } from "./HeroCard";
 
 const STATE_ICONS = { ...DAY_KIND_ICONS, afterSchool: "moon", noClasses: "leaf" };
@@ -13,6 +18,8 @@ const STATE_ICONS = { ...DAY_KIND_ICONS, afterSchool: "moon", noClasses: "leaf" 
 function NextDayPreview({ today, schoolDay }) {
   const { t } = useTranslation("home");
   const lessons = listLessonSlots(schoolDay);
+  const firstLesson = findFirstLesson(schoolDay);
+  const cancellationText = formatCancellations(listCancelledSlots(schoolDay));
   const isTomorrow = schoolDay.date === shiftDate(today, 1);
   const dayText = formatDate(schoolDay.date, "monthDayWeekday");
 
@@ -25,7 +32,7 @@ function NextDayPreview({ today, schoolDay }) {
         <AppText variant="caption" color="onSolidMuted">
           {joinParts([
             getDayKindText(schoolDay),
-            lessons[0]?.start && t("preview.startsAt", { time: lessons[0].start }),
+            firstLesson && t("preview.startsAt", { time: firstLesson.start }),
           ])}
         </AppText>
       </Row>
@@ -37,6 +44,7 @@ function NextDayPreview({ today, schoolDay }) {
           />
         ))}
       </Row>
+      {cancellationText && <HeroDetail icon="close-circle" text={cancellationText} />}
       {schoolDay.isUnpublished && <HeroDetail icon="hourglass" text={t("timetable:unpublished")} />}
     </HeroFooter>
   );

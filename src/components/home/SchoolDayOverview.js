@@ -60,7 +60,9 @@ export function SchoolDayOverview({ plan, schoolDays, today, allergiesQuery }) {
         <ExamTile />
         <NoticesTile />
       </TileRow>
-      <CaptureCard lessons={listFinishedLessons(schoolDay, lastBellMinute)} />
+      {schoolDay.kind !== "exam" && (
+        <CaptureCard lessons={listFinishedLessons(schoolDay, lastBellMinute)} />
+      )}
       {hasLessonsToday && <TodayLessons schoolDay={schoolDay} currentSlot={progress.currentSlot} />}
       {isSetUp && getRegularBells(plan).source === "estimate" && <BellEstimateNotice />}
     </>

@@ -21,7 +21,11 @@ function describePeriod(schoolDay, slot, t) {
     };
   }
   if (slot.kind === "cancelled") {
-    return { icon: "close-circle", badge: period, title: t("timetable:cancelled") };
+    return {
+      icon: "close-circle",
+      badge: joinParts([period, slot.subject]),
+      title: t("timetable:cancelled"),
+    };
   }
   if (schoolDay.isUnpublished) {
     return { icon: "hourglass", badge: t("timetable:unpublished"), title: period };

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import HomeScreen from "../../../app/student/(tabs)/home";
+import { pressButton } from "../../../testing/actions";
 import {
   mockApi,
   PERSONAL_STUDENT,
@@ -14,6 +15,8 @@ import * as dayProgress from "../../domain/dayProgress";
 import { createOverride } from "../../domain/timetablePlan";
 
 const MINUTE_MS = 60_000;
+const THURSDAY = "2027-03-18";
+const WEDNESDAY_EVENING = new Date(2027, 2, 17, 19, 0);
 const LUNCH = { type: "lunch", kcal: 700, items: [{ name: "Fish cake soup", allergens: [5, 6] }] };
 
 function renderHome(options) {
@@ -96,6 +99,67 @@ test("links to Lunch on a weekend that has no menu ahead", async () => {
   await renderHome({ now: new Date(2027, 2, 20, 10, 5) });
 
   expect(await screen.findByRole("button", { name: "This week" })).toBeOnTheScreen();
+});
+
+test("opens Lunch at the date of the previewed menu on a holiday", async () => {
+  const holiday = { status: createDayStatus({ kind: "holiday" }) };
+  mockSchoolDays({ dayFields: { [WEDNESDAY]: holiday, "2027-03-22": { meals: [LUNCH] } } });
+  const view = await renderHome();
+
+  await pressButton("See all");
+
+  expect(view.getSearchParams()).toMatchObject({ date: "2027-03-22" });
+});
+
+test("gives no start time for an unpublished next day that has only an elective", async () => {
+  mockSchoolDays({
+    plan: { overrides: [createOverride({ weekday: 4, period: 6 }, { subject: "Physics" })] },
+    dayFields: { [THURSDAY]: { isPublished: false, lessons: [] } },
+  });
+
+  await renderHome({ now: WEDNESDAY_EVENING });
+
+  expect(await screen.findByText("6 Physics")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Starts/)).toBeNull();
+});
+
+describe("cancellations", () => {
+  function mockCancellations(date, cancelled) {
+    mockSchoolDays({ dayFields: { [date]: { status: createDayStatus({ cancelled }) } } });
+  }
+
+  test("lists the cancelled periods that have not started", async () => {
+    mockCancellations(WEDNESDAY, [1, 3, 5]);
+
+    await renderHome();
+
+    expect(await screen.findByText("Periods 3, 5 are cancelled")).toBeOnTheScreen();
+  });
+
+  test("names the subject of the current cancelled period", async () => {
+    mockCancellations(WEDNESDAY, [2]);
+
+    await renderHome();
+
+    expect(await screen.findByText("Period 2 · Algebra")).toBeOnTheScreen();
+  });
+
+  test("are in the preview of the next day", async () => {
+    mockCancellations(THURSDAY, [4]);
+
+    await renderHome({ now: WEDNESDAY_EVENING });
+
+    expect(await screen.findByText("Period 4 is cancelled")).toBeOnTheScreen();
+  });
+});
+
+test("offers no handout upload on an exam day", async () => {
+  mockSchoolDays({ dayFields: { [WEDNESDAY]: { status: createDayStatus({ kind: "exam" }) } } });
+
+  await renderHome();
+  await findHeading("Algebra");
+
+  expect(screen.queryByRole("button", { name: /handout/ })).toBeNull();
 });
 
 test("labels an exam day", async () => {

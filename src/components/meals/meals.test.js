@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import AllergySettingsScreen from "../../../app/settings/allergies";
 import LunchScreen from "../../../app/student/lunch";
-import { mockApi, renderScreen, SCHOOL_STUDENT } from "../../../testing/render";
+import { mockApi, renderRoutes, renderScreen, SCHOOL_STUDENT } from "../../../testing/render";
 import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
 import { WEDNESDAY } from "../../../testing/schoolDayFactories";
 
@@ -41,6 +41,17 @@ test("dinner is listed where it is served", async () => {
   await renderLunch([]);
 
   expect(screen.getByRole("heading", { name: "Dinner" })).toBeOnTheScreen();
+});
+
+test("starts at the week of the date in the route", async () => {
+  mockSchoolDays({ dayFields: { "2027-03-23": { meals: MEALS } } });
+
+  await renderRoutes(
+    { lunch: LunchScreen },
+    { user: SCHOOL_STUDENT, now: WEDNESDAY_MORNING, initialUrl: "/lunch?date=2027-03-23" },
+  );
+
+  expect(await screen.findByText("697 kcal")).toBeOnTheScreen();
 });
 
 test("saving allergies sends the selected codes in order", async () => {

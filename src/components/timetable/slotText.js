@@ -7,6 +7,14 @@ export function formatPeriod(period) {
   return i18n.t("timetable:period", { period });
 }
 
+/** Returns text such as "Periods 5, 6 cancelled", or null when `slots` is empty. */
+export function formatCancellations(slots) {
+  const periods = slots.map(({ period }) => period).join(", ");
+  return slots.length > 0
+    ? i18n.t("timetable:cancelledPeriods", { periods, count: slots.length })
+    : null;
+}
+
 export function formatTimeRange({ start, end }) {
   return start ? `${start}–${end}` : null;
 }
