@@ -1,3 +1,4 @@
+import { i18n } from "../i18n";
 import { formatDate } from "../i18n/format";
 import { apiClient } from "./apiClient";
 import { enqueueWrite } from "./writeQueue";
@@ -21,22 +22,24 @@ export async function fetchElectiveSuggestions() {
   return (await apiClient.get("/elective-suggestions")).data.items;
 }
 
-function enqueuePlanWrite(name, { payload, request, values }) {
+function enqueuePlanWrite(name, { payload, request, descriptionKey = name, values }) {
   return enqueueWrite({
     kind: `timetable.${name}`,
     payload,
     request,
-    description: { key: `timetable:writes.${name}`, values },
+    description: { key: `timetable:writes.${descriptionKey}`, values },
     invalidates: [PLAN_QUERY_KEY],
   });
 }
 
 /** Sends only the edited cells, so that edits of other cells on another phone are kept. */
 export function saveOverrides(overrides) {
+  const [{ weekday, period }] = overrides;
   return enqueuePlanWrite("saveOverrides", {
     payload: overrides,
     request: { method: "put", url: "/overrides", data: { overrides } },
-    values: { count: overrides.length },
+    descriptionKey: overrides.length === 1 ? "saveCell" : "saveOverrides",
+    values: { count: overrides.length, weekday: i18n.t(`timetable:weekdays.${weekday}`), period },
   });
 }
 

@@ -8,6 +8,8 @@ import { mockApi, renderScreen, SCHOOL_STUDENT, setOnline } from "../../../testi
 import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
 import { createDayStatus, PERIODS, WEDNESDAY } from "../../../testing/schoolDayFactories";
 import { createOverride } from "../../domain/timetablePlan";
+import { i18n } from "../../i18n";
+import { useWriteQueueStore } from "../../store/writeQueue.store";
 
 const CHEMISTRY = { id: "chemistry", name: "Chemistry", room: "Lab 1" };
 const WEDNESDAY_FIFTH = { weekday: 3, period: 5 };
@@ -92,6 +94,17 @@ describe("the cell sheet", () => {
 
     expect(await screen.findByLabelText(/^Wednesday Period 5, Debate/)).toBeOnTheScreen();
     expect(listPutRequests()).toEqual([]);
+  });
+
+  test("an unsent edit is described by its weekday and period", async () => {
+    await openWednesdayFifth();
+    await setOnline(false);
+
+    fireEvent.changeText(screen.getByLabelText("Memo"), "Bring a recorder");
+    await pressButton("Save");
+
+    const [{ description }] = useWriteQueueStore.getState().writes;
+    expect(i18n.t(description.key, description.values)).toBe("Edit period 5 on Wed");
   });
 
   test("refuses a memo over the server's limit", async () => {
