@@ -8,6 +8,7 @@ import { LANGUAGES } from "../../i18n";
 import { Badge } from "../Badge";
 import { Button } from "../Button";
 import { IconSquare } from "../IconSquare";
+import { Row } from "../Layout";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 import { Screen } from "../Screen";
@@ -28,7 +29,11 @@ function UnsentChangesRow() {
       subtitle={count === 0 && t("unsent.none")}
       href="/unsent-changes"
     >
-      {count > 0 && <Badge tone="exam" icon="time" label={t("unsent.count", { count })} />}
+      {count > 0 && (
+        <Row>
+          <Badge tone="exam" icon="time" label={t("unsent.count", { count })} />
+        </Row>
+      )}
     </LinkRow>
   );
 }
