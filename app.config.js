@@ -1,4 +1,9 @@
-const { withEntitlementsPlist, withGradleProperties } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withGradleProperties,
+} = require("expo/config-plugins");
 
 const { version } = require("./package.json");
 const { ios: permissionTexts } = require("./src/i18n/native/en.json");
@@ -25,6 +30,16 @@ function withoutPushEntitlement(config) {
   return withEntitlementsPlist(config, (entitlementsConfig) => {
     delete entitlementsConfig.modResults["aps-environment"];
     return entitlementsConfig;
+  });
+}
+
+// From Android 11, Sentry reports ANRs natively, bypassing beforeSend, and has no JavaScript option.
+function withoutSentryAnrReports(config) {
+  const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = getMainApplicationOrThrow(manifestConfig.modResults);
+    addMetaDataItemToMainApplication(application, "io.sentry.anr.enable", "false");
+    return manifestConfig;
   });
 }
 
@@ -68,6 +83,7 @@ module.exports = {
   plugins: [
     withAsyncStorageLimit,
     withoutPushEntitlement,
+    withoutSentryAnrReports,
     "expo-router",
     "@react-native-community/datetimepicker",
     [
