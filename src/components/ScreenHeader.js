@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAndroidBack } from "../hooks/useAndroidBack";
 import { createStylesHook, GUTTER, SPACING } from "../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -23,7 +24,8 @@ const BACK_ICONS = { back: "chevron-back", close: "close" };
 
 /**
  * A tab's header has an `icon`; any other has a button whose `backKind` is "back", "close" or
- * "none". `progress` (0 to 1) draws a line below the header.
+ * "none". `onBack` replaces the action of that button and of Android's back button. `progress`
+ * (0 to 1) draws a line below the header.
  */
 export function ScreenHeader({
   title,
@@ -31,20 +33,25 @@ export function ScreenHeader({
   icon,
   tone,
   backKind = "back",
-  onBack = navigateBack,
+  onBack,
   actions,
   progress,
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useAndroidBack(onBack);
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.bar}>
         {icon && <IconSquare icon={icon} tone={tone} size={40} />}
         {!icon && backKind !== "none" && (
-          <IconButton icon={BACK_ICONS[backKind]} label={t(backKind)} onPress={onBack} />
+          <IconButton
+            icon={BACK_ICONS[backKind]}
+            label={t(backKind)}
+            onPress={onBack ?? navigateBack}
+          />
         )}
         <View style={styles.titles}>
           <AppText
