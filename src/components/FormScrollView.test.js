@@ -3,25 +3,40 @@ import { Platform, TextInput } from "react-native";
 
 import { FormScrollView } from "./FormScrollView";
 
-/** Returns the offsets scrolled to when the view shrinks to 300 pt around a focused input. */
-function shrinkAroundInput({ y, height }) {
-  const ref = { current: null };
-  const input = { measureLayout: (container, onSuccess) => onSuccess(0, y, 300, height) };
+const ref = { current: null };
+
+/** Shrinks the viewport to 300 pt around a focused input whose layout is `frame`. */
+function shrinkAroundInput(frame) {
+  const input = {
+    measureLayout: (container, onSuccess) => onSuccess(0, frame.y, 300, frame.height),
+  };
   jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue(input);
   render(<FormScrollView ref={ref} />);
   ref.current.scrollTo.mockClear();
 
   fireEvent(screen.root, "layout", { nativeEvent: { layout: { height: 300 } } });
-
-  return ref.current.scrollTo.mock.calls.map(([offset]) => offset.y);
 }
 
-test("only iOS needs to scroll to a focused input that the keyboard covers", () => {
-  const expectedOffsets = Platform.select({ ios: [290], android: [] });
+const listScrollOffsets = () => ref.current.scrollTo.mock.calls.map(([offset]) => offset.y);
 
-  expect(shrinkAroundInput({ y: 500, height: 50 })).toEqual(expectedOffsets);
+test("only iOS needs to scroll to a focused input that the keyboard covers", () => {
+  shrinkAroundInput({ y: 500, height: 50 });
+
+  expect(listScrollOffsets()).toEqual(Platform.select({ ios: [290], android: [] }));
 });
 
 test("a focused input that stays visible causes no scrolling", () => {
-  expect(shrinkAroundInput({ y: 100, height: 50 })).toEqual([]);
+  shrinkAroundInput({ y: 100, height: 50 });
+
+  expect(listScrollOffsets()).toEqual([]);
+});
+
+test("only iOS needs to follow a focused input that grows past the keyboard", () => {
+  const frame = { y: 100, height: 120 };
+  shrinkAroundInput(frame);
+  frame.height = 220;
+
+  fireEvent(screen.root, "contentSizeChange");
+
+  expect(listScrollOffsets()).toEqual(Platform.select({ ios: [60], android: [] }));
 });

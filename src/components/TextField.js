@@ -1,10 +1,13 @@
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { TextInput, useWindowDimensions, View } from "react-native";
 
 import { createStylesHook, getTextMetrics, RADIUS, SPACING, useTheme } from "../theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
+
+// iOS follows the caret only within the input, so the whole input must fit above the keyboard.
+const MULTILINE_MAX_WINDOW_FRACTION = 0.35;
 
 /** A labelled input with its `error` or `hint` below. `isLabelHidden` keeps the accessible name. */
 export function TextField({
@@ -22,6 +25,7 @@ export function TextField({
 }) {
   const styles = useStyles();
   const { colors, textScale, isDark } = useTheme();
+  const maxHeight = useWindowDimensions().height * MULTILINE_MAX_WINDOW_FRACTION;
   const [isFocused, setIsFocused] = useState(false);
   const metrics = getTextMetrics("label", textScale, { weight: "regular" });
   const { fontFamily, fontSize } = metrics.style;
@@ -51,7 +55,7 @@ export function TextField({
           style={[
             styles.input,
             { fontFamily, fontSize },
-            props.multiline && styles.multiline,
+            props.multiline && [styles.multiline, { maxHeight }],
             inputStyle,
           ]}
           {...props}
