@@ -4,9 +4,8 @@ import * as SplashScreen from "expo-splash-screen";
 import { Fragment } from "react";
 
 import { AdapterProvider } from "./device/AdapterContext";
+import { routeContext } from "./routeContext";
 import { startServices } from "./startServices";
-
-const routeContext = require.context("../app", true, /\.js$/);
 
 /** Starts the app with `adapters`. `Wrapper` is rendered around the router. */
 export function registerApp(adapters, Wrapper = Fragment) {
