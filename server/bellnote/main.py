@@ -19,6 +19,10 @@ from bellnote.routers import FEATURE_ROUTERS
 from bellnote.schemas import ApiModel
 from bellnote.transaction_middleware import TransactionMiddleware
 
+# At the default of 700, the collector takes a tenth of the CPU time under load, rescanning the
+# objects of the requests in progress.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 class HealthResponse(ApiModel):
     status: Literal["ok"] = "ok"
@@ -32,6 +36,7 @@ async def get_health() -> HealthResponse:
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # A full collection would otherwise pause requests to scan every imported module's objects.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield
     await app.state.event_broker.close()
     await app.state.engine.dispose()

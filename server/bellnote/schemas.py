@@ -31,7 +31,9 @@ def reject_unstorable_text(value: ValueT) -> ValueT:
 StorableText = Annotated[str, AfterValidator(reject_unstorable_text)]
 
 
-class ApiModel(BaseModel):
+class ResponseModel(BaseModel):
+    """A body that is built from stored data only, so its text needs no check."""
+
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
@@ -42,12 +44,14 @@ class ApiModel(BaseModel):
         json_schema_serialization_defaults_required=True,
     )
 
+
+class ApiModel(ResponseModel):
     @model_validator(mode="before")
     @classmethod
     def validate_text(cls, data: object) -> object:
         return reject_unstorable_text(data)
 
 
-class Page(ApiModel, Generic[ItemT]):
+class Page(ResponseModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None = None

@@ -145,7 +145,9 @@ async def load_school_rows(
     session: AsyncSession, scope: ClassScope, first_date: dt.date, last_date: dt.date
 ) -> SchoolRows:
     parameters = {**scope._asdict(), "first_date": first_date, "last_date": last_date}
-    result = await session.execute(SCHOOL_ROWS_QUERY, parameters)
+    # The statement loads no entity, so it bypasses the session's ORM result processing.
+    connection = await session.connection()
+    result = await connection.execute(SCHOOL_ROWS_QUERY, parameters)
     level, bell_schedule, lessons, statuses, events, meals = result.one()
 
     rows_by_date: defaultdict[str, DayRows] = defaultdict(DayRows)

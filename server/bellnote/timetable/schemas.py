@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from bellnote.meals.schemas import DayMeal
-from bellnote.schemas import ApiModel
+from bellnote.schemas import ApiModel, ResponseModel
 from bellnote.schools.models import StoredPeriod
 
 MAX_PERIOD_NUMBER = 12
@@ -59,25 +59,25 @@ class BellSchedule(ApiModel):
     periods: Periods
 
 
-class SchoolBellSchedule(ApiModel):
+class SchoolBellSchedule(ResponseModel):
     periods: list[Period]
     source: Literal["estimate", "staff"]
 
 
-class ResolvedDayStatus(ApiModel):
+class ResolvedDayStatus(ResponseModel):
     kind: Literal["normal", "exam", "holiday", "cancelledPeriods"]
     label: str | None
     cancelled: list[int] = Field(description="Can be non-empty on an exam day too.")
 
 
-class DayLesson(ApiModel):
+class DayLesson(ResponseModel):
     period: int
     subject: str
     room: str | None
     is_make_up: bool
 
 
-class Day(ApiModel):
+class Day(ResponseModel):
     """One date of a class. The phone merges the student's TimetablePlan over it."""
 
     date: dt.date
