@@ -5,6 +5,7 @@ import io
 import logging
 import os
 import shutil
+from collections.abc import Sequence
 from pathlib import Path
 from typing import IO
 from uuid import UUID, uuid4
@@ -51,6 +52,17 @@ class MediaStore:
     async def delete(self, key: str) -> None:
         """Remove the file or directory tree at `key`, if it exists."""
         await asyncio.to_thread(_remove_path, self.get_path(key))
+
+    async def delete_all(self, keys: Sequence[str]) -> None:
+        """Like `delete`, in one thread call. A failed key is logged and the rest are removed."""
+        await asyncio.to_thread(self._remove_keys, keys)
+
+    def _remove_keys(self, keys: Sequence[str]) -> None:
+        for key in keys:
+            try:
+                _remove_path(self.get_path(key))
+            except OSError:
+                logger.exception("Cannot delete media key %s", key)
 
 
 def _write_atomically(path: Path, source: IO[bytes]) -> None:

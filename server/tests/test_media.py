@@ -24,3 +24,12 @@ async def test_failed_write_keeps_the_previous_content(media_store: MediaStore) 
 
     assert await media_store.read("users/a/page") == b"previous"
     assert len(list(media_store.get_path("users/a").iterdir())) == 1
+
+
+async def test_delete_all_continues_after_a_key_that_fails(media_store: MediaStore) -> None:
+    await media_store.write("users/a/page", b"a")
+    await media_store.write("users/b/page", b"b")
+
+    await media_store.delete_all(["users/a/page/under-a-file", "users/b"])
+
+    assert not media_store.get_path("users/b").exists()

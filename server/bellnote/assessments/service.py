@@ -52,7 +52,8 @@ async def update_assessment(
         setattr(assessment, name, value)
     await session.execute(
         update(Submission)
-        .where(Submission.assessment_id == assessment.id, Submission.submitted_at <= values.due_at)
+        .where(Submission.assessment_id == assessment.id)
+        .where(Submission.late, Submission.submitted_at <= values.due_at)
         .values(late=False)
     )
     await publish_to_school(session, "assessment.changed", assessment.school_id, assessment.id)
@@ -66,9 +67,8 @@ async def delete_assessment(
     submitter_ids = await session.scalars(
         select(Submission.user_id).where(Submission.assessment_id == assessment.id)
     )
-    for user_id in submitter_ids:
-        directory_key = _build_directory_key(user_id, assessment.id)
-        call_after_commit(session, partial(media_store.delete, directory_key))
+    directory_keys = [_build_directory_key(user_id, assessment.id) for user_id in submitter_ids]
+    call_after_commit(session, partial(media_store.delete_all, directory_keys))
     await session.delete(assessment)
     await publish_to_school(session, "assessment.changed", assessment.school_id, assessment.id)
 
