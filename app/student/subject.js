@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { SubjectScreen } from "../../src/components/notes/SubjectScreen";
+import { useTextParams } from "../../src/hooks/notes/useTextParams";
 
 export default function SubjectRoute() {
-  return <SubjectScreen subjectName={useLocalSearchParams().subject} />;
+  return <SubjectScreen subjectName={useTextParams().subject} />;
 }

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { UploadScreen } from "../../src/components/uploads/UploadScreen";
+import { useTextParams } from "../../src/hooks/notes/useTextParams";
 
 export default function UploadRoute() {
-  const { subject, source } = useLocalSearchParams();
+  const { subject, source } = useTextParams();
   return <UploadScreen initialSubject={subject} startsWithCamera={source === "camera"} />;
 }
