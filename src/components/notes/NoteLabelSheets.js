@@ -1,7 +1,8 @@
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useLibrary, useUnits } from "../../hooks/notes/useNoteQueries";
+import { useUnits } from "../../hooks/notes/useNoteQueries";
+import { useSubjectNames } from "../../hooks/notes/useSubjectNames";
 import { getErrorMessage } from "../../i18n/errors";
 import { getFieldRules } from "../../services/fieldRules";
 import { updateNote } from "../../services/notes.service";
@@ -24,7 +25,7 @@ function NoteLabelSheet({ note, form, title, onClose, children }) {
       form.setError("root", { message: getErrorMessage(error) });
       return;
     }
-    showToast(t("common:saved"));
+    showToast(values.subject ? t("move.done", values) : t("common:saved"));
     onClose();
   }
 
@@ -94,8 +95,8 @@ export function MoveNoteSheet({ note, onClose }) {
   const { t } = useTranslation("notes");
   const form = useForm({ defaultValues: { subject: note.subject, unit: note.unit } });
   const subject = useWatch({ control: form.control, name: "subject" });
-  const subjectNames = useLibrary().data?.subjects.map(({ name }) => name);
-  const unitsQuery = useUnits(subjectNames?.find((name) => name === subject));
+  const subjectNames = useSubjectNames();
+  const unitsQuery = useUnits(subjectNames.find((name) => name === subject));
 
   return (
     <NoteLabelSheet note={note} form={form} title={t("move.title")} onClose={onClose}>

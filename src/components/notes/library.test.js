@@ -52,6 +52,15 @@ describe("a subject", () => {
     expect(await screen.findByText("Energy")).toBeOnTheScreen();
   });
 
+  test("names the destination of a moved note", async () => {
+    await chooseNoteActionOffline("Move to a subject or unit");
+
+    fireEvent.changeText(screen.getByLabelText("Subject"), "Chemistry");
+    await pressButton("Save");
+
+    expect(await screen.findByText("Moved to Chemistry · Metabolism")).toBeOnTheScreen();
+  });
+
   test("refuses a blank name", async () => {
     await chooseNoteActionOffline("Rename");
 

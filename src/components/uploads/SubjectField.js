@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { MAX_SUBJECT_LENGTH } from "../../domain/uploadDraft";
-import { useLibrary } from "../../hooks/notes/useNoteQueries";
+import { useSubjectNames } from "../../hooks/notes/useSubjectNames";
 import { ChipGroup } from "../Chip";
 import { Column } from "../Layout";
 import { TextField } from "../TextField";
 
 export function SubjectField({ value, onChange }) {
   const { t } = useTranslation("uploads");
-  const subjects = useLibrary().data?.subjects ?? [];
+  const subjectNames = useSubjectNames();
 
   return (
     <Column gap="sm">
@@ -20,12 +20,12 @@ export function SubjectField({ value, onChange }) {
         enterKeyHint="done"
         onChangeText={onChange}
       />
-      {subjects.length > 0 && (
+      {subjectNames.length > 0 && (
         <ChipGroup
           isScrollable
           tone="notes"
           label={t("subject.suggestions")}
-          options={subjects.map(({ name }) => ({ value: name, label: name }))}
+          options={subjectNames.map((name) => ({ value: name, label: name }))}
           value={value}
           onChange={(name) => onChange(name === value ? "" : name)}
         />
