@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useLibrary } from "../../hooks/notes/useNoteQueries";
+import { useActiveUploads } from "../../hooks/uploads/useUploads";
 import { FloatingButton } from "../FloatingButton";
 import { IconButton } from "../IconButton";
 import { QueryState } from "../QueryState";
@@ -41,6 +42,7 @@ export function StudyScreen() {
   const { t } = useTranslation("notes");
   const queryClient = useQueryClient();
   const libraryQuery = useLibrary();
+  const uploads = useActiveUploads();
   const { subjects, lastReadNote } = libraryQuery.data ?? {};
   const isEmpty = subjects?.length === 0;
 
@@ -69,7 +71,7 @@ export function StudyScreen() {
       }
       onRefresh={() => queryClient.refetchQueries({ type: "active" })}
     >
-      <ActiveUploads />
+      <ActiveUploads uploads={uploads} />
       {lastReadNote && <ContinueReadingCard note={lastReadNote} />}
       {subjects && <StudyProgress />}
       <QueryState query={libraryQuery}>{() => <SubjectList subjects={subjects} />}</QueryState>

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { getSubjectIcon, getSubjectKey } from "../../domain/subjectStyle";
 import { useLibrary, useSubjectNotes } from "../../hooks/notes/useNoteQueries";
+import { useActiveUploads } from "../../hooks/uploads/useUploads";
 import { useSubjectHue } from "../../hooks/useSubjectHue";
 import { EmptyState } from "../EmptyState";
 import { FloatingButton } from "../FloatingButton";
 import { PagedList } from "../PagedList";
 import { Screen } from "../Screen";
 import { SectionHeader } from "../SectionHeader";
+import { ActiveUploads } from "../uploads/ActiveUploads";
 import { NoteCard } from "./NoteCard";
 import { NoteMenu } from "./NoteMenu";
 import { openUpload } from "./noteRoutes";
@@ -37,6 +39,10 @@ export function SubjectScreen({ subjectName }) {
   const hue = useSubjectHue(name);
   const notesQuery = useSubjectNotes(name);
   const notes = notesQuery.data ?? [];
+  const uploads = useActiveUploads().filter(
+    (upload) =>
+      upload.status !== "done" && getSubjectKey(upload.subject ?? "") === getSubjectKey(name),
+  );
   const [menu, setMenu] = useState({ note: null, isOpen: false });
 
   function renderRow({ item }) {
@@ -58,6 +64,7 @@ export function SubjectScreen({ subjectName }) {
       <PagedList
         query={notesQuery}
         items={insertUnitHeaders(notes)}
+        header={uploads.length > 0 ? <ActiveUploads uploads={uploads} /> : undefined}
         getItemType={(item) => (item.unitName ? "unit" : "note")}
         renderItem={renderRow}
         empty={

@@ -2,18 +2,16 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useActiveUploads } from "../../hooks/uploads/useUploads";
 import { SPACING } from "../../theme";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 import { ProgressBar } from "../ProgressBar";
 import { formatUploadName, formatUploadStatus, UPLOAD_STATUS_MARKS } from "./uploadText";
 
-/** The uploads that are waiting, running, failed or newly done. Renders nothing without any. */
-export function ActiveUploads() {
+/** One row for each UploadProgress in `uploads`. Renders nothing without any. */
+export function ActiveUploads({ uploads }) {
   // Subscribes to the language, which the formatters read.
   useTranslation();
-  const uploads = useActiveUploads();
   if (uploads.length === 0) return null;
 
   return (

@@ -1,16 +1,19 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import SubjectRoute from "../../../app/student/subject";
 import UploadRoute from "../../../app/student/upload";
 import ProcessingRoute from "../../../app/student/uploads/[id]";
 import { pressButton } from "../../../testing/actions";
 import { TEST_PHOTO } from "../../../testing/createTestAdapters";
+import { buildNoteSummary } from "../../../testing/noteFactories";
 import { mockApi, renderRoutes } from "../../../testing/render";
 import { setUserValue } from "../../store/userValues.store";
 import { getWrites } from "../../store/writeQueue.store";
-import { ActiveUploads } from "./ActiveUploads";
+import { StudyScreen } from "../notes/StudyScreen";
 
 const ROUTES = {
-  index: ActiveUploads,
+  index: StudyScreen,
+  "student/subject": SubjectRoute,
   "student/upload": UploadRoute,
   "student/uploads/[id]": ProcessingRoute,
 };
@@ -208,5 +211,34 @@ describe("processing", () => {
     await pressButton("Close");
 
     await waitFor(() => expect(screen.queryByText("Your notes are ready")).toBeNull());
+  });
+});
+
+describe("a subject's screen", () => {
+  function renderSubject(uploads) {
+    mockApi.onGet("/uploads").reply(200, { items: uploads });
+    mockApi.onGet("/notes").reply(200, { items: [], nextCursor: null });
+    return renderRoutes(ROUTES, { initialUrl: "/student/subject?subject=Biology" });
+  }
+
+  test("shows the progress of its own uploads only", async () => {
+    await renderSubject([
+      { ...UPLOAD, subject: "Biology" },
+      { ...UPLOAD, id: "u2", subject: "History", fileName: "joseon.pdf" },
+    ]);
+
+    expect(await screen.findByText(/cells\.pdf/)).toBeOnTheScreen();
+    expect(screen.queryByText(/joseon\.pdf/)).toBeNull();
+  });
+
+  test("lists the new note when its upload finishes", async () => {
+    await renderSubject([{ ...UPLOAD, subject: "Biology" }]);
+    await screen.findByText("Organised 8 of 12 pages");
+
+    mockApi.onGet("/uploads").reply(200, { items: [DONE_UPLOAD] });
+    mockApi.onGet("/notes").reply(200, { items: [buildNoteSummary()], nextCursor: null });
+    await act(() => jest.advanceTimersByTimeAsync(2500));
+
+    expect(await screen.findByText("Respiration")).toBeOnTheScreen();
   });
 });

@@ -28,11 +28,6 @@ const ACTIVE_UPLOAD_REDUCERS = {
 
 const isProcessing = (upload) => upload.status === "queued" || upload.status === "processing";
 
-function useCanPoll() {
-  const isOnline = useIsOnline();
-  return useIsFocused() && isOnline;
-}
-
 /** Refetches the library whenever an upload in `uploads` becomes done. */
 function useLibraryRefresh(uploads) {
   const noteIds = uploads.flatMap((upload) => upload.noteIds).join();
@@ -42,14 +37,17 @@ function useLibraryRefresh(uploads) {
   }, [noteIds]);
 }
 
-/** The progress of queued uploads, then of those on the server whose result was not yet seen. */
+/**
+ * The progress of queued uploads, then of those on the server whose result was not yet seen.
+ * It also polls on an unfocused screen, so that new notes reach whichever list is showing.
+ */
 export function useActiveUploads() {
-  const canPoll = useCanPoll();
+  const isOnline = useIsOnline();
   const query = useQuery({
     queryKey: [...UPLOADS_QUERY_KEY, "active"],
     queryFn: fetchActiveUploads,
     refetchInterval: ({ state }) =>
-      canPoll && Boolean(state.data?.some(isProcessing)) && LIST_POLL_INTERVAL_MS,
+      isOnline && Boolean(state.data?.some(isProcessing)) && LIST_POLL_INTERVAL_MS,
   });
   const { data: uploads = [] } = usePendingWrites(query, ACTIVE_UPLOAD_REDUCERS);
   const writes = useWrites(
@@ -65,7 +63,8 @@ export function useActiveUploads() {
 
 /** One upload: its queue entry `write` if this phone sent it, and `query` once the server has it. */
 export function useUpload(id) {
-  const canPoll = useCanPoll();
+  const isOnline = useIsOnline();
+  const canPoll = useIsFocused() && isOnline;
   const [write] = useWrites((entry) => entry.kind === CREATE_UPLOAD && entry.payload.id === id);
   const query = useQuery({
     queryKey: [...UPLOADS_QUERY_KEY, "detail", id],
