@@ -1,6 +1,8 @@
+import { getAdapters } from "../device/adapterRegistry";
 import { apiClient } from "./apiClient";
 import { queryClient } from "./queryClient";
 import { STUDY_PROGRESS_KEYS } from "./quizzes.service";
+import { UPLOADS_QUERY_KEY } from "./uploads.service";
 import { enqueueWrite, submitWrite } from "./writeQueue";
 
 /**
@@ -98,9 +100,12 @@ export async function deleteNote(note) {
     payload: { note: getLabels(note) },
     request: { method: "delete", url: `/notes/${note.id}` },
     description: { key: "notes:writes.delete", values: { title: note.title } },
-    invalidates: NOTE_CHANGE_KEYS,
+    // The server deletes an upload together with its last note.
+    invalidates: [...NOTE_CHANGE_KEYS, UPLOADS_QUERY_KEY],
   });
   queryClient.setQueryData(getNoteKey(note.id), null);
+  // expo-image cannot evict a single entry. Other page scans are downloaded again when opened.
+  await getAdapters().images.clearCache();
 }
 
 /** @param {Schemas["SectionCorrection"]} correction */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildNote, buildNoteSummary, NOTE_ID } from "../../../testing/noteFactories";
 import { pressButton } from "../../../testing/actions";
@@ -27,7 +27,7 @@ describe("a subject", () => {
       const items = params.subject === "Biology" ? [buildNoteSummary()] : [];
       return [200, { items, nextCursor: null }];
     });
-    await renderScreen(<SubjectScreen subjectName={subjectName} />);
+    return renderScreen(<SubjectScreen subjectName={subjectName} />);
   }
 
   async function chooseNoteActionOffline(name) {
@@ -76,6 +76,30 @@ describe("a subject", () => {
     await pressButton("Delete");
 
     expect(await screen.findByText("No notes in this subject yet")).toBeOnTheScreen();
+  });
+
+  async function deleteListedNote() {
+    mockApi.onDelete(`/notes/${NOTE_ID}`).reply(204);
+    await pressButton("Note options: Respiration");
+    await pressButton("Delete note");
+    await pressButton("Delete");
+  }
+
+  test("clears the cached page scans when a note is deleted", async () => {
+    const { adapters } = await openSubject("Biology");
+
+    await deleteListedNote();
+
+    await waitFor(() => expect(adapters.images.clearCache).toHaveBeenCalled());
+  });
+
+  test("refetches the uploads when a note is deleted", async () => {
+    await openSubject("Biology");
+    mockApi.resetHistory();
+
+    await deleteListedNote();
+
+    await waitFor(() => expect(mockApi.history.get.map(({ url }) => url)).toContain("/uploads"));
   });
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import { pressButton } from "../../../testing/actions";
 import { TEST_PHOTO } from "../../../testing/createTestAdapters";
 import { mockApi, renderScreen } from "../../../testing/render";
 import { ChatScreen } from "./ChatScreen";
@@ -56,6 +57,16 @@ test("the first message creates the thread with its quote", async () => {
     id: "t1",
     quote: "ATP stores energy.",
   });
+});
+
+test("deleting a thread clears its cached photos", async () => {
+  mockApi.onDelete("/threads/t1").reply(204);
+  const { adapters } = await renderChat([QUESTION, { ...HINT, replyToId: QUESTION.id }]);
+
+  await pressButton("Delete this chat");
+  await pressButton("Delete");
+
+  await waitFor(() => expect(adapters.images.clearCache).toHaveBeenCalled());
 });
 
 test("offers the answer after the second hint", async () => {

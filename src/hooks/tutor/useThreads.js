@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { useAdapters } from "../../device/AdapterContext";
 import { removeCachedQueries } from "../../services/queryClient";
 import {
   deleteThread,
@@ -46,12 +47,13 @@ export function useThreadContext({ noteId, questionId } = {}) {
 
 export function useDeleteThread() {
   const queryClient = useQueryClient();
+  const { images } = useAdapters();
 
   return useMutation({
     mutationFn: deleteThread,
     async onSuccess(_response, threadId) {
       await queryClient.invalidateQueries({ queryKey: THREAD_LIST_KEY });
-      await removeCachedQueries(getThreadKey(threadId));
+      await Promise.all([removeCachedQueries(getThreadKey(threadId)), images.clearCache()]);
     },
   });
 }
