@@ -1,8 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useSaveSharedNote, useSharedNote } from "../../hooks/notes/useSharing";
+import { useDueSetupRoute } from "../../hooks/onboarding/useDueSetupRoute";
 import { getErrorMessage } from "../../i18n/errors";
 import { showToast } from "../../store/overlay.store";
 import { useCurrentUser } from "../../store/session.store";
@@ -45,6 +47,7 @@ function SharedSections({ sections }) {
 function LibraryButton({ token, libraryNoteId }) {
   const { t } = useTranslation("notes");
   const saving = useSaveSharedNote(token);
+  const setupRoute = useDueSetupRoute();
 
   function saveCopy() {
     saving.mutate(undefined, {
@@ -53,6 +56,16 @@ function LibraryButton({ token, libraryNoteId }) {
     });
   }
 
+  // The library redirects to `setupRoute`, so the copy cannot be opened yet.
+  if (libraryNoteId && setupRoute) {
+    return (
+      <Button
+        tone="notes"
+        label={t("shared.finishSetup")}
+        onPress={() => router.replace(setupRoute)}
+      />
+    );
+  }
   if (libraryNoteId) {
     return (
       <Button

@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildNote, buildNoteSummary, NOTE_ID } from "../../../testing/noteFactories";
 import { pressButton } from "../../../testing/actions";
-import { mockApi, renderScreen, setOnline, STAFF_MEMBER } from "../../../testing/render";
+import {
+  mockApi,
+  PERSONAL_STUDENT,
+  renderScreen,
+  setOnline,
+  STAFF_MEMBER,
+} from "../../../testing/render";
 import { SearchScreen } from "./SearchScreen";
 import { SharedNoteScreen } from "./SharedNoteScreen";
 import { StudyScreen } from "./StudyScreen";
@@ -122,6 +128,25 @@ describe("a shared note", () => {
     await renderScreen(<SharedNoteScreen token="token" />);
 
     expect(await screen.findByText("This note is no longer shared")).toBeOnTheScreen();
+  });
+
+  test("opens the student's saved copy", async () => {
+    mockApi.onGet("/shared-notes/token").reply(200, buildNote({ libraryNoteId: "copy" }));
+    const view = await renderScreen(<SharedNoteScreen token="token" />);
+
+    await pressButton("Open in my library");
+
+    expect(view.getPathname()).toBe("/student/notes/copy");
+  });
+
+  test("leads a new student who has saved it to onboarding", async () => {
+    mockApi.onGet("/shared-notes/token").reply(200, buildNote({ libraryNoteId: "copy" }));
+    const user = { ...PERSONAL_STUDENT, onboardingCompleted: false };
+    const view = await renderScreen(<SharedNoteScreen token="token" />, { user });
+
+    await pressButton("Finish setting up Bellnote");
+
+    expect(view.getPathname()).toBe("/onboarding");
   });
 
   test("can be read but not saved by staff", async () => {
