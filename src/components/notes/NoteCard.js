@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatDate } from "../../i18n/format";
-import { SPACING } from "../../theme";
+import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { IconButton } from "../IconButton";
@@ -25,12 +25,22 @@ function ReadingProgress({ note, hue }) {
   );
 }
 
-/** A list card that opens on press, with a separate `action` button at its end. */
-export function ActionCard({ action, ...rowProps }) {
+/**
+ * A list card that opens on press, with a separate `action` button at its end. `leading` is omitted
+ * at large text sizes, where the title needs its width.
+ */
+export function ActionCard({ action, leading, ...rowProps }) {
+  const { isLargeText } = useTheme();
+
   return (
     <ListGroup>
       <Row gap="xs" style={styles.card}>
-        <ListRow trailing={null} style={styles.row} {...rowProps} />
+        <ListRow
+          leading={!isLargeText && leading}
+          trailing={null}
+          style={styles.row}
+          {...rowProps}
+        />
         <IconButton isPlain {...action} />
       </Row>
     </ListGroup>

@@ -7,8 +7,11 @@ import { confirmAction, showToast } from "../../store/overlay.store";
 import { ActionSheet } from "../ActionSheet";
 import { MoveNoteSheet, RenameNoteSheet } from "./NoteLabelSheets";
 
-/** Rename, move and delete. Keep it mounted after it closes, since it opens further sheets. */
-export function NoteMenu({ note, visible, onClose, onDeleted }) {
+/**
+ * Rename, move and delete, and share if `onShare` is given. Keep it mounted after it closes, since
+ * it opens further sheets.
+ */
+export function NoteMenu({ note, visible, onClose, onShare, onDeleted }) {
   const { t } = useTranslation("notes");
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -27,6 +30,7 @@ export function NoteMenu({ note, visible, onClose, onDeleted }) {
   }
 
   const actions = [
+    onShare && { label: t("share.title"), icon: "share-outline", tone: "notes", onPress: onShare },
     {
       label: t("rename.title"),
       icon: "text",
@@ -35,7 +39,7 @@ export function NoteMenu({ note, visible, onClose, onDeleted }) {
     },
     { label: t("move.title"), icon: "folder", tone: "notes", onPress: () => setOpenSheet("move") },
     { label: t("delete.action"), icon: "trash", tone: "danger", onPress: confirmDeletion },
-  ];
+  ].filter(Boolean);
 
   return (
     <>

@@ -6,7 +6,7 @@ import { usePrefetchSubjectNotes } from "../../hooks/notes/useNoteQueries";
 import { useReadingPosition } from "../../hooks/notes/useReadingPosition";
 import { useSentenceSelection } from "../../hooks/notes/useSentenceSelection";
 import { setUserValue, useUserValue } from "../../store/userValues.store";
-import { GUTTER, SPACING, useTone } from "../../theme";
+import { GUTTER, SPACING, useTheme, useTone } from "../../theme";
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
 import { Screen } from "../Screen";
@@ -46,6 +46,9 @@ export function ReaderScreen({ note, linkedSectionId }) {
   const isReadingMode = useUserValue(READING_MODE_KEY) ?? false;
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const openShareSheet = () => setOpenSheet("share");
+  // At large text sizes a second header button would leave no room for the title.
+  const isShareInMenu = useTheme().isLargeText;
   const sectionCount = note.sections.length;
   usePrefetchSubjectNotes(note.subject);
 
@@ -101,11 +104,9 @@ export function ReaderScreen({ note, linkedSectionId }) {
       actions={
         <>
           <ReadingModeButton isOn={isReadingMode} onPress={toggleReadingMode} />
-          <IconButton
-            icon="share-outline"
-            label={t("share.title")}
-            onPress={() => setOpenSheet("share")}
-          />
+          {!isShareInMenu && (
+            <IconButton icon="share-outline" label={t("share.title")} onPress={openShareSheet} />
+          )}
         </>
       }
     >
@@ -146,6 +147,7 @@ export function ReaderScreen({ note, linkedSectionId }) {
         note={note}
         visible={openSheet === "menu"}
         onClose={closeSheet}
+        onShare={isShareInMenu ? openShareSheet : undefined}
         onDeleted={navigateBack}
       />
     </Screen>

@@ -57,5 +57,5 @@ export function SectionView({ section, index, scale = 1, sentenceSelection, tool
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, marginBottom: -SPACING.sm },
-  heading: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
 });

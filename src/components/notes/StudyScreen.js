@@ -13,7 +13,7 @@ import { WrongAnswersTile } from "../quizzes/WrongAnswersTile";
 import { ReviewCard } from "../reviews/ReviewCard";
 import { Screen } from "../Screen";
 import { TileRow } from "../Tile";
-import { TutorTile } from "../tutor/TutorTile";
+import { TutorCard, TutorTile } from "../tutor/TutorTile";
 import { ActiveUploads } from "../uploads/ActiveUploads";
 import { ContinueReadingCard } from "./ContinueReadingCard";
 import { openUpload } from "./noteRoutes";
@@ -73,8 +73,9 @@ export function StudyScreen() {
     >
       <ActiveUploads uploads={uploads} />
       {lastReadNote && <ContinueReadingCard note={lastReadNote} />}
-      {subjects && <StudyProgress />}
+      {subjects?.length > 0 && <StudyProgress />}
       <QueryState query={libraryQuery}>{() => <SubjectList subjects={subjects} />}</QueryState>
+      {isEmpty && <TutorCard />}
     </Screen>
   );
 }

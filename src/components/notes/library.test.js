@@ -26,6 +26,15 @@ test("Continue reading opens the note read last", async () => {
   expect(view.getPathname()).toBe(`/student/notes/${NOTE_ID}`);
 });
 
+test("an empty library offers the tutor, and no tiles that need notes", async () => {
+  mockApi.onGet("/library").reply(200, { subjects: [], lastReadNote: null });
+
+  await renderScreen(<StudyScreen />);
+
+  expect(await screen.findByRole("button", { name: /Tutor/ })).toBeOnTheScreen();
+  expect(screen.queryByText("Wrong answers")).toBeNull();
+});
+
 describe("a subject", () => {
   async function openSubject(subjectName) {
     mockApi.onGet("/library").reply(200, { subjects: SUBJECTS, lastReadNote: null });

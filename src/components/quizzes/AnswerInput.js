@@ -28,7 +28,7 @@ function Choice({ number, text, isSelected, onSelect }) {
       style={[styles.choice, isSelected && styles.selected]}
     >
       <NumberDisc number={number} tone={isSelected ? "notes" : undefined} />
-      <Column grow>
+      <Column style={styles.text}>
         <RichText isInline variant="label" weight={isSelected ? "semibold" : "regular"}>
           {text}
         </RichText>
@@ -75,12 +75,12 @@ export function AnswerInput({ choices, value = "", onChange, onSubmit }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, tones }) => ({
+const useStyles = createStylesHook(({ colors, tones, isLargeText }) => ({
   choice: {
     minHeight: 58,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
+    flexDirection: isLargeText ? "column" : "row",
+    alignItems: isLargeText ? "flex-start" : "center",
+    gap: isLargeText ? SPACING.xs : SPACING.md,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
@@ -89,5 +89,6 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: tones.notes.accent, backgroundColor: tones.notes.tint },
-  mark: { minWidth: 22 },
+  text: isLargeText ? { alignSelf: "stretch" } : { flex: 1 },
+  mark: isLargeText ? { position: "absolute", top: 15, right: 14 } : { minWidth: 22 },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { splitStem } from "../../domain/questions";
-import { SPACING } from "../../theme";
+import { SPACING, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { IconSquare } from "../IconSquare";
@@ -19,12 +19,15 @@ import { RESULT_APPEARANCES } from "./quizText";
 /** One answered question of the results, which expands to its explanation. */
 export function ResultItem({ item, number }) {
   const { t } = useTranslation("quizzes");
+  const { isLargeText } = useTheme();
   const [isExpanded, setIsExpanded] = useState(item.result === "pending");
   const { mark, tone } = RESULT_APPEARANCES[item.result];
   const { prompt, passage } = splitStem(item.stem);
   const [page] = item.source.sourcePages;
   const location = page ? t("results.notePage", { page }) : item.source.sectionHeading;
-  const title = isExpanded ? t("results.number", { number }) : `${number}. ${passage || prompt}`;
+  // At large text sizes the stem does not fit between the mark and the chevron.
+  const isStemInTitle = !isExpanded && !isLargeText;
+  const title = isStemInTitle ? `${number}. ${passage || prompt}` : t("results.number", { number });
   const subtitle = isExpanded ? location : `${t("results.showExplanation")} · ${location}`;
 
   return (

@@ -19,22 +19,20 @@ function StandardRow({ standard }) {
   const { t } = useTranslation("quizzes");
   const { isLargeText } = useTheme();
   const { statement, correct, total, isWeak } = standard;
-  const isStacked = isLargeText || statement.length > MAX_INLINE_STATEMENT_LENGTH;
-  const Header = isStacked ? Column : Row;
+  const isBadgeInline = !isLargeText && statement.length <= MAX_INLINE_STATEMENT_LENGTH;
 
   return (
     <Column gap="sm" style={styles.row}>
-      <Header gap="sm">
-        <Column grow={!isStacked}>
+      <Row align="flex-end">
+        <Column grow gap="sm" align="flex-start">
           <AppText weight="semibold">{statement}</AppText>
+          {isWeak && !isBadgeInline && <WeakBadge />}
         </Column>
-        <Row>
-          {isWeak && <WeakBadge />}
-          <AppText isTabular aria-hidden color="textSecondary">
-            {correct}/{total}
-          </AppText>
-        </Row>
-      </Header>
+        {isWeak && isBadgeInline && <WeakBadge />}
+        <AppText isTabular aria-hidden color="textSecondary">
+          {correct}/{total}
+        </AppText>
+      </Row>
       <ProgressBar
         value={correct / total}
         tone={isWeak ? "exam" : "timetable"}

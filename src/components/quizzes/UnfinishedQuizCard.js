@@ -4,6 +4,7 @@ import { useAnswerDraft } from "../../hooks/quizzes/useAnswerDraft";
 import { useUnfinishedQuizzes } from "../../hooks/quizzes/useQuizQueries";
 import { discardQuiz } from "../../services/quizzes.service";
 import { confirmAction } from "../../store/overlay.store";
+import { IconSquare } from "../IconSquare";
 import { ActionCard } from "../notes/NoteCard";
 import { openQuiz } from "./quizRoutes";
 import { formatQuizTitle } from "./quizText";
@@ -27,8 +28,7 @@ function ResumeCard({ quiz, onOpen }) {
 
   return (
     <ActionCard
-      icon="play"
-      tone="notes"
+      leading={<IconSquare icon="play" tone="notes" />}
       title={t("unfinished.title")}
       subtitle={formatQuizTitle(quiz)}
       onPress={() => onOpen(quiz)}

@@ -14,6 +14,11 @@ function getSuggestionKeys({ questionId, quote, noteId }) {
   return noteId ? ["summarizeNote"] : [];
 }
 
+function getMessageKey({ questionId, quote, noteId }) {
+  if (questionId) return "intro.wrongAnswerMessage";
+  return noteId && !quote ? "intro.noteMessage" : "intro.message";
+}
+
 /** One-tap messages. `keys` name texts under `suggestions`. */
 export function Suggestions({ keys, onSend, justify }) {
   const { t } = useTranslation("tutor");
@@ -40,7 +45,7 @@ export function ChatIntro({ thread, onSend }) {
         icon="chatbubble-ellipses"
         tone="tutor"
         title={t("intro.title")}
-        message={t(thread.questionId ? "intro.wrongAnswerMessage" : "intro.message")}
+        message={t(getMessageKey(thread))}
       />
       <Suggestions keys={getSuggestionKeys(thread)} justify="center" onSend={onSend} />
       <AppText variant="caption" color="textSecondary" align="center">

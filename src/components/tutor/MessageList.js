@@ -15,6 +15,9 @@ import { PendingReply, TutorMessage } from "./TutorMessage";
 
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
+// The header is an item: ListHeaderComponent would stay at the top, far from a short thread.
+const HEADER_ITEM = { id: "header", role: "header" };
+
 function ListHeader({ thread, query }) {
   const { t } = useTranslation("tutor");
 
@@ -51,7 +54,8 @@ export function MessageList({ threadId, chat }) {
     if (lastRole === "tutor") AccessibilityInfo.announceForAccessibility(getPreviewText(lastText));
   }, [lastId, lastRole, lastText, isMotionReduced]);
 
-  function renderMessage({ item }) {
+  function renderItem({ item }) {
+    if (item === HEADER_ITEM) return <ListHeader thread={chat.thread} query={chat.messagesQuery} />;
     return (
       <View style={styles.item}>
         {item.role === "tutor" ? (
@@ -74,15 +78,14 @@ export function MessageList({ threadId, chat }) {
   return (
     <FlashList
       ref={listRef}
-      data={messages}
+      data={[HEADER_ITEM, ...messages]}
       keyExtractor={(message) => message.id}
       getItemType={(message) => message.role}
-      renderItem={renderMessage}
+      renderItem={renderItem}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_BEHAVIOR}
       contentContainerStyle={contentPadding}
-      ListHeaderComponent={<ListHeader thread={chat.thread} query={chat.messagesQuery} />}
       ListFooterComponent={
         pendingMessageId ? (
           <PendingReply />

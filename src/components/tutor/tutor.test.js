@@ -69,6 +69,12 @@ test("deleting a thread clears its cached photos", async () => {
   await waitFor(() => expect(adapters.images.clearCache).toHaveBeenCalled());
 });
 
+test("a new thread about a whole note explains how to quote a sentence", async () => {
+  await renderChat([], { newThread: { noteId: "n1" } });
+
+  expect(screen.getByText(/tap it in the note/)).toBeOnTheScreen();
+});
+
 test("offers the answer after the second hint", async () => {
   await renderChat([QUESTION, { ...HINT, hintNumber: 2, replyToId: QUESTION.id }]);
 
