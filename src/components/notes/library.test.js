@@ -124,7 +124,7 @@ test("a search result opens the matching section", async () => {
   mockApi.onGet("/library/search").reply(200, { items: [buildNoteSummary({ matches })] });
   const view = await renderScreen(<SearchScreen />);
 
-  fireEvent.changeText(screen.getByLabelText("Words to find"), "콘드리");
+  fireEvent.changeText(screen.getByLabelText("Keyword"), "콘드리");
   fireEvent.press(await screen.findByText("미토콘드리아"));
 
   expect(view.getSearchParams().sectionId).toBe("section-3");

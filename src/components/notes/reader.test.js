@@ -200,7 +200,7 @@ test("each section has a button that asks the tutor about it", async () => {
 
 describe("correction", () => {
   async function submitCorrection() {
-    await pressButton("Correct section: Topic 1");
+    await pressButton("Edit section: Topic 1");
     fireEvent.changeText(await screen.findByLabelText("Text"), "Corrected.");
     await pressButton("Save");
   }

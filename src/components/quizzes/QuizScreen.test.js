@@ -51,7 +51,7 @@ test("submits the answers of all questions together and shows the results", asyn
 
   await answerBothQuestions();
 
-  expect(await screen.findByText("1 miss is in your notebook")).toBeOnTheScreen();
+  expect(await screen.findByText("1 wrong answer saved to your notebook")).toBeOnTheScreen();
   expect(listSentBodies("post")).toEqual([
     {
       quizId: "quiz",
@@ -86,7 +86,7 @@ test("keeps answers given offline and grades them on reconnect", async () => {
 
   await setOnline(true);
 
-  expect(await screen.findByText("1 miss is in your notebook")).toBeOnTheScreen();
+  expect(await screen.findByText("1 wrong answer saved to your notebook")).toBeOnTheScreen();
 });
 
 test("lets the student drop the answers of a quiz whose note was deleted", async () => {

@@ -54,7 +54,7 @@ export function ScoreCard({ items, isRetry }) {
                 key={result}
                 icon={icon}
                 tone={tone}
-                label={`${t(`outcomes.${result}`)} ${counts[result]}`}
+                label={t(`outcomes.${result}`, { count: counts[result] })}
               />
             ))}
         </Row>
