@@ -1,6 +1,5 @@
 """Reads of assessments and submissions, each limited to what the caller may see."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -9,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.accounts.queries import ROSTER_SORT_KEYS
-from bellnote.assessments.counts import count_submissions
+from bellnote.assessments.counts import build_staff_assessments
 from bellnote.assessments.models import Assessment, Submission, SubmissionFile
 from bellnote.assessments.schemas import (
     AssessmentFields,
@@ -69,18 +68,6 @@ async def list_staff_assessments(
         statement = statement.where(Assessment.author_id == staff.id)
     rows, next_cursor = await _fetch_by_deadline(session, statement, deadline, now, page_request)
     return Page(items=await build_staff_assessments(session, rows, now), next_cursor=next_cursor)
-
-
-async def build_staff_assessments(
-    session: AsyncSession, assessments: Sequence[Assessment], now: datetime
-) -> list[StaffAssessment]:
-    counts = await count_submissions(session, assessments, now)
-    return [
-        StaffAssessment(
-            **dict(AssessmentFields.model_validate(assessment)), **counts[assessment.id]._asdict()
-        )
-        for assessment in assessments
-    ]
 
 
 async def list_assessment_students(

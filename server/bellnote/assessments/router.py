@@ -8,6 +8,7 @@ from fastapi.responses import FileResponse, StreamingResponse
 from bellnote.adapters import AppAdapters, CurrentTime
 from bellnote.assessments import queries, service
 from bellnote.assessments.archive import stream_archive
+from bellnote.assessments.counts import build_staff_assessments
 from bellnote.assessments.downloads import list_archive_directories, open_archive_entries
 from bellnote.assessments.files import MAX_BODY_SIZE, validate_files
 from bellnote.assessments.models import Assessment
@@ -113,7 +114,7 @@ async def create_assessment(
     values: AssessmentInput, staff: CurrentStaff, session: DatabaseSession, now: CurrentTime
 ) -> StaffAssessment:
     assessment = await service.create_assessment(session, staff, values)
-    (item,) = await queries.build_staff_assessments(session, [assessment], now)
+    (item,) = await build_staff_assessments(session, [assessment], now)
     return item
 
 
@@ -121,7 +122,7 @@ async def create_assessment(
 async def get_staff_assessment(
     assessment: SchoolAssessment, session: DatabaseSession, now: CurrentTime
 ) -> StaffAssessment:
-    (item,) = await queries.build_staff_assessments(session, [assessment], now)
+    (item,) = await build_staff_assessments(session, [assessment], now)
     return item
 
 

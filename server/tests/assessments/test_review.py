@@ -104,6 +104,40 @@ async def test_submitter_who_left_the_class_does_not_reduce_the_missing_count(
     assert (item["submittedCount"], item["missingCount"]) == (1, 1)
 
 
+@pytest.mark.parametrize(
+    "audience",
+    [
+        [],
+        [build_target(2)],
+        [build_target(1), build_target(2, "3")],
+        [build_target(2, "3", "디자인과")],
+    ],
+)
+async def test_missing_count_equals_the_length_of_the_missing_list(
+    session: AsyncSession,
+    school: School,
+    staff: User,
+    staff_client: AsyncClient,
+    audience: list[dict[str, object]],
+) -> None:
+    for fields in [
+        {},
+        {"department": "디자인과"},
+        {"class_name": "4"},
+        {"grade": 1},
+        {"grade": None, "class_name": None},
+        {"is_active": False},
+    ]:
+        await create_school_student(session, school, **fields)
+    assessment = await create_assessment(session, staff, audience=audience)
+    path = f"/staff/assessments/{assessment.id}"
+
+    missing_count = (await staff_client.get(path)).json()["missingCount"]
+
+    missing_students = await staff_client.get(f"{path}/students?status=missing")
+    assert missing_count == len(get_student_names(missing_students)) > 0
+
+
 async def test_list_takes_no_statement_or_subquery_per_assessment(
     engine: AsyncEngine, session: AsyncSession, staff: User, staff_client: AsyncClient
 ) -> None:
