@@ -30,7 +30,7 @@ export function AccountScreen() {
         <AppText variant="title" align="center">
           {t(`account.types.${user.accountType}`)}
         </AppText>
-        <AppText color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center" style={styles.identifier}>
           {user.email ?? `${user.schoolName} · ${user.loginId}`}
         </AppText>
       </Column>
@@ -74,5 +74,6 @@ export function AccountScreen() {
 }
 
 const styles = StyleSheet.create({
+  identifier: { alignSelf: "stretch" },
   profile: { paddingVertical: SPACING.lg },
 });

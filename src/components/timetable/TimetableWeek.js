@@ -24,6 +24,7 @@ function UnpublishedBanner({ schoolDays }) {
   const { t } = useTranslation("timetable");
   const unpublishedDays = schoolDays.filter((schoolDay) => schoolDay.isUnpublished);
   const weekdays = unpublishedDays.map(({ date }) => formatDate(date, "weekdayShort")).join(", ");
+  const isWholeWeek = unpublishedDays.length === schoolDays.length;
 
   if (unpublishedDays.length === 0) {
     return null;
@@ -33,7 +34,7 @@ function UnpublishedBanner({ schoolDays }) {
       icon="hourglass"
       tone="neutral"
       title={t("unpublished")}
-      message={t("unpublishedMessage", { weekdays })}
+      message={isWholeWeek ? t("unpublishedWeek") : t("unpublishedMessage", { weekdays })}
     />
   );
 }

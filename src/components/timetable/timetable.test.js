@@ -7,6 +7,7 @@ import { pressButton } from "../../../testing/actions";
 import { mockApi, renderScreen, SCHOOL_STUDENT, setOnline } from "../../../testing/render";
 import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
 import { createDayStatus, PERIODS, WEDNESDAY } from "../../../testing/schoolDayFactories";
+import { SCHOOL_WEEKDAYS, shiftDate } from "../../domain/schoolCalendar";
 import { createOverride } from "../../domain/timetablePlan";
 import { i18n } from "../../i18n";
 import { useWriteQueueStore } from "../../store/writeQueue.store";
@@ -52,6 +53,16 @@ describe("the week", () => {
     await pressButton("Next week");
 
     expect(await screen.findByText("Your school hasn't posted these days: Tue.")).toBeOnTheScreen();
+  });
+
+  test("lists no weekdays when the whole week is unpublished", async () => {
+    const dates = SCHOOL_WEEKDAYS.map((weekday) => shiftDate("2027-03-14", weekday));
+    const entries = dates.map((date) => [date, { isPublished: false, lessons: [] }]);
+    mockSchoolDays({ dayFields: Object.fromEntries(entries) });
+
+    await renderStudentScreen(<TimetableScreen />);
+
+    expect(await screen.findByText("Your school hasn't posted this week.")).toBeOnTheScreen();
   });
 
   test("is a list of today's periods with a screen reader", async () => {
