@@ -12,7 +12,7 @@ export function WeekPager({ week }) {
   return (
     <Row justify="space-between">
       <IconButton icon="arrow-back" label={t("previousWeek")} onPress={week.showPreviousWeek} />
-      <AppText aria-live="polite" variant="label" align="center">
+      <AppText aria-live="polite" variant="label" align="center" maxScale={1.5}>
         {formatDateRange(week.weekStart, week.weekEnd)}
       </AppText>
       <IconButton icon="arrow-forward" label={t("nextWeek")} onPress={week.showNextWeek} />

@@ -8,7 +8,8 @@ import { GridText } from "./GridText";
 
 const MIN_FONT_SIZE = 9;
 const ICON_SIZE = 10;
-const LATIN_WORD_PATTERN = /[a-z]+/gi;
+// A Hangul word of more than six syllables wraps instead.
+const UNBREAKABLE_WORD_PATTERN = /[a-z]+|(?<![가-힣])[가-힣]{1,6}(?![가-힣])/gi;
 
 /** The approximate advance width of `character` in Pretendard SemiBold, in em. */
 function getCharacterWidth(character) {
@@ -25,7 +26,7 @@ function getFittingFontSize(text, width) {
 
 /**
  * Text that shrinks, down to MIN_FONT_SIZE, to fit the width of its cell. With several lines only
- * each Latin word must fit, because Hangul can wrap between syllables.
+ * each word must fit.
  */
 export function CellText({
   variant = "micro",
@@ -38,7 +39,8 @@ export function CellText({
 }) {
   const [width, setWidth] = useState(Infinity);
   const textWidth = icon ? width - ICON_SIZE : width;
-  const segments = numberOfLines === 1 ? [children] : (children.match(LATIN_WORD_PATTERN) ?? []);
+  const segments =
+    numberOfLines === 1 ? [children] : (children.match(UNBREAKABLE_WORD_PATTERN) ?? []);
   const fittingSize = Math.min(
     ...segments.map((segment) => getFittingFontSize(segment, textWidth)),
   );

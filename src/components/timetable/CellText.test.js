@@ -28,6 +28,10 @@ test("a single line shrinks to fit all of its words", async () => {
   expect(await measureFontSize("Music room", NARROW_CELL_WIDTH, 1)).toBeLessThan(11);
 });
 
-test("Hangul that can wrap keeps its size", async () => {
-  expect(await measureFontSize("과학탐구실험", NARROW_CELL_WIDTH)).toBe(12);
+test("a six-syllable Hangul word shrinks to stay on one line", async () => {
+  expect(await measureFontSize("과학탐구실험", NARROW_CELL_WIDTH)).toBeLessThan(11);
+});
+
+test("a longer Hangul word keeps its size and wraps", async () => {
+  expect(await measureFontSize("무선근거리통신망", NARROW_CELL_WIDTH)).toBe(12);
 });
