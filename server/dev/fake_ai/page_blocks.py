@@ -18,6 +18,8 @@ BOX_MARKER = re.compile(r"^[❏❒□■▣◆◇ㅁ]\s*")
 NUMBER_MARKER = re.compile(r"^(\d{1,2}[.)]\s+|\d{1,2}\t|[가나다라마바][.)]\s+|[①-⑳]\s*)")
 BULLET_MARKER = re.compile(r"^([❍○●◦•▪※★]\s*|[ㅇ*]+\s+|[O0] (?=\(?[가-힣])|(?=Remarks?:))")
 SUB_BULLET_MARKER = re.compile(r"^(\u00ad|[-–·]\s+)")
+LABELLED_LINE = re.compile(r"^[^\W\d]+(?: [^\W\d]+)? ?: \S")
+KOREAN_WORD_END = re.compile(r"[가-힣][을를는에의로게며]$")
 SENTENCE_END = re.compile(r"[.?!:][\"”’)]?$")
 PROSE_WORD = re.compile(
     r"[가-힣]+|\b[A-Za-z][a-z]{2,}\b|\b(?:a|an|as|be|by|I|if|in|is|it|of|to|we)\b"
@@ -30,6 +32,7 @@ TYPESETTING_REPAIRS = [
 ]
 MAX_HEADING_WIDTH = 50
 FULL_LINE_RATIO = 0.7
+BODY_WIDTH_QUANTILE = 0.8
 
 
 @dataclass
@@ -47,7 +50,7 @@ def parse_blocks(page_text: str) -> list[Block]:
     for pattern, replacement in TYPESETTING_REPAIRS:
         page_text = pattern.sub(replacement, page_text)
     lines = remove_footnotes(remove_running_lines(page_text.splitlines()))
-    full_width = FULL_LINE_RATIO * max((measure_width(line) for line in lines), default=0)
+    full_width = measure_full_width(lines)
     blocks: list[Block] = []
     index = 0
     while index < len(lines):
@@ -62,6 +65,9 @@ def parse_blocks(page_text: str) -> list[Block]:
         block = parse_marked_line(line)
         if block is None and is_unmarked_heading(lines, index, is_wrapped):
             block = Block("heading", line.strip())
+        starts_item = not is_wrapped or LABELLED_LINE.match(lines[index - 1])
+        if block is None and starts_item and LABELLED_LINE.match(line):
+            block = Block("bullet", read_prose(line))
         if block is None and is_open and (is_wrapped or not starts_sentence(line)):
             blocks[-1].text = join_lines(blocks[-1].text, read_prose(line), page_text)
         else:
@@ -91,6 +97,12 @@ def remove_footnotes(lines: list[str]) -> list[str]:
 
 def measure_width(line: str) -> int:
     return len(line) + len(HANGUL.findall(line))
+
+
+def measure_full_width(lines: list[str]) -> float:
+    """Return the width from which a line may be wrapped, ignoring the few lines in small print."""
+    widths = sorted(map(measure_width, lines)) or [0]
+    return FULL_LINE_RATIO * widths[int(len(widths) * BODY_WIDTH_QUANTILE)]
 
 
 def read_table(lines: list[str]) -> list[list[str]]:
@@ -139,7 +151,7 @@ def is_title(text: str) -> bool:
     return (
         measure_width(text) <= MAX_HEADING_WIDTH
         and not re.search(r"[.?!:;,-]$|[=→×\t]|\. |[다음함됨]$", text)
-        and bool(re.search(r"[가-힣]{2}|[A-Za-z]{4}", text))
+        and bool(re.search(r"[가-힣] ?[가-힣]|[A-Za-z]{4}", text))
         and starts_sentence(text)
     )
 
@@ -147,6 +159,8 @@ def is_title(text: str) -> bool:
 def is_unmarked_heading(lines: list[str], index: int, is_wrapped: bool) -> bool:
     line = lines[index]
     next_line = lines[index + 1] if index + 1 < len(lines) else ""
+    if index == 0 and LABELLED_LINE.match(next_line):
+        return is_title(line.capitalize())
     is_continued = next_line[:1].islower() or SUB_BULLET_MARKER.match(next_line)
     # A Korean outline marks all of its headings, and ends its items without punctuation.
     if is_korean(line) and any(BOX_MARKER.match(previous) for previous in lines[:index]):
@@ -181,6 +195,9 @@ def join_lines(text: str, line: str, page_text: str) -> str:
         return (text if is_compound else text[:-1]) + line
     # HWP breaks lines inside words, and keeps the space where a line ends between two words.
     is_hwp_text = " \n" in page_text or "\u00ad" in page_text
-    if is_hwp_text and HANGUL.match(text[-1:]) and HANGUL.match(line):
+    is_inside_word = (
+        HANGUL.match(text[-1:]) and HANGUL.match(line) and not KOREAN_WORD_END.search(text)
+    )
+    if is_hwp_text and is_inside_word:
         return text + line
     return f"{text.rstrip()} {line}"

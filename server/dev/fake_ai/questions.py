@@ -1,13 +1,25 @@
 """Writes, solves and judges questions by rule, from the note's own text."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from difflib import SequenceMatcher
+from itertools import zip_longest
 
-from bellnote.ai.questions import GeneratedQuestion, QuestionsRequest, ShortAnswer, SolveRequest
-from dev.fake_ai.note_facts import parse_section
-from dev.fake_ai.question_drafts import build_vocabulary, draft_questions
-from dev.fake_ai.question_solving import solve_question
+from bellnote.ai.questions import (
+    GeneratedQuestion,
+    QuestionsRequest,
+    ShortAnswer,
+    SolveRequest,
+    UnsolvedQuestion,
+)
+from dev.fake_ai.note_facts import SectionFacts, parse_section
+from dev.fake_ai.question_drafts import Draft
+from dev.fake_ai.sentence_questions import build_vocabulary, draft_sentence_questions
+from dev.fake_ai.structure_questions import (
+    draft_flow_questions,
+    draft_heading_questions,
+    draft_table_questions,
+)
 
 FILLER = re.compile(
     r"\b(?:it is|it's|the|an?)\b|[.,!?'\"]"
@@ -27,15 +39,35 @@ def is_equivalent(answer: ShortAnswer) -> bool:
     )
 
 
+def draft_questions(sections: list[SectionFacts]) -> Iterator[list[Draft]]:
+    """Yield each section's drafts, with one per fact before a second that could give it away."""
+    vocabulary = build_vocabulary(sections)
+    for section in sections:
+        section_text = " ".join(section.sentences)
+        sentences = sorted(section.sentences, key=lambda sentence: "**" not in sentence)
+        groups = [
+            *(draft_table_questions(table, section.heading) for table in section.tables),
+            *(draft_flow_questions(steps, section.heading) for steps in section.flows),
+            draft_heading_questions(section, sections),
+            *(draft_sentence_questions(text, vocabulary, section_text) for text in sentences),
+        ]
+        yield [draft for drafts in zip_longest(*groups) for draft in drafts if draft]
+
+
+def solve_question(question: UnsolvedQuestion, drafts: list[Draft]) -> str | None:
+    """Return the note's one answer to the stem, or None if it has none or several."""
+    answers = {draft.answer for draft in drafts if draft.stem == question.stem}
+    if question.choices:
+        answers &= set(question.choices)
+    return answers.pop() if len(answers) == 1 else None
+
+
 class FakeQuestionWriter:
     async def write_questions(self, request: QuestionsRequest) -> list[GeneratedQuestion]:
-        all_facts = [parse_section(section.text) for section in request.sections]
-        vocabulary = build_vocabulary(all_facts)
+        sections = [parse_section(section.heading, section.text) for section in request.sections]
         questions: list[GeneratedQuestion] = []
-        for index, (section, facts) in enumerate(zip(request.sections, all_facts, strict=True)):
-            if not section.question_count:
-                continue
-            drafts = draft_questions(facts, section.heading, vocabulary)
+        for index, drafts in enumerate(draft_questions(sections)):
+            section = request.sections[index]
             new_drafts = [draft for draft in drafts if draft.stem not in request.earlier_stems]
             questions += [
                 GeneratedQuestion(
@@ -49,8 +81,10 @@ class FakeQuestionWriter:
         return questions
 
     async def solve_questions(self, request: SolveRequest) -> list[str | None]:
-        sections = [parse_section(text) for text in request.section_texts]
-        return [solve_question(question, sections) for question in request.questions]
+        documents = (text.removeprefix("# ").partition("\n\n") for text in request.section_texts)
+        sections = [parse_section(heading, text) for heading, _, text in documents]
+        drafts = [draft for drafts in draft_questions(sections) for draft in drafts]
+        return [solve_question(question, drafts) for question in request.questions]
 
     async def judge_answers(self, answers: Sequence[ShortAnswer]) -> list[bool]:
         return [is_equivalent(answer) for answer in answers]

@@ -24,7 +24,16 @@ TEX_REPLACEMENTS = [
     (re.compile("−"), "-"),
 ]
 LABEL = re.compile(r"^(?:\((?P<bracketed>[가-힣 ]{2,20})\) |(?P<term>[^.:=]{2,60}?)\s?(?: –|:) )")
-DEFINED_TERM = re.compile(r"^([가-힣A-Za-z0-9]+?(?: [가-힣]+?)?)(?=(?:이란|란|은|는) .*다\.$)")
+# The second group is the term that the sentence defines.
+DEFINED_TERM_PATTERNS = [
+    re.compile(r"^()([가-힣A-Za-z0-9]+?(?: [가-힣]+?)?)(?=(?:이란|란|은|는) .*다\.$)"),
+    re.compile(r"([을를] )([가-힣]+?(?: [가-힣]+?)?)(?=이?라고 한다\.$)"),
+    re.compile(
+        r"^(The |An? |)((?!It |Th(?:is|at|ere|e) |Here |S?[Hh]e )\w+(?: [a-z]+)?)"
+        r"(?= is (?:the|an?|\w+ that) )"
+    ),
+    re.compile(r"( is (?:called|known as) (?:the |an? )?)(\w+(?: \w+)?)(?=\.$)"),
+]
 KEY_STATEMENT = re.compile(
     r"known as|is called|\bis an? |defined|means|if and only|because|must"
     r"|이란 |라고 한다|이다\.|때문|가장|중요|반드시|필수"
@@ -49,11 +58,14 @@ def read_sentences(block: Block) -> list[str]:
     """Return the block's sentences, without those that an unread line interrupts."""
     sentences: list[str] = []
     runs = UNREAD_RUN.split(" ".join(re.sub(r"\s+([;,?])", r"\1", block.text).split()))
+    # The items of a Korean outline end without punctuation.
+    is_korean_item = block.kind == "step" and is_korean(block.text)
     for index, run in enumerate(runs):
         run_sentences = split_sentences(run)
         if index > 0 and run_sentences and not run_sentences[0][0].isupper():
             run_sentences.pop(0)
-        if index < len(runs) - 1 and run_sentences and run_sentences[-1][-1] not in ".?!:":
+        is_cut_off = index < len(runs) - 1 and not is_korean_item
+        if is_cut_off and run_sentences and run_sentences[-1][-1] not in ".?!:":
             run_sentences.pop()
         sentences += run_sentences
     if block.kind == "paragraph" and len(PROSE_WORD.findall(" ".join(sentences))) < MIN_WORD_COUNT:
@@ -94,7 +106,12 @@ def render_block(block: Block) -> str:
         markdown += f" {formula}"
     if label:
         return f"**{escape_markdown(label['bracketed'] or label['term'])}**: {markdown}"
-    return DEFINED_TERM.sub(r"**\1**", markdown)
+    return " ".join(map(emphasize_defined_term, split_sentences(markdown)))
+
+
+def emphasize_defined_term(sentence: str) -> str:
+    pattern = next((item for item in DEFINED_TERM_PATTERNS if item.search(sentence)), None)
+    return pattern.sub(r"\1**\2**", sentence, count=1) if pattern else sentence
 
 
 def render_formula_notice(blocks: list[Block]) -> str:

@@ -45,6 +45,38 @@ def test_hwp_lines_are_joined_inside_and_between_words() -> None:
     assert section.body == "- 잎의 기공에서 물이 수증기 상태로 공기 중으로 빠져나가는 현상"
 
 
+def test_hwp_line_that_ends_in_a_particle_is_followed_by_a_space() -> None:
+    [section] = write_pages(
+        "❏ 뿌리 \n❍ 흙 속에 녹아 있는 무기 양분과 물을\n뿌리털에서 흡수"
+    ).sections
+
+    assert section.body == "- 흙 속에 녹아 있는 무기 양분과 물을 뿌리털에서 흡수"
+
+
+def test_labelled_lines_become_items_under_the_first_line() -> None:
+    [section] = write_pages("leaf parts\nstoma: a pore\nvein: a tube").sections
+
+    assert (section.heading, section.body) == (
+        "leaf parts",
+        "- **stoma**: a pore\n- **vein**: a tube",
+    )
+
+
+@pytest.mark.parametrize(
+    "expected_body",
+    [
+        "**Evaporation** is the change of water into vapour.",
+        "A leaf pore is called a **stoma**.",
+        "물이 수증기로 변하는 현상을 **증발**이라고 한다.",
+        "This is the end of the chapter.",
+    ],
+)
+def test_only_a_defined_term_is_bold(expected_body: str) -> None:
+    [section] = write_pages(f"Water\n{expected_body.replace('**', '')}").sections
+
+    assert section.body == expected_body
+
+
 def test_tab_separated_lines_become_a_table() -> None:
     [section] = write_pages("❏ 기관\n기관\t기능\n뿌리\t흡수\n줄기\t운반").sections
 
