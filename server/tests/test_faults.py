@@ -15,6 +15,8 @@ from bellnote.ai.provider import AiProvider
 from bellnote.database import create_pooled_engine, create_session_factory
 from bellnote.mail import SmtpMailer
 from bellnote.media import MediaStore
+from bellnote.uploads.storage import build_page_key
+from bellnote.users.models import User
 from tests.ai.mock_provider import run_mock_provider
 from tests.auth.helpers import post_email_code
 from tests.fakes import FakeClock
@@ -120,6 +122,26 @@ async def test_upload_repeated_once_the_media_directory_is_writable_gives_one_no
     media_store.directory.unlink()
 
     await post_upload(student_client, create_numbered_pdf(2), id=upload_id)
+    await run_jobs()
+
+    assert await wait_for_note_pages(student_client, upload_id) == [[1, 2]]
+
+
+async def test_upload_finishes_after_the_worker_could_not_store_its_pages(
+    student: User,
+    student_client: AsyncClient,
+    media_store: MediaStore,
+    clock: FakeClock,
+    run_jobs: RunJobs,
+) -> None:
+    upload_id = (await post_upload(student_client, create_numbered_pdf(2))).json()["id"]
+    pages_directory = media_store.get_path(build_page_key(student.id, upload_id, 1)).parent
+    pages_directory.touch()
+    await run_jobs()
+    assert (await student_client.get(f"/uploads/{upload_id}")).json()["readPageCount"] == 0
+
+    pages_directory.unlink()
+    clock.advance(timedelta(minutes=1))
     await run_jobs()
 
     assert await wait_for_note_pages(student_client, upload_id) == [[1, 2]]

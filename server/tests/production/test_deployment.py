@@ -27,9 +27,18 @@ from tests.production.core_job import (
 from tests.production.deployment import Deployment, run_deployment
 from tests.tcp_proxy import run_tcp_proxy
 from tests.uploads.factories import create_numbered_pdf, post_upload
+from tests.uploads.image_files import create_image_pdf, create_jpeg_header, create_png_header
 
 OUTAGE_SECONDS = 3
 MEMORY_HEADROOM = 96 * MEGABYTE
+OVER_LIMIT_FILES = {
+    "10-gigapixel PNG": (create_png_header(100_000, 100_000), "image_too_many_pixels"),
+    "3 gigapixels in a PDF form": (
+        create_image_pdf(create_jpeg_header(55_000, 55_000), form_depth=1),
+        "image_too_many_pixels",
+    ),
+    "300 pages": (create_numbered_pdf(300), "too_many_pages"),
+}
 
 
 @pytest.fixture(scope="module", params=["postgresql", "redis"])
@@ -91,6 +100,10 @@ async def test_student_gets_from_an_upload_to_a_graded_quiz(client: AsyncClient)
     assert [item["result"] for item in response.json()["items"]] == ["correct"] * 5
 
 
+async def test_two_api_processes_are_running(deployment: Deployment) -> None:
+    assert len(deployment.list_api_processes()) == 2
+
+
 async def test_both_workers_survive_their_first_start(deployment: Deployment) -> None:
     assert psutil.STATUS_ZOMBIE not in [worker.status() for worker in deployment.workers]
 
@@ -113,8 +126,8 @@ async def test_no_test_login_exists(
     assert sorted(emails) == sorted(message["To"] for message in deployment.smtp_server.messages)
 
 
-async def test_database_and_broker_outage_during_a_job_loses_and_duplicates_nothing(
-    client: AsyncClient, deployment: Deployment
+async def test_database_and_broker_restart_during_a_job_loses_and_duplicates_nothing(
+    client: AsyncClient, deployment: Deployment, connection: psycopg.AsyncConnection
 ) -> None:
     mock = deployment.mock_provider
     mock.create_response = lambda _request: STALLED_REPLY
@@ -124,6 +137,11 @@ async def test_database_and_broker_outage_during_a_job_loses_and_duplicates_noth
         lambda response: response.json()["stage"] == "writing",
     )
 
+    # As in a restart, PostgreSQL ends every session with an error and then cannot be reached.
+    await connection.execute(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND pid != pg_backend_pid()"
+    )
     deployment.database_proxy.disconnect()
     deployment.broker_proxy.disconnect()
     await asyncio.sleep(OUTAGE_SECONDS)
@@ -183,6 +201,20 @@ async def test_body_larger_than_the_available_memory_is_refused(
     response = await client.post(path, content=generate_body(), headers=headers)
 
     assert response.json()["code"] == "payload_too_large"
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="prlimit is specific to Linux")
+@pytest.mark.parametrize("deployment", ["redis"], indirect=True)
+@pytest.mark.parametrize("case", OVER_LIMIT_FILES)
+@pytest.mark.usefixtures("memory_cap")
+async def test_over_limit_file_is_refused_under_a_memory_cap(
+    client: AsyncClient, case: str
+) -> None:
+    content, expected_code = OVER_LIMIT_FILES[case]
+
+    response = await post_upload(client, content)
+
+    assert response.json()["code"] == expected_code
 
 
 @pytest.mark.parametrize("deployment", ["redis"], indirect=True)
