@@ -1,5 +1,14 @@
+"""Splits a job into steps that run concurrently."""
+
 import asyncio
-from collections.abc import Awaitable, Iterable
+from collections.abc import Awaitable, Iterable, Sequence
+from typing import TypeVar
+
+ItemT = TypeVar("ItemT")
+
+
+def split_into_chunks(items: Sequence[ItemT], size: int) -> list[Sequence[ItemT]]:
+    return [items[start : start + size] for start in range(0, len(items), size)]
 
 
 async def run_to_completion(steps: Iterable[Awaitable[None]]) -> None:

@@ -26,8 +26,8 @@ from bellnote.quizzes.models import (
     WrongItem,
 )
 from bellnote.quizzes.progress import rebuild_progress
+from bellnote.quizzes.queries import get_quiz, list_active_questions
 from bellnote.quizzes.schemas import AttemptsInput
-from bellnote.quizzes.service import get_quiz, list_active_questions
 from bellnote.users.locking import lock_student
 
 logger = logging.getLogger(__name__)

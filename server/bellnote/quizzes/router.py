@@ -7,7 +7,7 @@ from bellnote.adapters import AppAdapters, CurrentTime
 from bellnote.auth.dependencies import CurrentStudent
 from bellnote.database import DatabaseSession
 from bellnote.pagination import Pagination
-from bellnote.quizzes import attempts, notebook, results, service, statistics
+from bellnote.quizzes import attempts, notebook, queries, results, service, statistics
 from bellnote.quizzes.errors import QuestionNotFoundError
 from bellnote.quizzes.models import AttemptResult, Quiz, WrongItemStatus
 from bellnote.quizzes.schemas import (
@@ -35,7 +35,7 @@ router = APIRouter(tags=["quizzes"])
 
 
 async def get_own_quiz(quiz_id: UUID, student: CurrentStudent, session: DatabaseSession) -> Quiz:
-    return await service.get_quiz(session, student.id, quiz_id)
+    return await queries.get_quiz(session, student.id, quiz_id)
 
 
 OwnQuiz = Annotated[Quiz, Depends(get_own_quiz)]
@@ -51,20 +51,20 @@ async def create_quiz(
         quiz = await service.start_note_quiz(
             session, adapters, student.id, body.note_id, body.question_count
         )
-    return await service.present_quiz(session, quiz)
+    return await queries.present_quiz(session, quiz)
 
 
 @router.get("/quizzes/unfinished")
 async def list_unfinished_quizzes(
     student: CurrentStudent, session: DatabaseSession, now: CurrentTime
 ) -> Page[QuizSummary]:
-    quizzes = await service.list_unfinished_quizzes(session, student.id, now)
+    quizzes = await queries.list_unfinished_quizzes(session, student.id, now)
     return Page(items=[QuizSummary.model_validate(quiz) for quiz in quizzes])
 
 
 @router.get("/quizzes/{quiz_id}")
 async def get_quiz(quiz: OwnQuiz, session: DatabaseSession) -> QuizDetail:
-    return await service.present_quiz(session, quiz)
+    return await queries.present_quiz(session, quiz)
 
 
 @router.delete(
@@ -80,7 +80,7 @@ async def retry_quiz_preparation(
     quiz: OwnQuiz, session: DatabaseSession, adapters: AppAdapters
 ) -> QuizDetail:
     await service.retry_preparation(session, adapters, quiz)
-    return await service.present_quiz(session, quiz)
+    return await queries.present_quiz(session, quiz)
 
 
 @router.get("/quizzes/{quiz_id}/results")
@@ -153,7 +153,7 @@ async def create_retry_quiz(
     body: WrongItemFilter, student: CurrentStudent, session: DatabaseSession, now: CurrentTime
 ) -> QuizDetail:
     quiz = await notebook.start_retry_quiz(session, student.id, body, now)
-    return await service.present_quiz(session, quiz)
+    return await queries.present_quiz(session, quiz)
 
 
 @router.put(

@@ -1,7 +1,7 @@
-"""Starts, reads and discards quizzes."""
+"""Starts quizzes and schedules their preparation."""
 
-from collections.abc import Collection, Sequence
-from datetime import datetime, timedelta
+from collections.abc import Collection
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, select
@@ -11,29 +11,23 @@ from bellnote.adapters import Adapters
 from bellnote.errors import NotFoundError
 from bellnote.jobs.service import schedule_job
 from bellnote.notes.models import Note
-from bellnote.quizzes.errors import NoWeakStandardsError, QuizLimitReachedError, QuizNotFoundError
+from bellnote.quizzes.errors import NoWeakStandardsError, QuizLimitReachedError
 from bellnote.quizzes.models import (
-    Question,
-    QuestionStatus,
     Quiz,
     QuizError,
     QuizKind,
-    QuizQuestion,
     QuizStatus,
     StandardStat,
 )
-from bellnote.quizzes.schemas import MAX_QUESTION_COUNT, QuizDetail, QuizSummary
+from bellnote.quizzes.schemas import MAX_QUESTION_COUNT
 from bellnote.quizzes.selection import (
     finish_preparation,
     list_shortfalls,
-    present_question,
     select_question_ids,
 )
 from bellnote.rate_limits import RateLimit, consume_rate_limit
 
 GENERATION_LIMIT = RateLimit("quiz-generation", 100, timedelta(days=1), QuizLimitReachedError)
-UNFINISHED_QUIZ_RETENTION = timedelta(days=7)
-MAX_UNFINISHED_QUIZ_COUNT = 10
 
 
 def build_note_quiz(note: Note, question_count: int) -> Quiz:
@@ -127,50 +121,3 @@ async def schedule_generation(session: AsyncSession, adapters: Adapters, quiz: Q
 async def retry_preparation(session: AsyncSession, adapters: Adapters, quiz: Quiz) -> None:
     if quiz.status is QuizStatus.FAILED:
         await schedule_generation(session, adapters, quiz)
-
-
-async def get_quiz(session: AsyncSession, user_id: UUID, quiz_id: UUID) -> Quiz:
-    quiz = await session.scalar(select(Quiz).where(Quiz.id == quiz_id, Quiz.user_id == user_id))
-    if quiz is None:
-        raise QuizNotFoundError
-    return quiz
-
-
-async def list_unfinished_quizzes(
-    session: AsyncSession, user_id: UUID, now: datetime
-) -> Sequence[Quiz]:
-    quizzes = await session.scalars(
-        select(Quiz)
-        .where(
-            Quiz.user_id == user_id,
-            Quiz.started_at > now - UNFINISHED_QUIZ_RETENTION,
-            Quiz.completed_at.is_(None),
-            Quiz.status != QuizStatus.FAILED,
-        )
-        .order_by(Quiz.started_at.desc())
-        .limit(MAX_UNFINISHED_QUIZ_COUNT)
-    )
-    return quizzes.all()
-
-
-async def list_active_questions(session: AsyncSession, quiz_id: UUID) -> Sequence[Question]:
-    questions = await session.scalars(
-        select(Question)
-        .join(QuizQuestion, QuizQuestion.question_id == Question.id)
-        .where(QuizQuestion.quiz_id == quiz_id, Question.status == QuestionStatus.ACTIVE)
-        .order_by(QuizQuestion.position)
-    )
-    return questions.all()
-
-
-async def present_quiz(session: AsyncSession, quiz: Quiz) -> QuizDetail:
-    # A job that finishes between the two reads must not give a preparing quiz its questions.
-    is_ready = quiz.status is QuizStatus.READY
-    questions = await list_active_questions(session, quiz.id) if is_ready else []
-    return QuizDetail(
-        **QuizSummary.model_validate(quiz).model_dump(),
-        error=quiz.error,
-        requested_count=quiz.requested_count,
-        is_completed=quiz.completed_at is not None,
-        questions=[present_question(question, quiz.id) for question in questions],
-    )

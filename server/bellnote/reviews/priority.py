@@ -17,7 +17,7 @@ class ExamCandidate:
     is_covered: bool
 
 
-def count_urgent(uncovered: Sequence[ExamCandidate], day: date) -> int:
+def count_urgent_questions(uncovered: Sequence[ExamCandidate], day: date) -> int:
     """Return how many of `uncovered`, soonest first, cannot be left to the days after `day`."""
     overflows = (
         count - DAILY_LIMIT * ((candidate.subject_date - day).days - 1)
@@ -40,5 +40,5 @@ def order_exam_candidates(candidates: Sequence[ExamCandidate], day: date) -> lis
             candidate.subject_date,
         ),
     )
-    urgent = uncovered[: count_urgent(uncovered, day)]
+    urgent = uncovered[: count_urgent_questions(uncovered, day)]
     return list(dict.fromkeys(candidate.question_id for candidate in [*urgent, *by_exam]))

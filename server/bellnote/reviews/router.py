@@ -8,9 +8,9 @@ from bellnote.adapters import AppAdapters, CurrentTime
 from bellnote.auth.dependencies import CurrentStudent
 from bellnote.clock import get_school_date
 from bellnote.database import DatabaseSession
+from bellnote.quizzes.queries import present_quiz
 from bellnote.quizzes.results import build_results
 from bellnote.quizzes.schemas import LibraryName, QuizDetail, Results, StudyDate
-from bellnote.quizzes.service import present_quiz
 from bellnote.reviews import daily_review, exams, readiness
 from bellnote.reviews.models import Exam
 from bellnote.reviews.schemas import DailyReview, ExamInput, ExamItem, ExamQuizInput, UnitReadiness

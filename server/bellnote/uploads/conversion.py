@@ -16,14 +16,12 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from typing import TypeVar
 
+from bellnote.jobs.concurrency import split_into_chunks
 from bellnote.request_limits import MEGABYTE
 from bellnote.uploads.process_limits import MemoryLimitError, run_limited_process
 
 logger = logging.getLogger(__name__)
-
-ItemT = TypeVar("ItemT")
 
 CONVERTER_COMMAND = (sys.executable, "-m", "bellnote.uploads.converter_process")
 PAGES_PER_PROCESS = 5
@@ -61,10 +59,6 @@ class ConversionError(Exception):
 
 class PageTooLargeError(ConversionError):
     """Converting the page takes more memory than the process may use."""
-
-
-def split_into_chunks(items: Sequence[ItemT], size: int) -> list[Sequence[ItemT]]:
-    return [items[start : start + size] for start in range(0, len(items), size)]
 
 
 async def convert_pages(sources: Sequence[PageSource]) -> list[ConvertedPage]:

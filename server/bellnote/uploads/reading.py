@@ -7,15 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bellnote.ai.notes import SourcePage
 from bellnote.ai.schemas import JpegImage
-from bellnote.jobs.concurrency import run_to_completion
+from bellnote.jobs.concurrency import run_to_completion, split_into_chunks
 from bellnote.jobs.service import JobContext
 from bellnote.uploads import storage
-from bellnote.uploads.conversion import (
-    PAGES_PER_PROCESS,
-    PageSource,
-    convert_pages,
-    split_into_chunks,
-)
+from bellnote.uploads.conversion import PAGES_PER_PROCESS, PageSource, convert_pages
 from bellnote.uploads.models import Upload, UploadPage
 from bellnote.uploads.schemas import UploadStage
 

@@ -13,6 +13,7 @@ from bellnote.schemas import Page
 from bellnote.uploads import service
 from bellnote.uploads.limits import MAX_PAGE_COUNT, MAX_REQUEST_BYTES
 from bellnote.uploads.models import Upload
+from bellnote.uploads.responses import present_upload, present_uploads
 from bellnote.uploads.schemas import UploadCreate, UploadResponse
 from bellnote.users.locking import WITH_STUDENT_LOCK
 
@@ -29,8 +30,7 @@ async def create_upload(
     upload = await service.create_upload(
         session, adapters, student.id, form.id, form.files, form.subject.strip() or None
     )
-    [response] = await service.build_responses(session, [upload])
-    return response
+    return await present_upload(session, upload)
 
 
 @router.get("")
@@ -44,7 +44,7 @@ async def list_active_uploads(
         page_request,
         sort_keys=(Upload.created_at, Upload.id),
     )
-    return Page(items=await service.build_responses(session, uploads), next_cursor=next_cursor)
+    return Page(items=await present_uploads(session, uploads), next_cursor=next_cursor)
 
 
 @router.get("/{upload_id}")
@@ -52,8 +52,7 @@ async def get_upload(
     upload_id: UUID, student: CurrentStudent, session: DatabaseSession
 ) -> UploadResponse:
     upload = await service.get_upload(session, student.id, upload_id)
-    [response] = await service.build_responses(session, [upload])
-    return response
+    return await present_upload(session, upload)
 
 
 @router.post("/{upload_id}/retry", dependencies=[WITH_STUDENT_LOCK])
@@ -61,8 +60,7 @@ async def retry_upload(
     upload_id: UUID, student: CurrentStudent, session: DatabaseSession, adapters: AppAdapters
 ) -> UploadResponse:
     upload = await service.retry_upload(session, adapters, student.id, upload_id)
-    [response] = await service.build_responses(session, [upload])
-    return response
+    return await present_upload(session, upload)
 
 
 @router.post("/{upload_id}/dismiss", status_code=204, dependencies=[WITH_STUDENT_LOCK])

@@ -1,3 +1,5 @@
+"""Creates, retries, cancels and dismisses uploads."""
+
 from collections.abc import Sequence
 from datetime import timedelta
 from functools import partial
@@ -12,8 +14,6 @@ from bellnote.adapters import Adapters
 from bellnote.database import acquire_transaction_lock
 from bellnote.errors import NotFoundError
 from bellnote.jobs.service import schedule_job
-from bellnote.notes.models import Note
-from bellnote.quizzes.service import is_first_set_pending
 from bellnote.rate_limits import RateLimit, consume_rate_limit
 from bellnote.transaction_hooks import call_after_rollback
 from bellnote.uploads import storage
@@ -28,8 +28,6 @@ from bellnote.uploads.models import Upload, UploadBatch, UploadPage
 from bellnote.uploads.schemas import (
     UploadFailure,
     UploadKind,
-    UploadNoteResponse,
-    UploadResponse,
     UploadStatus,
 )
 from bellnote.users.locking import lock_student
@@ -166,40 +164,3 @@ async def cancel_upload(
 async def dismiss_upload(session: AsyncSession, user_id: UUID, upload_id: UUID) -> None:
     upload = await get_upload(session, user_id, upload_id)
     upload.is_dismissed = upload.status == UploadStatus.DONE
-
-
-async def build_responses(session: AsyncSession, uploads: Sequence[Upload]) -> list[UploadResponse]:
-    done_ids = [upload.id for upload in uploads if upload.status == UploadStatus.DONE]
-    result = await session.scalars(
-        select(Note).where(Note.upload_id.in_(done_ids)).order_by(Note.created_at)
-    )
-    notes = result.all()
-    return [
-        await build_response(
-            session, upload, [note for note in notes if note.upload_id == upload.id]
-        )
-        for upload in uploads
-    ]
-
-
-async def build_response(
-    session: AsyncSession, upload: Upload, notes: list[Note]
-) -> UploadResponse:
-    note_ids = [note.id for note in notes]
-    return UploadResponse(
-        id=upload.id,
-        kind=upload.kind,
-        file_name=upload.file_name,
-        subject=upload.subject,
-        status=upload.status,
-        stage=upload.stage,
-        pages=upload.page_count,
-        read_page_count=upload.read_page_count,
-        written_page_count=upload.written_page_count,
-        skipped_pages=upload.skipped_pages,
-        error=upload.error,
-        is_preparing_questions=bool(notes) and await is_first_set_pending(session, note_ids),
-        note_ids=note_ids,
-        notes=[UploadNoteResponse.model_validate(note) for note in notes],
-        created_at=upload.created_at,
-    )

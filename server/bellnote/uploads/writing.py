@@ -17,10 +17,9 @@ from bellnote.ai.notes import (
     SourcePage,
 )
 from bellnote.ai.schemas import LANGUAGE_NAMES
-from bellnote.jobs.concurrency import run_to_completion
+from bellnote.jobs.concurrency import run_to_completion, split_into_chunks
 from bellnote.jobs.service import JobContext
 from bellnote.standards.service import list_course_standards, list_courses, list_topic_names
-from bellnote.uploads.conversion import split_into_chunks
 from bellnote.uploads.library import find_existing_name, list_units_by_subject
 from bellnote.uploads.models import Upload, UploadBatch
 from bellnote.users.models import User

@@ -27,14 +27,14 @@ GENERIC_TERM = re.compile(
     r"|참고|예|기존|이상|이하|다음|대량|별도|각각|우리|모두|이것|그것|하나",
     re.IGNORECASE,
 )
-DEPENDS_ON_CONTEXT = re.compile(r"(?:^|: )(?:Let|Here|That is)\b|^이 | of such ")
+DEPENDS_ON_CONTEXT = re.compile(r"(?:^|: )(?:Let|Here|That is)\b| of such ")
 LABELLED_SENTENCE = re.compile(r"\*\*(?P<label>[^*(]+?)(?: \([^*]+\))?\*\*: (?P<text>.+)")
 TERM = r"\*\*(?P<term>[^*$]+)\*\*"
 # Each pattern has the format of its description.
 DEFINITION_PATTERNS = [
     (re.compile(rf"{TERM}: (?P<text>.+)"), "{}"),
     (re.compile(rf"{TERM}(?:이란|란|은|는) (?P<text>.+)"), "{}"),
-    (re.compile(rf"(?P<text>.+)[을를은는] {TERM}(?:이?라고 한다|이다)\."), "{}"),
+    (re.compile(rf"(?!이 )(?P<text>.+)[을를은는] {TERM}(?:이?라고 한다|이다)\."), "{}"),
     (re.compile(rf"(?:The |An? )?{TERM} (?P<text>(?!as |was )[a-z]+s .+)"), "It {}"),
     (re.compile(rf"(?P<text>[^,]+) is (?:called|known as) (?:the |an? )?{TERM}\."), "{}"),
 ]
