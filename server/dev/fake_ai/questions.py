@@ -12,9 +12,9 @@ from bellnote.ai.questions import (
     SolveRequest,
     UnsolvedQuestion,
 )
-from dev.fake_ai.note_facts import SectionFacts, parse_section
+from dev.fake_ai.note_facts import SectionFacts, parse_section, remove_bold
 from dev.fake_ai.question_drafts import Draft
-from dev.fake_ai.sentence_questions import build_vocabulary, draft_sentence_questions
+from dev.fake_ai.sentence_questions import BLANK, build_vocabulary, draft_sentence_questions
 from dev.fake_ai.structure_questions import (
     draft_flow_questions,
     draft_heading_questions,
@@ -54,9 +54,21 @@ def draft_questions(sections: list[SectionFacts]) -> Iterator[list[Draft]]:
         yield [draft for drafts in zip_longest(*groups) for draft in drafts if draft]
 
 
-def solve_question(question: UnsolvedQuestion, drafts: list[Draft]) -> str | None:
+def find_blank_fillers(stem: str, sections: list[SectionFacts]) -> set[str]:
+    prefix, _, suffix = stem.split("\n\n")[-1].partition(BLANK)
+    pattern = re.compile(f"{re.escape(prefix)}(.+){re.escape(suffix)}")
+    sentences = (remove_bold(sentence) for section in sections for sentence in section.sentences)
+    return {match[1] for sentence in sentences if (match := pattern.fullmatch(sentence))}
+
+
+def solve_question(
+    question: UnsolvedQuestion, sections: list[SectionFacts], drafts: list[Draft]
+) -> str | None:
     """Return the note's one answer to the stem, or None if it has none or several."""
-    answers = {draft.answer for draft in drafts if draft.stem == question.stem}
+    if BLANK in question.stem:
+        answers = find_blank_fillers(question.stem, sections)
+    else:
+        answers = {draft.answer for draft in drafts if draft.stem == question.stem}
     if question.choices:
         answers &= set(question.choices)
     return answers.pop() if len(answers) == 1 else None
@@ -84,7 +96,7 @@ class FakeQuestionWriter:
         documents = (text.removeprefix("# ").partition("\n\n") for text in request.section_texts)
         sections = [parse_section(heading, text) for heading, _, text in documents]
         drafts = [draft for drafts in draft_questions(sections) for draft in drafts]
-        return [solve_question(question, drafts) for question in request.questions]
+        return [solve_question(question, sections, drafts) for question in request.questions]
 
     async def judge_answers(self, answers: Sequence[ShortAnswer]) -> list[bool]:
         return [is_equivalent(answer) for answer in answers]
