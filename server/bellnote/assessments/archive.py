@@ -1,12 +1,13 @@
 """Writes a ZIP as a stream of chunks."""
 
-import asyncio
 import io
 import zipfile
 from collections.abc import AsyncIterable, AsyncIterator
 from dataclasses import dataclass
 from datetime import datetime
 from typing import IO, Any
+
+from fastapi.concurrency import run_in_threadpool
 
 CHUNK_BYTE_COUNT = 256 * 1024
 
@@ -48,7 +49,7 @@ async def stream_archive(entries: AsyncIterable[ArchiveEntry]) -> AsyncIterator[
             with archive.open(member, "w") as destination:
                 is_copied = False
                 while not is_copied:
-                    is_copied = await asyncio.to_thread(_copy_chunk, entry.content, destination)
+                    is_copied = await run_in_threadpool(_copy_chunk, entry.content, destination)
                     yield buffer.take_bytes()
     yield buffer.take_bytes()
 
