@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from bellnote.auth.passwords import hash_password
 from bellnote.users.models import User
 
-# Without the look-alikes i, l, o, 0 and 1.
-LETTERS = "abcdefghjkmnpqrstuvwxyz"
+# Without the look-alikes i, l, o, 0 and 1, and without x, which the app's typeface renders as a
+# multiplication sign between two digits.
+LETTERS = "abcdefghjkmnpqrstuvwyz"
 DIGITS = "23456789"
 TEMPORARY_PASSWORD_LENGTH = 10
 LOGIN_ID_LETTER_COUNT = 2

@@ -58,6 +58,15 @@ async def test_each_student_gets_a_distinct_id_and_password(staff_client: AsyncC
     assert len({credential["temporaryPassword"] for credential in credentials}) == 3
 
 
+async def test_passwords_have_no_character_that_is_misread(staff_client: AsyncClient) -> None:
+    roster = "\n".join(f"1 1 {number} 김민준" for number in range(1, 31))
+
+    credentials = (await import_roster(staff_client, roster))["credentials"]
+
+    characters = set("".join(credential["temporaryPassword"] for credential in credentials))
+    assert characters.isdisjoint("ilox01")
+
+
 async def test_repeated_batch_returns_the_accounts_without_passwords(
     staff_client: AsyncClient,
 ) -> None:
