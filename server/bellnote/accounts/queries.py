@@ -30,10 +30,10 @@ STATUS_CONDITIONS = {
 }
 CLASS_SORT_KEYS: list[SQLColumnExpression[Any]] = [
     func.coalesce(User.grade, 0),
-    func.coalesce(User.department, ""),
     # Sorting by length first puts class 2 before class 10.
     func.char_length(func.coalesce(User.class_name, "")),
     func.coalesce(User.class_name, ""),
+    func.coalesce(User.department, ""),
 ]
 ROSTER_SORT_KEYS: list[SQLColumnExpression[Any]] = [
     *CLASS_SORT_KEYS,

@@ -15,6 +15,7 @@ from bellnote.accounts.credentials import (
 )
 from bellnote.accounts.models import AccountAction, AccountLogEntry
 from bellnote.accounts.queries import lock_accounts, select_accounts, select_students
+from bellnote.accounts.roster.matching import get_name_key
 from bellnote.accounts.schemas import Account, Credential, NewStaffAccount, StudentFields
 from bellnote.auth.school_sign_in import PASSWORD_ATTEMPT_LIMIT
 from bellnote.auth.tokens import revoke_all_tokens
@@ -46,9 +47,15 @@ def choose_department(
     classes: list[SchoolClassItem], grade: int, class_name: str, department: str | None
 ) -> str | None:
     """Follow the timetable's departments, and keep `department` for a class without lessons."""
-    if any((item.grade, item.class_name) == (grade, class_name) for item in classes):
-        return resolve_department(classes, grade, class_name, department)
-    return department
+    names_by_key = {
+        get_name_key(item.department or ""): item.department
+        for item in classes
+        if (item.grade, item.class_name) == (grade, class_name)
+    }
+    if not names_by_key:
+        return department
+    listed_name = names_by_key.get(get_name_key(department or ""))
+    return resolve_department(classes, grade, class_name, listed_name)
 
 
 async def insert_account(

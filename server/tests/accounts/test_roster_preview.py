@@ -229,6 +229,15 @@ def test_class_that_departments_share_requires_the_department() -> None:
     assert [error.code for error in result.errors] == ["invalid_department"]
 
 
+def test_department_is_matched_without_spaces_or_case() -> None:
+    classes = [SchoolClassItem(grade=1, class_name="1", department="AI융합과")]
+    roster = read_roster_text("학번,이름,학과\n10101,강도윤,ai 융합과")
+
+    [row] = build_preview(roster, [], classes, 2026, TODAY).rows
+
+    assert row.department == "AI융합과"
+
+
 # Few distinct names, so that most rosters contain namesakes.
 ROSTERS = st.dictionaries(
     st.tuples(st.integers(1, 3), st.integers(1, 3), st.integers(1, 5)),

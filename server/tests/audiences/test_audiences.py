@@ -138,6 +138,17 @@ async def test_classes_are_listed_in_numeric_order_with_their_active_school_acco
     assert get_item_values(response, "studentCount") == [2, 1]
 
 
+async def test_classes_are_ordered_by_name_before_department(
+    session: AsyncSession, school: School, staff_client: AsyncClient
+) -> None:
+    for class_name, department in [("2", None), ("1", "Cooking"), ("1", "Baking")]:
+        await create_school_student(session, school, class_name=class_name, department=department)
+
+    response = await staff_client.get("/staff/audience-classes")
+
+    assert get_item_values(response, "className") == ["1", "1", "2"]
+
+
 async def test_department_is_listed_only_where_it_separates_classes(
     session: AsyncSession, school: School, staff_client: AsyncClient
 ) -> None:

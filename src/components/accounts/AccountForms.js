@@ -13,6 +13,7 @@ import { FormTextField } from "../FormTextField";
 import { Column, Row } from "../Layout";
 import { ConnectionBanner } from "../school/StaffParts";
 import { Sheet } from "../Sheet";
+import { DepartmentField } from "./DepartmentField";
 
 const FIELDS_BY_ERROR_CODE = {
   login_id_taken: "loginId",
@@ -103,7 +104,7 @@ export function StudentFormSheet({ account, save, ...props }) {
         </Column>
       </Group>
       <FormTextField {...getNumberProps("studentNumber")} />
-      <FormTextField {...getFieldProps("department")} hint={t("fields.departmentHint")} />
+      <DepartmentField control={form.control} />
     </FormSheet>
   );
 }

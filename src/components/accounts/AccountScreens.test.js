@@ -70,6 +70,45 @@ test("a taken login ID is shown in the form, which keeps its values", async () =
   expect(screen.getByDisplayValue("Sujin Lee")).toBeOnTheScreen();
 });
 
+describe("the department of a new student", () => {
+  async function enterStudent(className) {
+    const items = [
+      { grade: 1, className: "1", department: "Baking" },
+      { grade: 1, className: "1", department: "Cooking" },
+      { grade: 1, className: "2", department: null },
+    ];
+    mockApi.onGet(`/schools/${STAFF_MEMBER.schoolId}/classes`).reply(200, { items });
+    await renderAsStaff(<AddAccountsScreen />);
+    await pressButton(/Add one student/);
+    fireEvent.changeText(screen.getByLabelText("Name"), "Zoe Han");
+    fireEvent.changeText(screen.getByLabelText("Grade"), "1");
+    fireEvent.changeText(screen.getByLabelText("Class"), className);
+  }
+
+  test("is chosen from those that share the class name", async () => {
+    await enterStudent("1");
+    mockApi.onPost().reply(201, buildCredential());
+
+    fireEvent.press(await screen.findByRole("radio", { name: "Cooking" }));
+    await pressButton("Create account");
+
+    await screen.findByText("w7hc42xpa4");
+    expect(JSON.parse(mockApi.history.post[0].data).department).toBe("Cooking");
+  });
+
+  test("is not asked for a class that needs none", async () => {
+    await enterStudent("2");
+
+    await waitFor(() => expect(screen.queryByLabelText(/Department/)).toBeNull());
+  });
+
+  test("is typed for a class without a timetable", async () => {
+    await enterStudent("3");
+
+    expect(screen.getByLabelText("Department (optional)")).toBeOnTheScreen();
+  });
+});
+
 test("reissuing resets the waiting students of every page", async () => {
   mockApi.onGet("/accounts").reply(({ params }) => {
     const nextCursor = params.cursor ? null : "second";
