@@ -19,11 +19,11 @@ export function AssessmentEditor({ assessment = NEW_ASSESSMENT }) {
   const dueAt = id ? new Date(assessment.dueAt) : getDefaultDeadline(clock.getNow());
   const form = useForm({ defaultValues: { title, subject, instructions, audience, dueAt } });
 
-  const getTextFieldProps = (name) => ({
+  const getTextFieldProps = (name, messages) => ({
     control: form.control,
     name,
     label: t(`editor.${name}`),
-    rules: getFieldRules("AssessmentInput", name),
+    rules: getFieldRules("AssessmentInput", name, messages),
   });
 
   return (
@@ -35,7 +35,9 @@ export function AssessmentEditor({ assessment = NEW_ASSESSMENT }) {
       updateRecord={updateAssessment}
     >
       <AudienceField control={form.control} />
-      <FormTextField {...getTextFieldProps("title")} />
+      <FormTextField
+        {...getTextFieldProps("title", { required: t("notices:editor.titleRequired") })}
+      />
       <FormTextField {...getTextFieldProps("subject")} />
       <DeadlineField control={form.control} name="dueAt" isPastAllowed={Boolean(id)} />
       <FormTextField multiline {...getTextFieldProps("instructions")} />

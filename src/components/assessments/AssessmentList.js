@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getSubmissionStatus } from "../../domain/submissions";
-import { useAssessments } from "../../hooks/assessments/useAssessments";
+import { useAssessments, useOverdueAssessments } from "../../hooks/assessments/useAssessments";
 import { useUnsentWrite } from "../../hooks/school/useUnsentWrite";
 import { useNow } from "../../hooks/useNow";
 import { SUBMISSION_WRITE } from "../../services/assessments.service";
@@ -40,10 +40,17 @@ export function AssessmentList() {
   const now = useNow();
   const [deadline, setDeadline] = useState("upcoming");
   const query = useAssessments(deadline);
+  // The two lists are fetched separately, so both can hold a deadline that has just passed.
+  const overdueItems = useOverdueAssessments(now).filter(
+    ({ id }) => !query.data?.some((item) => item.id === id),
+  );
+  const items =
+    query.data && deadline === "upcoming" ? [...overdueItems, ...query.data] : query.data;
 
   return (
     <PagedList
       query={query}
+      items={items}
       header={<DeadlineFilter value={deadline} onChange={setDeadline} />}
       empty={<EmptyState icon="clipboard" tone="school" title={t(`empty.${deadline}`)} />}
       renderItem={({ item }) => <StudentAssessmentCard assessment={item} now={now} />}

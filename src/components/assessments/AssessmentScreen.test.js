@@ -9,6 +9,7 @@ import {
   setOnline,
 } from "../../../testing/render";
 import { useUpcomingDeadlines } from "../../hooks/assessments/useAssessments";
+import { AssessmentList } from "./AssessmentList";
 import { AssessmentScreen } from "./AssessmentScreen";
 
 const BEFORE_DEADLINE = new Date("2027-03-17T01:00:00Z");
@@ -91,6 +92,24 @@ test("offers no resubmission after the deadline", async () => {
   await renderAssessment({ submission: SUBMISSION, now: AFTER_DEADLINE });
 
   expect(screen.queryByRole("button", { name: "Add files" })).toBeNull();
+});
+
+test("the current list keeps what was missed in the past week", async () => {
+  const pastItems = [
+    { ...ASSESSMENT, id: "missed", title: "Missed essay" },
+    { ...ASSESSMENT, id: "done", title: "Submitted essay", submission: SUBMISSION },
+    { ...ASSESSMENT, id: "old", title: "Old essay", dueAt: "2027-03-10T00:00:00Z" },
+  ];
+  mockApi
+    .onGet("/assessments")
+    .reply(({ params }) => [
+      200,
+      { items: params.deadline === "past" ? pastItems : [], nextCursor: null },
+    ]);
+
+  await renderScreen(<AssessmentList />, { user: SCHOOL_STUDENT, now: AFTER_DEADLINE });
+
+  expect(await screen.findByText(/essay/)).toHaveTextContent("Missed essay");
 });
 
 test("upcoming deadlines leave out what is already submitted", async () => {

@@ -20,6 +20,8 @@ export function NoticeBadges({ notice, isNew = false }) {
 }
 
 export function NoticeCard({ notice, now, onPress }) {
+  const { t } = useTranslation("notices");
+
   return (
     <Card tone={notice.isRead ? undefined : "school"} onPress={onPress}>
       <NoticeBadges notice={notice} isNew={!notice.isRead} />
@@ -30,7 +32,11 @@ export function NoticeCard({ notice, now, onPress }) {
         </AppText>
       </Column>
       <AppText variant="caption" color="textSecondary">
-        {joinLabels(notice.authorName, formatRelativeTime(notice.postedAt, now))}
+        {joinLabels(
+          notice.authorName,
+          formatRelativeTime(notice.postedAt, now),
+          notice.editedAt && t("edited"),
+        )}
       </AppText>
     </Card>
   );

@@ -31,7 +31,7 @@ export function NoticeEditor({ notice = NEW_NOTICE }) {
         control={control}
         name="title"
         label={t("editor.title")}
-        rules={getFieldRules("NoticeInput", "title")}
+        rules={getFieldRules("NoticeInput", "title", { required: t("editor.titleRequired") })}
       />
       <FormTextField
         multiline

@@ -23,8 +23,8 @@ const NOTICE = {
 };
 
 describe("a student", () => {
-  async function renderNoticeList() {
-    mockApi.onGet("/notices").reply(200, { items: [NOTICE], nextCursor: null });
+  async function renderNoticeList(notice = NOTICE) {
+    mockApi.onGet("/notices").reply(200, { items: [notice], nextCursor: null });
     mockApi.onGet("/notices/unread").reply(200, { noticeIds: [NOTICE.id] });
     const routes = { index: NoticeList, "student/notices/[id]": NoticeRoute };
     await renderRoutes(routes, { user: SCHOOL_STUDENT });
@@ -41,6 +41,12 @@ describe("a student", () => {
     act(() => router.back());
 
     expect(await screen.findByRole("checkbox", { name: "Unread" })).toBeOnTheScreen();
+  });
+
+  test("sees in the list that a notice was edited", async () => {
+    await renderNoticeList({ ...NOTICE, editedAt: "2027-03-17T00:30:00Z" });
+
+    expect(await screen.findByText(/Edited/)).toBeOnTheScreen();
   });
 
   test("does not see the cached text of a deleted notice", async () => {

@@ -1,3 +1,4 @@
+import { subDays } from "date-fns/subDays";
 import { useMemo } from "react";
 
 import {
@@ -9,6 +10,8 @@ import { useCurrentUser } from "../../store/session.store";
 import { useDetailQuery } from "../school/useDetailQuery";
 import { usePendingWrites } from "../sync/useWrites";
 import { usePagedQuery } from "../usePagedQuery";
+
+const OVERDUE_DAY_COUNT = 7;
 
 // Only the server's response makes a submission count; a queued one is not applied.
 function applyReceipt(assessment, { id }, { response }) {
@@ -30,6 +33,15 @@ export function useAssessments(deadline) {
     enabled: user?.role === "student" && user.accountType === "school",
   });
   return usePendingWrites(query, LIST_REDUCERS);
+}
+
+/** The assessments of the past week that the student can still submit late, oldest first. */
+export function useOverdueAssessments(now) {
+  const { data: assessments = [] } = useAssessments("past");
+  const earliestDeadline = subDays(now, OVERDUE_DAY_COUNT);
+  return assessments
+    .filter(({ submission, dueAt }) => !submission && new Date(dueAt) > earliestDeadline)
+    .reverse();
 }
 
 export function useAssessment(id) {
