@@ -20,6 +20,8 @@ from bellnote.timetable.models import ClassLesson, DataSource, DayStatus
 from bellnote.users.models import User
 
 AUDIENCE_MODELS: list[type[AudienceEntity]] = [Notice, Assessment, Club]
+# More than an exam week has. Many schools publish exams as regular lessons.
+MIN_MERGE_LESSON_COUNT = 20
 
 
 class DepartmentRename(NamedTuple):
@@ -33,7 +35,8 @@ class DepartmentRename(NamedTuple):
 
 # A candidate is a stored department on a date on which the file gives the class another one. The
 # two are compared on every date of the year that they share. Different classes have the same
-# holidays and exams, so those count only where there is no regular lesson to compare.
+# holidays and exams, so those count only where there is no regular lesson to compare. A name
+# that is already a class of its own needs MIN_MERGE_LESSON_COUNT equal lessons as well.
 SELECT_RENAMES = text("""
     WITH class_days AS (
         SELECT school_id, grade, class_name, date, array_agg(DISTINCT department) AS departments
@@ -60,20 +63,29 @@ SELECT_RENAMES = text("""
         WHERE old.source = 'import' AND old.department = old_name
     ), scores AS (
         SELECT school_id, academic_year, grade, class_name, old_name, new_name,
-               coalesce(avg(is_equal) FILTER (WHERE kind = 'regular'), avg(is_equal)) AS agreement
+               coalesce(avg(is_equal) FILTER (WHERE kind = 'regular'), avg(is_equal)) AS agreement,
+               count(*) FILTER (WHERE kind = 'regular' AND is_equal = 1) AS equal_count
         FROM comparisons
         GROUP BY school_id, academic_year, grade, class_name, old_name, new_name
     )
     SELECT DISTINCT ON (school_id, academic_year, grade, class_name, old_name)
            school_id, academic_year, grade, class_name, old_name, new_name
     FROM scores
-    WHERE agreement > 0.5
+    WHERE agreement > 0.5 AND (
+        equal_count >= :min_merge_lesson_count OR NOT EXISTS (
+            SELECT FROM school_classes AS listed
+            WHERE (listed.school_id, listed.academic_year, listed.grade, listed.class_name,
+                   listed.department)
+                = (scores.school_id, scores.academic_year, scores.grade, scores.class_name,
+                   new_name)
+        )
+    )
     ORDER BY school_id, academic_year, grade, class_name, old_name, agreement DESC, new_name
-""")
+""").bindparams(min_merge_lesson_count=MIN_MERGE_LESSON_COUNT)
 
 
 async def apply_department_renames(session: AsyncSession) -> None:
-    """Call after `incoming_rows` of a timetable has been merged into `class_lessons`."""
+    """Call after merging `incoming_rows` into `class_lessons` and before rebuilding the classes."""
     for row in await session.execute(SELECT_RENAMES):
         rename = DepartmentRename(*row)
         await rename_lessons(session, rename)

@@ -96,6 +96,34 @@ async def test_departments_in_one_file_stay_separate_with_equal_lessons(
     assert await list_imported_departments(session) == {"조리과", "전기과"}
 
 
+async def test_common_exams_in_a_filtered_file_do_not_merge_two_classes(
+    session: AsyncSession,
+) -> None:
+    exams = ["국어", "수학"]
+    await import_rows(session, *build_day_rows("조리과", exams), *build_day_rows("전기과", exams))
+
+    await import_rows(session, *build_day_rows("전기과", [*exams, "회로"]))
+
+    assert await list_imported_departments(session) == {"조리과", "전기과"}
+
+
+async def test_class_stored_under_both_names_is_merged(session: AsyncSession) -> None:
+    def build_week_rows(department: str, days: range) -> list[NeisRow]:
+        subjects = COOKING_SUBJECTS * 2
+        return [
+            row
+            for day in days
+            for row in build_day_rows(department, subjects, lesson_date=f"202605{day}")
+        ]
+
+    days = range(11, 15)
+    await import_rows(session, *build_week_rows("조리과", days), *build_week_rows("외식과", days))
+
+    await import_rows(session, *build_week_rows("외식과", range(11, 16)))
+
+    assert await list_imported_departments(session) == {None}
+
+
 async def test_student_follows_the_rename(session: AsyncSession) -> None:
     await import_two_departments(session)
     school = await get_imported_school(session)
