@@ -36,6 +36,7 @@ export function AccountList() {
   const listQuery = useAccountList({ role, status, q, ...schoolClass });
   const summary = summaryQuery.data;
   const isFiltered = Boolean(q || status || schoolClass);
+  const hasNoStudents = role === "student" && summary?.studentCount === 0 && !isFiltered;
 
   function clearFilters() {
     setFilters({ role });
@@ -48,12 +49,14 @@ export function AccountList() {
       {summary && role === "student" && (
         <SignInSummaryCard summary={summary} schoolClass={schoolClass} />
       )}
-      <SearchField
-        label={t("filters.search")}
-        value={searchText}
-        maxLength={getFieldConstraints("StudentFields", "displayName").maxLength}
-        onChangeText={setSearchText}
-      />
+      {!hasNoStudents && (
+        <SearchField
+          label={t("filters.search")}
+          value={searchText}
+          maxLength={getFieldConstraints("StudentFields", "displayName").maxLength}
+          onChangeText={setSearchText}
+        />
+      )}
       <AccountFilters filters={filters} classes={summary?.classes ?? []} onChange={setFilters} />
     </>
   );

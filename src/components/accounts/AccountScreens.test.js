@@ -33,6 +33,16 @@ test("choosing a class requests its students", async () => {
   );
 });
 
+test("a school without students is offered the import instead of a search", async () => {
+  mockApi.onGet("/accounts/summary").reply(200, { studentCount: 0, signedInCount: 0, classes: [] });
+  mockApi.onGet("/accounts").reply(200, { items: [], nextCursor: null });
+
+  await renderAsStaff(<AccountList />);
+
+  await screen.findByRole("button", { name: "Import a student list" });
+  await waitFor(() => expect(screen.queryByLabelText("Search by name or ID")).toBeNull());
+});
+
 test("a confirmed reset shows the new password", async () => {
   await renderAccount();
   mockApi.onPost("/accounts/password-resets").reply(200, { items: [buildCredential()] });

@@ -179,7 +179,7 @@ test("the shared spreadsheet is deleted when the screen closes", async () => {
   mockApi.onPost(BATCH_PATH).reply(createAccounts);
   mockApi.onPost("/accounts/spreadsheet").reply(200, new ArrayBuffer(1));
   await pressButton("Apply to 1 student");
-  await pressButton("Spreadsheet");
+  await pressButton("Excel");
   await waitFor(() => expect(adapters.files.shareContent).toHaveBeenCalled());
 
   screen.unmount();

@@ -57,7 +57,7 @@ test("the ZIP download is disabled without submissions", async () => {
   await renderAssessment({ ...ASSESSMENT, lateCount: 0 });
   await screen.findByText("Ethan Choi");
 
-  expect(screen.getByRole("button", { name: "Download all (ZIP)" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Download all" })).toBeDisabled();
 });
 
 test("a comment that fails to save stays in its field", async () => {

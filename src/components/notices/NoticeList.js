@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useNotices, useUnreadNoticeCount } from "../../hooks/notices/useNotices";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useNow } from "../../hooks/useNow";
 import { useCurrentUser } from "../../store/session.store";
+import { createStylesHook } from "../../theme";
 import { Chip } from "../Chip";
 import { EmptyState } from "../EmptyState";
 import { Row } from "../Layout";
@@ -44,6 +44,7 @@ function EmptyNotices({ searchText, isUnreadOnly, role }) {
 
 /** The notices of a student or, for staff, of the whole school. */
 export function NoticeList() {
+  const styles = useStyles();
   const { t } = useTranslation("notices");
   const role = useCurrentUser()?.role;
   const now = useNow();
@@ -85,6 +86,6 @@ export function NoticeList() {
   );
 }
 
-const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexBasis: 150 },
-});
+const useStyles = createStylesHook(({ isLargeText }) => ({
+  search: { flexGrow: 1, flexBasis: isLargeText ? 220 : 150 },
+}));
