@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { useDailyReview } from "../../hooks/reviews/useReviewQueries";
+import { useDailyReview, usePrefetchNextReview } from "../../hooks/reviews/useReviewQueries";
 import { ListGroup } from "../ListGroup";
 import { ListRow } from "../ListRow";
 import { describeNextReview } from "./reviewText";
@@ -10,6 +10,7 @@ import { describeNextReview } from "./reviewText";
 export function ReviewCard() {
   const { t } = useTranslation("reviews");
   const review = useDailyReview().data;
+  usePrefetchNextReview();
 
   if (!review || (review.items.length === 0 && review.nextDueDate === null)) {
     return null;

@@ -1,8 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { pressControl } from "../../../testing/actions";
 import { CHOICE_QUESTION, createAttempt, listSentBodies } from "../../../testing/quizFixtures";
 import { mockApi, renderScreen, setOnline } from "../../../testing/render";
+import { resetMemory } from "../../../testing/testApp";
+import { ReviewCard } from "./ReviewCard";
 import { ReviewScreen } from "./ReviewScreen";
 import { ReviewTile } from "./ReviewTile";
 
@@ -55,4 +57,18 @@ test("names the next review when nothing is due", async () => {
   await renderScreen(<ReviewScreen />, { now: NOW });
 
   expect(await screen.findByText("Your next review is on Mon, Mar 22.")).toBeOnTheScreen();
+});
+
+test("opens offline if the Study tab was shown the day before", async () => {
+  mockApi.onGet("/reviews/today").reply(({ params }) => [200, { ...REVIEW, date: params.date }]);
+  const view = await renderScreen(<ReviewCard />, { now: new Date(2027, 2, 16, 20) });
+  await screen.findByText("Today's review");
+  await act(() => jest.advanceTimersByTimeAsync(10));
+  view.unmount();
+  resetMemory();
+  mockApi.onGet("/reviews/today").networkError();
+
+  await renderScreen(<ReviewScreen />, { now: NOW, isOnline: false });
+
+  expect(await screen.findByText(CHOICE_QUESTION.stem)).toBeOnTheScreen();
 });

@@ -14,18 +14,25 @@ import { usePendingWrites } from "../sync/useWrites";
 import { useSubjectsOn } from "../timetable/useSchoolDays";
 import { useToday } from "../useToday";
 
-/** Today's review; `data.items` holds the questions that are left. */
-export function useDailyReview() {
-  const date = useToday();
+function useReviewQuery(date) {
   const tomorrow = useSubjectsOn(shiftDate(date, 1));
-  const query = useQuery({
+  return useQuery({
     // The subjects only rank the questions, so a set that is under way survives a timetable edit.
     queryKey: ["reviews", "today", date],
     queryFn: ({ signal }) =>
       fetchDailyReview({ date, tomorrowSubjects: tomorrow.subjects, signal }),
     enabled: !tomorrow.isPending,
   });
-  return usePendingWrites(query, REVIEW_REDUCERS);
+}
+
+/** Today's review; `data.items` holds the questions that are left. */
+export function useDailyReview() {
+  return usePendingWrites(useReviewQuery(useToday()), REVIEW_REDUCERS);
+}
+
+/** Caches tomorrow's review, so that it can be answered on a day without a connection. */
+export function usePrefetchNextReview() {
+  useReviewQuery(shiftDate(useToday(), 1));
 }
 
 export function useReviewResults(date) {
