@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { formatSectionHeading } from "../../domain/reading";
-import { SPACING, TOUCH_TARGET, useTheme } from "../../theme";
+import { getTextMetrics, SPACING, TOUCH_TARGET, useTheme } from "../../theme";
 import { AppText } from "../AppText";
 import { Column, Row } from "../Layout";
 import { RichText } from "../richText/RichText";
@@ -12,7 +12,8 @@ import { ExamPointCallout, FlowBlock, TableBlock } from "./SectionBlocks";
  * With `sentenceSelection` (from useSentenceSelection) its sentences can be selected.
  */
 export function SectionView({ section, index, scale = 1, sentenceSelection, tools, children }) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, textScale } = useTheme();
+  const headingMetrics = getTextMetrics("title", textScale * scale);
 
   function renderSelectableText(blockName, markdown, textProps) {
     const { selection, pressSentence } = sentenceSelection ?? {};
@@ -33,7 +34,12 @@ export function SectionView({ section, index, scale = 1, sentenceSelection, tool
   return (
     <Column gap="md">
       <Row gap="xs" wrap={isLargeText} style={styles.header}>
-        <AppText role="heading" aria-level={2} variant="title" style={styles.heading}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={headingMetrics.maxFontSizeMultiplier}
+          style={[headingMetrics.style, styles.heading]}
+        >
           {formatSectionHeading(section.heading, index)}
         </AppText>
         {tools}

@@ -9,6 +9,8 @@ import {
   setOnline,
   STAFF_MEMBER,
 } from "../../../testing/render";
+import { startTestApp } from "../../../testing/testApp";
+import { endSession } from "../../services/session";
 import { SearchScreen } from "./SearchScreen";
 import { SharedNoteScreen } from "./SharedNoteScreen";
 import { StudyScreen } from "./StudyScreen";
@@ -116,6 +118,18 @@ describe("a subject", () => {
 
     await waitFor(() => expect(mockApi.history.get.map(({ url }) => url)).toContain("/uploads"));
   });
+});
+
+test.each([
+  ["sign-out", false],
+  ["account deletion", true],
+])("%s clears the cached page scans", async (_event, isAccountDeleted) => {
+  mockApi.onAny().reply(204);
+  const { images } = await startTestApp();
+
+  await endSession({ isAccountDeleted });
+
+  expect(images.clearCache).toHaveBeenCalled();
 });
 
 test("a search result opens the matching section", async () => {

@@ -5,10 +5,12 @@ import * as Clipboard from "expo-clipboard";
 import SectionEditorRoute from "../../../app/student/notes/[id]/edit";
 import ReaderRoute from "../../../app/student/notes/[id]/index";
 import { buildNote, buildSection, NOTE_ID } from "../../../testing/noteFactories";
-import { pressButton } from "../../../testing/actions";
-import { mockApi, renderRoutes } from "../../../testing/render";
+import { pressButton, pressControl } from "../../../testing/actions";
+import { mockApi, renderRoutes, renderScreen } from "../../../testing/render";
 import { setUserValue } from "../../store/userValues.store";
 import { resetMemory, startTestApp } from "../../../testing/testApp";
+import { createTheme, ThemeContext } from "../../theme";
+import { ReaderScreen } from "./ReaderScreen";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
@@ -141,6 +143,14 @@ test("reading mode shows one section a page", async () => {
   expect(screen.getByText("Body of topic 2.")).toBeOnTheScreen();
 });
 
+test("reading mode enlarges the heading with the text", async () => {
+  await openReader(buildNote());
+
+  await pressControl("switch", "Reading mode");
+
+  expect(screen.getByRole("heading", { name: "1. Topic 1" })).toHaveStyle({ fontSize: 25 });
+});
+
 test("reading mode still turns the page while a sentence is selected", async () => {
   await openReader(buildNote());
   fireEvent.press(screen.getByRole("switch", { name: "Reading mode" }));
@@ -255,6 +265,19 @@ describe("sharing", () => {
       title: "Respiration",
       message: `Respiration\n${SHARE_URL}`,
     });
+  });
+
+  test("is in the note's menu at large text sizes", async () => {
+    await renderScreen(
+      <ThemeContext value={createTheme({ systemFontScale: 2 })}>
+        <ReaderScreen note={buildNote()} />
+      </ThemeContext>,
+    );
+
+    await pressButton("Note options");
+    await pressButton("Share note");
+
+    expect(await screen.findByRole("button", { name: "Create link" })).toBeOnTheScreen();
   });
 
   test("does not revoke the link when the dialog is cancelled", async () => {
