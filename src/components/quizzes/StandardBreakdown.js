@@ -28,10 +28,12 @@ function StandardRow({ standard }) {
           <AppText weight="semibold">{statement}</AppText>
           {isWeak && !isBadgeInline && <WeakBadge />}
         </Column>
-        {isWeak && isBadgeInline && <WeakBadge />}
-        <AppText isTabular aria-hidden color="textSecondary">
-          {correct}/{total}
-        </AppText>
+        <Row>
+          {isWeak && isBadgeInline && <WeakBadge />}
+          <AppText isTabular aria-hidden color="textSecondary">
+            {correct}/{total}
+          </AppText>
+        </Row>
       </Row>
       <ProgressBar
         value={correct / total}

@@ -15,25 +15,21 @@ import { PendingReply, TutorMessage } from "./TutorMessage";
 
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-// The header is an item: ListHeaderComponent would stay at the top, far from a short thread.
-const HEADER_ITEM = { id: "header", role: "header" };
+// The context card is an item: as a header it would stay at the top, far from a short thread.
+const CONTEXT_ITEM = { id: "context", role: "context" };
 
-function ListHeader({ thread, query }) {
+function EarlierMessagesButton({ query }) {
   const { t } = useTranslation("tutor");
 
   return (
     <View style={styles.item}>
-      {query.hasNextPage ? (
-        <Button
-          variant="plain"
-          tone="tutor"
-          label={t("earlierMessages")}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.loadMore}
-        />
-      ) : (
-        <ThreadContextCard thread={thread} />
-      )}
+      <Button
+        variant="plain"
+        tone="tutor"
+        label={t("earlierMessages")}
+        isLoading={query.isFetchingNextPage}
+        onPress={query.loadMore}
+      />
     </View>
   );
 }
@@ -42,7 +38,7 @@ export function MessageList({ threadId, chat }) {
   const { isMotionReduced } = useTheme();
   const contentPadding = useContentPadding();
   const listRef = useRef(null);
-  const { messages, pendingMessageId } = chat;
+  const { messages, messagesQuery, pendingMessageId } = chat;
   const lastMessage = messages.at(-1);
   const seenMessageIdRef = useRef(lastMessage.id);
   const { id: lastId, role: lastRole, text: lastText } = lastMessage;
@@ -54,38 +50,36 @@ export function MessageList({ threadId, chat }) {
     if (lastRole === "tutor") AccessibilityInfo.announceForAccessibility(getPreviewText(lastText));
   }, [lastId, lastRole, lastText, isMotionReduced]);
 
-  function renderItem({ item }) {
-    if (item === HEADER_ITEM) return <ListHeader thread={chat.thread} query={chat.messagesQuery} />;
+  function renderContent(item) {
+    if (item === CONTEXT_ITEM) return <ThreadContextCard thread={chat.thread} />;
+    if (item.role === "tutor") return <TutorMessage message={item} />;
     return (
-      <View style={styles.item}>
-        {item.role === "tutor" ? (
-          <TutorMessage message={item} />
-        ) : (
-          <StudentMessage
-            threadId={threadId}
-            message={item}
-            hasFailed={!item.isAnswered && item.id !== pendingMessageId}
-            canResend={!pendingMessageId}
-            error={chat.getError(item.id)}
-            onResend={() => chat.resend(item)}
-            onDiscard={() => chat.discard(item.id)}
-          />
-        )}
-      </View>
+      <StudentMessage
+        threadId={threadId}
+        message={item}
+        hasFailed={!item.isAnswered && item.id !== pendingMessageId}
+        canResend={!pendingMessageId}
+        error={chat.getError(item.id)}
+        onResend={() => chat.resend(item)}
+        onDiscard={() => chat.discard(item.id)}
+      />
     );
   }
 
   return (
     <FlashList
       ref={listRef}
-      data={[HEADER_ITEM, ...messages]}
+      data={messagesQuery.hasNextPage ? messages : [CONTEXT_ITEM, ...messages]}
       keyExtractor={(message) => message.id}
       getItemType={(message) => message.role}
-      renderItem={renderItem}
+      renderItem={({ item }) => <View style={styles.item}>{renderContent(item)}</View>}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_BEHAVIOR}
       contentContainerStyle={contentPadding}
+      ListHeaderComponent={
+        messagesQuery.hasNextPage ? <EarlierMessagesButton query={messagesQuery} /> : null
+      }
       ListFooterComponent={
         pendingMessageId ? (
           <PendingReply />

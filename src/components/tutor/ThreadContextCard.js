@@ -8,8 +8,10 @@ import { Button } from "../Button";
 import { Icon } from "../Icon";
 import { Row } from "../Layout";
 import { RichText } from "../richText/RichText";
+import { getPreviewText } from "./messageText";
 
-const COLLAPSED_LENGTH = 200;
+const MAX_EXPANDED_LENGTH = 200;
+const COLLAPSED_LINE_COUNT = 4;
 
 /** The wrong answer or the quote that a thread is about. */
 export function ThreadContextCard({ thread: { questionStem, quote } }) {
@@ -19,7 +21,7 @@ export function ThreadContextCard({ thread: { questionStem, quote } }) {
   const text = questionStem ?? quote;
 
   if (!text) return null;
-  const isCollapsed = !isExpanded && text.length > COLLAPSED_LENGTH;
+  const isCollapsed = !isExpanded && text.length > MAX_EXPANDED_LENGTH;
   return (
     <View style={[styles.card, { backgroundColor: hue.tint, borderColor: hue.border }]}>
       <Row gap="xs">
@@ -28,7 +30,11 @@ export function ThreadContextCard({ thread: { questionStem, quote } }) {
           {t(questionStem ? "context.wrongAnswer" : "context.quote")}
         </AppText>
       </Row>
-      <RichText>{isCollapsed ? `${text.slice(0, COLLAPSED_LENGTH)}…` : text}</RichText>
+      {isCollapsed ? (
+        <AppText numberOfLines={COLLAPSED_LINE_COUNT}>{getPreviewText(text)}</AppText>
+      ) : (
+        <RichText>{text}</RichText>
+      )}
       {isCollapsed && (
         <Button
           isCompact

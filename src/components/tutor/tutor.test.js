@@ -75,6 +75,12 @@ test("a new thread about a whole note explains how to quote a sentence", async (
   expect(screen.getByText(/tap it in the note/)).toBeOnTheScreen();
 });
 
+test("a collapsed quote shows no Markdown syntax", async () => {
+  await renderChat([], { newThread: { quote: `ATP is **${"very ".repeat(50)}useful**.` } });
+
+  expect(screen.getByText(/^ATP is very/)).toBeOnTheScreen();
+});
+
 test("offers the answer after the second hint", async () => {
   await renderChat([QUESTION, { ...HINT, hintNumber: 2, replyToId: QUESTION.id }]);
 
