@@ -32,6 +32,15 @@ function describeReaderState(name, ...buttonKeys) {
   return { name, login: "student", path: getReaderPath, steps };
 }
 
+/** At large text sizes the share action is in the note's menu. */
+async function openShareSheet(app) {
+  const shareButton = app.getButton("notes:share.title");
+  const menuButton = app.getButton("notes:menu.label");
+  await menuButton.waitFor();
+  if (!(await shareButton.isVisible())) await menuButton.click();
+  await shareButton.click();
+}
+
 function describeSearch(name, textByLanguage, getResult) {
   async function steps(app, page) {
     const text = textByLanguage[app.language];
@@ -129,13 +138,13 @@ export const screens = [
   describeReaderState("rename", "notes:menu.label", "notes:rename.title"),
   describeReaderState("move", "notes:menu.label", "notes:move.title"),
   describeReaderState("delete", "notes:menu.label", "notes:delete.action"),
-  describeReaderState("share", "notes:share.title"),
+  { name: "share", login: "student", path: getReaderPath, steps: openShareSheet },
   {
     name: "share-link",
     login: NEW_STUDENT,
     path: getCopyPath,
     async steps(app) {
-      await app.getButton("notes:share.title").click();
+      await openShareSheet(app);
       await app.getButton("notes:share.create").click();
       await app.getButton("notes:share.copy").waitFor();
     },
