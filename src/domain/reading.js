@@ -1,3 +1,6 @@
+// A section becomes the current one once its top is this close to the top of the list.
+const READING_LINE_OFFSET = 48;
+
 /** Whether `position` was read after `otherPosition`. Either may be missing. */
 export function isNewerPosition(position, otherPosition) {
   if (!position || !otherPosition) return Boolean(position);
@@ -13,6 +16,16 @@ export function getStartLocation(sections, linkedSectionId, position) {
     return { index: findIndex(position.sectionId), offset: position.offset };
   }
   return { index: 0, offset: 0 };
+}
+
+/** Returns the `{index, offset}` at `scrollTop` among the sections' `layouts` (`{y, height}`). */
+export function getScrollLocation(layouts, scrollTop) {
+  const index = Math.max(
+    0,
+    layouts.findLastIndex(({ y }) => y <= scrollTop + READING_LINE_OFFSET),
+  );
+  const { y, height } = layouts[index];
+  return { index, offset: Math.min(1, Math.max(0, (scrollTop - y) / height)) };
 }
 
 /**

@@ -1,6 +1,7 @@
 import {
   formatPageRanges,
   formatSectionHeading,
+  getScrollLocation,
   getStartLocation,
   isNewerPosition,
   toggleSentence,
@@ -9,6 +10,18 @@ import {
 const SECTIONS = [{ id: "a" }, { id: "b" }, { id: "c" }];
 const EARLIER = { sectionId: "b", offset: 0.5, readAt: "2027-03-02T18:00:00+09:00" };
 const LATER = { sectionId: "c", offset: 0.25, readAt: "2027-03-02T10:00:00Z" };
+
+describe("getScrollLocation", () => {
+  const LAYOUTS = [0, 400, 800].map((y) => ({ y, height: 400 }));
+
+  test.each([
+    [-100, { index: 0, offset: 0 }],
+    [380, { index: 1, offset: 0 }],
+    [500, { index: 1, offset: 0.25 }],
+  ])("maps scrollTop %d to %o", (scrollTop, expected) => {
+    expect(getScrollLocation(LAYOUTS, scrollTop)).toEqual(expected);
+  });
+});
 
 describe("getStartLocation", () => {
   test("prefers the linked section to a saved position", () => {

@@ -1,24 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getScrollLocation } from "../../domain/reading";
 import { GUTTER, SPACING } from "../../theme";
 import { Divider } from "../ListGroup";
 
 // FlashList repeats its own initial scroll for 100 ms after loading, undoing any other.
 const INITIAL_SCROLL_DURATION_MS = 150;
-// A section becomes the current one once its top is this close to the top of the list.
-const READING_LINE_OFFSET = 48;
-
-function getLocation(list, scrollOffset, sectionCount) {
-  const top = scrollOffset - list.getFirstItemOffset();
-  let index = 0;
-  while (index + 1 < sectionCount && list.getLayout(index + 1).y <= top + READING_LINE_OFFSET) {
-    index += 1;
-  }
-  const { y, height } = list.getLayout(index);
-  return { index, offset: Math.min(1, Math.max(0, (top - y) / height)) };
-}
 
 /**
  * A virtualised list of `sections` that opens at `target` ({index, offset}) and calls
@@ -26,6 +16,7 @@ function getLocation(list, scrollOffset, sectionCount) {
  */
 export function SectionList({ sections, target, renderSection, footer, onLocationChange }) {
   const listRef = useRef(null);
+  const isFocused = useIsFocused();
   const [{ index: startIndex, offset: startOffset }] = useState(target);
   const [listHeight, setListHeight] = useState(0);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -42,8 +33,14 @@ export function SectionList({ sections, target, renderSection, footer, onLocatio
   }, [isLoaded, isPositioned, startIndex, startOffset]);
 
   function handleScroll({ nativeEvent }) {
-    if (!isPositioned) return;
-    onLocationChange(getLocation(listRef.current, nativeEvent.contentOffset.y, sections.length));
+    // A hidden list can still emit a trailing scroll event, with an offset of 0.
+    if (!isPositioned || !isFocused) return;
+    const list = listRef.current;
+    const location = getScrollLocation(
+      sections.map((_, index) => list.getLayout(index)),
+      nativeEvent.contentOffset.y - list.getFirstItemOffset(),
+    );
+    onLocationChange(location);
   }
 
   // The last section fills the screen, so that every section can scroll to the top.

@@ -1,13 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
+import { FlatList } from "react-native";
 
 import SectionEditorRoute from "../../../app/student/notes/[id]/edit";
 import ReaderRoute from "../../../app/student/notes/[id]/index";
 import { buildNote, buildSection, NOTE_ID } from "../../../testing/noteFactories";
 import { pressButton, pressControl } from "../../../testing/actions";
 import { mockApi, renderRoutes, renderScreen } from "../../../testing/render";
-import { setUserValue } from "../../store/userValues.store";
+import { getUserValue, setUserValue } from "../../store/userValues.store";
 import { resetMemory, startTestApp } from "../../../testing/testApp";
 import { createTheme, ThemeContext } from "../../theme";
 import { ReaderScreen } from "./ReaderScreen";
@@ -49,6 +50,22 @@ async function goToSection4() {
 }
 
 describe("reading position", () => {
+  test("ignores a scroll event that arrives after the tutor was opened", async () => {
+    await openReader(buildNote());
+    await goToSection4();
+    const list = screen.UNSAFE_getByType(FlatList);
+    list.instance.getLayout = (index) => ({ y: index * 400, height: 400 });
+    list.instance.getFirstItemOffset = () => 0;
+    list.instance.scrollToIndex = jest.fn();
+    fireEvent(list, "load");
+    await act(() => jest.advanceTimersByTimeAsync(200));
+
+    await pressButton("Ask tutor");
+    await act(async () => list.props.onScroll({ nativeEvent: { contentOffset: { y: 0 } } }));
+
+    expect(getUserValue(`notes.position.${NOTE_ID}`).sectionId).toBe("section-4");
+  });
+
   test("acceptance 12: a note read to section 4 reopens there, also offline", async () => {
     const view = await openReader(buildNote(), { isOnline: false });
     await goToSection4();
