@@ -149,6 +149,7 @@ describe("describeFormula", () => {
     ["x_1^2", "x 1 squared"],
     ["\\angle A = 30^\\circ", "∠ A = 30°"],
     ["\\mathrm{Na^+}", "Na+"],
+    ["\\langle a \\rangle", "⟨ a ⟩"],
     ["\\text{삼각형의 넓이}", "삼각형의 넓이"],
     ["\\begin{pmatrix}1&2\\\\3&4\\\\5&6\\end{pmatrix}", "1, 2; 3, 4; 5, 6"],
   ])("reads %s as words and symbols", (tex, expectedText) => {
@@ -166,4 +167,21 @@ test("the frame of an array is an outline and not a filled box", () => {
   const { xml } = getFormulaSvg("\\begin{array}{|c|}\\hline a\\\\\\hline\\end{array}", true);
 
   expect(xml).toContain('<rect fill="none" stroke-width="70"');
+});
+
+describe("a stretched glyph", () => {
+  test.each([
+    "\\overline{ABC}",
+    "\\overrightarrow{ABC}",
+    "\\begin{cases}1\\\\2\\\\3\\\\4\\end{cases}",
+  ])("of %s is not in a nested svg element", (tex) => {
+    expect(getFormulaSvg(tex, true).xml.match(/<svg/g)).toHaveLength(1);
+  });
+
+  test("keeps its position and is clipped to the width of its base", () => {
+    const { xml } = getFormulaSvg("\\overline{ABC}", true);
+
+    expect(xml).toContain('<g transform="translate(0,148) translate(-567.3,-148)">');
+    expect(xml).toContain('<rect x="567.3" y="148" width="2269" height="237"/></clipPath>');
+  });
 });

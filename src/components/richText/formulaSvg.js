@@ -11,6 +11,8 @@ const REJECTED_OUTPUT_PATTERN = /data-mjx-error|<image|<a |url\(/;
 const ARRAY_RULE_PATTERN = / data-(?:line|frame)="\w+"/g;
 // An equation number makes MathJax lay the formula out over an unknown line width.
 const TAG_PATTERN = /\\tag\{([^{}]*)\}/g;
+// MathJax clips a stretched glyph, such as an overline or a tall brace, with a nested svg element.
+const NESTED_SVG_PATTERN = /<svg( width=[^>]+)>(.*?)<\/svg>/g;
 
 const svgCache = new Map();
 
@@ -27,6 +29,16 @@ function convertToSvg(tex) {
   }
 }
 
+/** On a phone, react-native-svg ignores a nested svg's x and y and cannot resolve its `use`. */
+function convertToClippedGroup(match, attributes, content) {
+  const getAttribute = (name) => attributes.match(` ${name}="([^"]+)"`)?.[1] ?? "0";
+  const [left, top, width, height] = getAttribute("viewBox").split(" ");
+  const transform = `translate(${getAttribute("x")},${getAttribute("y")}) translate(${-left},${-top})`;
+  const id = `clip_${left}_${top}_${width}_${height}`;
+  const rect = `<rect x="${left}" y="${top}" width="${width}" height="${height}"/>`;
+  return `<g transform="${transform}"><clipPath id="${id}">${rect}</clipPath><g clip-path="url(#${id})">${content}</g></g>`;
+}
+
 function typesetFormula(tex) {
   const { svg, tree } = convertToSvg(tex);
   const viewBox = svg?.match(/^<svg[^>]* viewBox="([^"]+)"[^>]*>/);
@@ -36,6 +48,7 @@ function typesetFormula(tex) {
   if (![width, height].every((size) => size > 0 && size <= MAX_SIZE_EM)) return null;
   const xml = svg
     .replace(viewBox[0], `<svg viewBox="${viewBox[1]}">`)
+    .replace(NESTED_SVG_PATTERN, convertToClippedGroup)
     .replace(ARRAY_RULE_PATTERN, ' fill="none" stroke-width="70"')
     .replace(/ (?:data-[\w-]+|class)="[^"]*"/g, "");
   return { xml, width, height, depth: top + height, tree };

@@ -12,8 +12,10 @@ function sortScripts({ children: [base, ...scripts] }) {
 /** MathJax labels each SVG group with its MathML element and each glyph with its code point. */
 function convertToTree(node) {
   if (typeof node === "string") return { text: node, children: [] };
-  const { dataC: codePoint, dataMmlNode: element } = node.props;
+  const { xlinkHref, dataMmlNode: element } = node.props;
   if (node.tag === "use") {
+    // The parser would read a data-c value such as "27E8" as a decimal number with an exponent.
+    const codePoint = xlinkHref.split("-").at(-1);
     return { text: String.fromCodePoint(parseInt(codePoint, 16)), children: [] };
   }
   if (node.tag === "text") return { text: node.children.join(""), children: [] };
