@@ -1,3 +1,4 @@
+import { Stack } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -63,6 +64,8 @@ export function ZoomableView({ zoom: { scale, translation, toggleZoom }, childre
         style={styles.viewport}
         onLayout={({ nativeEvent }) => size.set(nativeEvent.layout)}
       >
+        {/* From iOS 26 a swipe to the right anywhere goes back, which competes with panning. */}
+        <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
         <Animated.View style={[styles.content, zoomStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
