@@ -40,7 +40,7 @@ test("a school without students is offered the import instead of a search", asyn
   await renderAsStaff(<AccountList />);
 
   await screen.findByRole("button", { name: "Import a student list" });
-  await waitFor(() => expect(screen.queryByLabelText("Search by name or ID")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("Search name or ID")).toBeNull());
 });
 
 test("a confirmed reset shows the new password", async () => {

@@ -95,7 +95,13 @@ export function NameMatchScreen({ rows, accountsById, onBack, onDecide }) {
 
   const footer = (
     <>
-      <AppText variant="caption" color="textSecondary" align="center" aria-live="polite">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxScale={1.4}
+        aria-live="polite"
+      >
         {t("nameMatches.summary", counts)}
       </AppText>
       <Button

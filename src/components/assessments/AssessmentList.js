@@ -35,7 +35,7 @@ function StudentAssessmentCard({ assessment, now }) {
   );
 }
 
-export function AssessmentList() {
+export function AssessmentList({ header }) {
   const { t } = useTranslation("assessments");
   const now = useNow();
   const [deadline, setDeadline] = useState("upcoming");
@@ -51,7 +51,12 @@ export function AssessmentList() {
     <PagedList
       query={query}
       items={items}
-      header={<DeadlineFilter value={deadline} onChange={setDeadline} />}
+      header={
+        <>
+          {header}
+          <DeadlineFilter value={deadline} onChange={setDeadline} />
+        </>
+      }
       empty={<EmptyState icon="clipboard" tone="school" title={t(`empty.${deadline}`)} />}
       renderItem={({ item }) => <StudentAssessmentCard assessment={item} now={now} />}
     />

@@ -26,13 +26,14 @@ function StudentClubCard({ club, now }) {
   );
 }
 
-export function ClubList() {
+export function ClubList({ header }) {
   const { t } = useTranslation("clubs");
   const now = useNow();
 
   return (
     <PagedList
       query={useClubs()}
+      header={header}
       empty={
         <EmptyState
           icon="people"

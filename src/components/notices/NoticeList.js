@@ -43,7 +43,7 @@ function EmptyNotices({ searchText, isUnreadOnly, role }) {
 }
 
 /** The notices of a student or, for staff, of the whole school. */
-export function NoticeList() {
+export function NoticeList({ header }) {
   const styles = useStyles();
   const { t } = useTranslation("notices");
   const role = useCurrentUser()?.role;
@@ -58,21 +58,24 @@ export function NoticeList() {
       query={query}
       items={isUnreadOnly ? query.data?.filter((notice) => !notice.isRead) : query.data}
       header={
-        <Row wrap align="stretch">
-          <SearchField
-            label={t("search")}
-            value={typedText}
-            maxLength={MAX_SEARCH_TEXT_LENGTH}
-            onChangeText={setTypedText}
-            style={styles.search}
-          />
-          {role === "student" && (
-            <UnreadFilter
-              isSelected={isUnreadOnly}
-              onPress={() => setIsUnreadOnly(!isUnreadOnly)}
+        <>
+          {header}
+          <Row wrap align="stretch">
+            <SearchField
+              label={t("search")}
+              value={typedText}
+              maxLength={MAX_SEARCH_TEXT_LENGTH}
+              onChangeText={setTypedText}
+              style={styles.search}
             />
-          )}
-        </Row>
+            {role === "student" && (
+              <UnreadFilter
+                isSelected={isUnreadOnly}
+                onPress={() => setIsUnreadOnly(!isUnreadOnly)}
+              />
+            )}
+          </Row>
+        </>
       }
       empty={<EmptyNotices searchText={searchText} isUnreadOnly={isUnreadOnly} role={role} />}
       renderItem={({ item }) => (

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { useCurrentUser } from "../../store/session.store";
 import { GUTTER, SPACING, useTheme } from "../../theme";
 import { AssessmentList } from "../assessments/AssessmentList";
-import { ChipGroup } from "../Chip";
 import { ClubList } from "../clubs/ClubList";
 import { NoticeList } from "../notices/NoticeList";
 import { Screen } from "../Screen";
@@ -22,8 +21,16 @@ export function SchoolScreen() {
   const params = useLocalSearchParams();
   const section = SECTIONS.includes(params.section) ? params.section : "notices";
   const SectionList = SECTION_LISTS[section];
-  // Segments stack at large text sizes, which would leave little height for the list.
-  const SectionControl = useTheme().isLargeText ? ChipGroup : SegmentedControl;
+  // Segments stack at large text sizes, so they scroll with the list to leave it the height.
+  const { isLargeText } = useTheme();
+  const sectionControl = (
+    <SegmentedControl
+      label={t("tabs.school")}
+      options={SECTIONS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+      value={section}
+      onChange={(value) => router.setParams({ section: value })}
+    />
+  );
 
   return (
     <Screen
@@ -33,17 +40,8 @@ export function SchoolScreen() {
       title={t("tabs.school")}
       subtitle={joinLabels(user?.schoolName, user?.grade && formatTarget(user))}
     >
-      <View style={styles.sections}>
-        <SectionControl
-          isScrollable
-          tone="school"
-          label={t("tabs.school")}
-          options={SECTIONS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={section}
-          onChange={(value) => router.setParams({ section: value })}
-        />
-      </View>
-      <SectionList />
+      {!isLargeText && <View style={styles.sections}>{sectionControl}</View>}
+      <SectionList header={isLargeText ? sectionControl : undefined} />
     </Screen>
   );
 }
