@@ -7,6 +7,8 @@ import { API_URL, APP_URL, usesRunningServers } from "./e2e/support/environment"
 
 // Dates built in test code must be in the time zone of the browser and the seeded schools.
 process.env.TZ = "Asia/Seoul";
+// The preview is exported with the release's tree shaking, so that the tests run optimized code.
+process.loadEnvFile(".env.production");
 
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 const CHROMIUM_ARGUMENTS = [
