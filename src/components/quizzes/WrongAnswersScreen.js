@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useWrongItems, useWrongItemSubjects } from "../../hooks/quizzes/useQuizQueries";
 import { useStartQuiz } from "../../hooks/quizzes/useStartQuiz";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { createRetryQuiz } from "../../services/quizzes.service";
 import { Button } from "../Button";
 import { ChipGroup } from "../Chip";
@@ -18,12 +19,15 @@ import { WrongItemCard } from "./WrongItemCard";
 const STATUSES = ["open", "mastered"];
 const getQuestionId = (item) => item.questionId;
 
-function Filters({ subjectCounts, filter, onChange }) {
+function Filters({ subjectCounts, queuedCountChange, filter, onChange }) {
   const { t } = useTranslation("quizzes");
+  // Online, the refetched counts may contain a write before the lists do.
+  const countChange = useIsOnline() ? 0 : queuedCountChange;
   const countItems = (status) =>
     subjectCounts
       .filter(({ subject }) => !filter.subject || subject === filter.subject)
-      .reduce((sum, counts) => sum + counts[`${status}Count`], 0);
+      .reduce((sum, counts) => sum + counts[`${status}Count`], 0) +
+    (status === filter.status ? countChange : -countChange);
 
   return (
     <Column gap="md">
@@ -97,7 +101,12 @@ export function WrongAnswersScreen() {
         keyExtractor={getQuestionId}
         header={
           hasFilters ? (
-            <Filters subjectCounts={subjectCounts} filter={filter} onChange={setFilter} />
+            <Filters
+              subjectCounts={subjectCounts}
+              queuedCountChange={query.queuedCountChange}
+              filter={filter}
+              onChange={setFilter}
+            />
           ) : undefined
         }
         empty={<EmptyNotebook status={filter.status} />}

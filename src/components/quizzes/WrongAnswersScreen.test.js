@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressControl } from "../../../testing/actions";
 import { CHOICE_QUESTION, createAttempt, listSentBodies } from "../../../testing/quizFixtures";
@@ -6,7 +6,12 @@ import { mockApi, renderScreen, setOnline } from "../../../testing/render";
 import { WrongAnswersScreen } from "./WrongAnswersScreen";
 
 async function renderNotebook() {
-  mockApi.onGet("/wrong-items").reply(200, { items: [createAttempt()], nextCursor: null });
+  mockApi
+    .onGet("/wrong-items")
+    .reply(({ params }) => [
+      200,
+      { items: params.status === "open" ? [createAttempt()] : [], nextCursor: null },
+    ]);
   mockApi
     .onGet("/wrong-items/subjects")
     .reply(200, { items: [{ subject: "Biology", openCount: 1, masteredCount: 0 }] });
@@ -30,6 +35,17 @@ test("moves an item that is marked mastered offline out of the open list", async
   await pressControl("button", "Mark mastered");
 
   expect(await screen.findByText("No wrong answers to go over")).toBeOnTheScreen();
+});
+
+test("counts and lists an item that is marked mastered offline under Mastered", async () => {
+  await renderNotebook();
+  await setOnline(false);
+  await pressControl("button", "Mark mastered");
+
+  fireEvent.press(await screen.findByText("Mastered 1"));
+
+  expect(await screen.findByText(CHOICE_QUESTION.stem)).toBeOnTheScreen();
+  expect(screen.getByText("To review 0")).toBeOnTheScreen();
 });
 
 test("announces mastery after the second correct retry", async () => {

@@ -54,13 +54,29 @@ export function useQuizResults(quizId) {
   });
 }
 
-export function useWrongItems({ subject, status }) {
+function useWrongItemList(subject, status) {
   const pagedQuery = usePagedQuery({
     queryKey: ["quizzes", "wrongItems", { subject, status }],
     fetchPage: (page) => fetchWrongItems({ subject, status, ...page }),
   });
-  const query = usePendingWrites(pagedQuery, WRONG_ITEM_REDUCERS);
-  return { ...query, data: query.data?.filter((item) => item.status === status) };
+  return usePendingWrites(pagedQuery, WRONG_ITEM_REDUCERS);
+}
+
+/**
+ * The items with `status`, those that a queued write moves from the other status included.
+ * `queuedCountChange` is the number of items that such writes add, less those that they remove.
+ */
+export function useWrongItems({ subject, status }) {
+  const query = useWrongItemList(subject, status);
+  const otherItems = useWrongItemList(subject, status === "open" ? "mastered" : "open").data ?? [];
+  if (!query.data) return { ...query, queuedCountChange: 0 };
+
+  const listedIds = new Set(query.data.map((item) => item.questionId));
+  const data = [
+    ...otherItems.filter((item) => !listedIds.has(item.questionId)),
+    ...query.data,
+  ].filter((item) => item.status === status);
+  return { ...query, data, queuedCountChange: data.length - query.data.length };
 }
 
 export function useWrongItemSubjects() {
