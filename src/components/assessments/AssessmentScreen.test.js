@@ -82,6 +82,16 @@ test("refuses an unsupported file before any upload", async () => {
   expect(screen.getByRole("button", { name: "Submit" })).toBeDisabled();
 });
 
+test("attaches a library photo as its copy without location data", async () => {
+  const { photoLibrary, images } = await renderAssessment();
+  photoLibrary.pickImages.mockResolvedValue([{ uri: "file:///a", name: "poster.heic" }]);
+  images.downscaleImage.mockResolvedValue({ uri: "file:///b", name: "poster.jpeg" });
+
+  await pressButton("Add photos");
+
+  expect(await screen.findByText("poster.jpeg")).toBeOnTheScreen();
+});
+
 test("warns that a first submission after the deadline is marked late", async () => {
   await renderAssessment({ now: AFTER_DEADLINE });
 

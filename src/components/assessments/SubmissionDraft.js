@@ -57,6 +57,7 @@ export function SubmissionDraft({ draft, isResubmission }) {
           {...pickerProps}
           icon="images"
           label={t("draft.addPhotos")}
+          isLoading={draft.isAddingPhotos}
           onPress={draft.pickPhotos}
         />
       </Row>

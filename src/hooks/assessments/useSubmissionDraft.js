@@ -14,7 +14,7 @@ const showError = (error) => showToast(getErrorMessage(error), "error");
 
 /** The files chosen for `assessment` and not yet handed to the upload queue. */
 export function useSubmissionDraft(assessment) {
-  const { documentPicker, photoLibrary } = useAdapters();
+  const { documentPicker, images, photoLibrary } = useAdapters();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   useDiscardGuard(draft.files.length > 0);
 
@@ -33,10 +33,21 @@ export function useSubmissionDraft(assessment) {
     documentPicker.pickDocuments({ multiple: true }).then(addFiles, showError);
   }
 
-  function pickPhotos() {
+  // Re-encoding removes the photo's location, which the teacher would otherwise receive.
+  async function readLibraryPhotos() {
     const limit = MAX_SUBMISSION_FILE_COUNT - draft.files.length;
-    photoLibrary.pickImages({ limit }).then(addFiles, showError);
+    const photos = [];
+    for (const photo of await photoLibrary.pickImages({ limit })) {
+      photos.push(await images.downscaleImage(photo));
+    }
+    return photos;
   }
+
+  const photoPicking = useMutation({
+    mutationFn: readLibraryPhotos,
+    onSuccess: addFiles,
+    onError: showError,
+  });
 
   function removeFile(file) {
     setDraft(({ files }) => ({ files: files.filter((entry) => entry !== file), refusals: [] }));
@@ -45,8 +56,9 @@ export function useSubmissionDraft(assessment) {
   return {
     ...draft,
     isQueueing: queueing.isPending,
+    isAddingPhotos: photoPicking.isPending,
     pickDocuments,
-    pickPhotos,
+    pickPhotos: () => photoPicking.mutate(),
     removeFile,
     submitFiles: () => queueing.mutate(),
   };
