@@ -1,6 +1,6 @@
 import { createParser } from "eventsource-parser";
 
-import { getApiSource } from "../services/apiClient";
+import { expireRefusedSession, getApiSource } from "../services/apiClient";
 
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
@@ -28,6 +28,7 @@ async function readEventStream(controller, onEvent) {
       headers: { ...headers, Accept: "text/event-stream" },
       signal: controller.signal,
     });
+    await expireRefusedSession(response.status, headers);
     if (!response.ok) return;
     const parser = createParser({ onEvent });
     const decoder = new TextDecoder();

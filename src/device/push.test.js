@@ -1,3 +1,5 @@
+import { startTestApp } from "../../testing/testApp";
+import { useSessionStore } from "../store/session.store";
 import { createPushService } from "./push";
 
 const FIRST_RECONNECT_LIMIT_MS = 1500;
@@ -43,6 +45,16 @@ test("delivers an event whose bytes are split inside a Korean character", async 
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listener.mock.calls).toEqual([[{ type: "notice.posted", data: { title: "공지" } }]]);
+});
+
+test("ends the session when the server refuses its token", async () => {
+  await startTestApp();
+  fetch.mockResolvedValue({ ok: false, status: 401 });
+
+  unregister = push.register();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(useSessionStore.getState()).toMatchObject({ status: "signedOut", hasExpired: true });
 });
 
 test("reconnects after the server ends the stream", async () => {

@@ -22,6 +22,12 @@ export function getApiSource(path) {
   return { uri: `${API_URL}${path}`, headers: getRequestHeaders() };
 }
 
+/** Ends the session on a 401, unless the request's `headers` belong to an earlier session. */
+export async function expireRefusedSession(status, headers) {
+  const { token, expire } = useSessionStore.getState();
+  if (status === 401 && headers.Authorization === `Bearer ${token}`) await expire();
+}
+
 function convertToApiError({ response, message }) {
   if (!response) return new ApiError({ code: NETWORK_ERROR_CODE, message });
   return new ApiError({
@@ -46,9 +52,6 @@ apiClient.interceptors.request.use(
 
 apiClient.interceptors.response.use(null, async (error) => {
   if (isCancel(error) || !isAxiosError(error)) throw error;
-  const { token, expire } = useSessionStore.getState();
-  if (error.response?.status === 401 && error.config.headers.Authorization === `Bearer ${token}`) {
-    await expire();
-  }
+  await expireRefusedSession(error.response?.status, error.config.headers);
   throw convertToApiError(error);
 });
