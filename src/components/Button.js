@@ -21,14 +21,17 @@ export function Button({
   variant = "solid",
   tone = "brand",
   isCompact = false,
+  isIconOnly = false,
   isLoading = false,
   grow,
   disabled,
   style,
   ...props
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { ground, border, content } = getVariantColors(variant, useTone(tone), colors);
+  const regularIconSize = isCompact ? 16 : 18;
+  const iconSize = isLargeText ? 24 : regularIconSize;
 
   return (
     <Touchable
@@ -45,15 +48,17 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} size="small" />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 18} color={content} />}
-      <AppText
-        variant={isCompact ? "body" : "label"}
-        weight="semibold"
-        color={content}
-        align="center"
-      >
-        {label}
-      </AppText>
+      {icon && !isLoading && <Icon name={icon} size={iconSize} color={content} />}
+      {!isIconOnly && (
+        <AppText
+          variant={isCompact ? "body" : "label"}
+          weight="semibold"
+          color={content}
+          align="center"
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

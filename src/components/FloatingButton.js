@@ -1,10 +1,12 @@
-import { createStylesHook, GUTTER, RADIUS } from "../theme";
+import { createStylesHook, GUTTER, RADIUS, useTheme } from "../theme";
 import { Button } from "./Button";
 
 /** The main action of a tab. Pass it as `floatingButton` to Screen, which keeps content clear. */
 export function FloatingButton({ icon = "add", ...props }) {
   const styles = useStyles();
-  return <Button icon={icon} style={styles.button} {...props} />;
+  // A label in large text would cover much of the list.
+  const { isLargeText } = useTheme();
+  return <Button icon={icon} isIconOnly={isLargeText} style={styles.button} {...props} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

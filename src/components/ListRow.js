@@ -9,7 +9,7 @@ import { Touchable } from "./Touchable";
 
 /**
  * A row of a ListGroup. With `onPress` it is a button and `trailing` defaults to a chevron.
- * `children` go below the subtitle.
+ * `children` go below the subtitle. With large text, the title takes the width of `icon`.
  */
 export function ListRow({
   title,
@@ -37,7 +37,7 @@ export function ListRow({
 
   return (
     <Container style={[styles.row, style]} {...(onPress && { onPress })} {...props}>
-      {icon ? <IconSquare icon={icon} tone={tone} /> : leading}
+      {icon && !isLargeText ? <IconSquare icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText variant="label" color={titleColor} numberOfLines={titleLineCount}>
           {title}
