@@ -23,11 +23,12 @@ from bellnote.tutor.schemas import (
     ThreadResponse,
 )
 from bellnote.uploads.limits import MAX_IMAGE_BYTES
+from bellnote.users.locking import WITH_STUDENT_LOCK
 
 router = APIRouter(prefix="/threads", tags=["tutor"])
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, dependencies=[WITH_STUDENT_LOCK])
 async def create_thread(
     body: ThreadCreate, student: CurrentStudent, session: DatabaseSession, adapters: AppAdapters
 ) -> ThreadResponse:

@@ -5,6 +5,7 @@ import logging
 from collections.abc import AsyncIterator, Coroutine
 from dataclasses import dataclass
 from typing import Any
+from uuid import uuid4
 
 import psycopg
 import pytest
@@ -160,6 +161,14 @@ async def test_account_deletion_during_a_bookmark(race: Race, note: Note) -> Non
     request = race.client.put(f"/notes/{note.id}/bookmarks/{note.sections[0].id}")
 
     assert await race.delete_during(request, "/me", paused_table="bookmarks") == [204]
+
+
+async def test_note_deletion_during_the_start_of_a_chat(race: Race, note: Note) -> None:
+    request = race.client.post("/threads", json={"id": str(uuid4()), "noteId": str(note.id)})
+
+    outcome = await race.delete_during(request, f"/notes/{note.id}", paused_table="chat_threads")
+
+    assert outcome == [204]
 
 
 async def test_account_deletion_during_an_exam_change(race: Race, note: Note) -> None:
