@@ -34,11 +34,13 @@ export function Dialog({ dialog }) {
       onAccessibilityEscape={cancelDialog}
       style={styles.scrim}
     >
-      <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-        <AppText role="heading" aria-level={2} variant="title">
-          {dialog.title}
-        </AppText>
-        {Boolean(dialog.message) && <AppText color="textSecondary">{dialog.message}</AppText>}
+      <View style={styles.dialog}>
+        <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.content}>
+          <AppText role="heading" aria-level={2} variant="title">
+            {dialog.title}
+          </AppText>
+          {Boolean(dialog.message) && <AppText color="textSecondary">{dialog.message}</AppText>}
+        </ScrollView>
         <Row wrap style={styles.actions}>
           <Button
             grow
@@ -54,7 +56,7 @@ export function Dialog({ dialog }) {
             onPress={() => closeDialog(true)}
           />
         </Row>
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -69,7 +71,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
     width: "100%",
     maxWidth: 400,
     maxHeight: "90%",
@@ -77,5 +78,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.sm, padding: 20 },
-  actions: { marginTop: SPACING.md },
+  actions: { paddingHorizontal: 20, paddingBottom: 20 },
 }));

@@ -3,12 +3,12 @@ import { render, screen } from "@testing-library/react-native";
 import { createTheme, ThemeContext } from "../theme";
 import { FloatingButton } from "./FloatingButton";
 
-test("keeps its name but draws no label with large text", () => {
+test("keeps its name but draws no label with large text", async () => {
   render(
     <ThemeContext value={createTheme({ textScale: 2 })}>
       <FloatingButton label="Upload" />
     </ThemeContext>,
   );
 
-  expect(screen.getByRole("button", { name: "Upload" })).not.toHaveTextContent(/Upload/);
+  expect(await screen.findByRole("button", { name: "Upload" })).not.toHaveTextContent(/Upload/);
 });
