@@ -10,8 +10,9 @@ import { formatPercent } from "./quizText";
 
 const PLOT_HEIGHT = 140;
 const AXIS_LABEL_WIDTH = 38;
-const BAR_WIDTH = 20;
 const MIN_SLOT_WIDTH = 32;
+const MAX_SLOT_WIDTH = 64;
+const BAR_WIDTH_RATIO = 0.6;
 const CARD_INSET = 2 * (GUTTER + SPACING.lg + 1);
 
 export function getStatTone({ isWeak, hasEnoughData }) {
@@ -36,7 +37,8 @@ export function AccuracyChart({ stats, threshold }) {
   const { colors, tones } = useTheme();
   const plotWidth = useWindowDimensions().width - CARD_INSET - AXIS_LABEL_WIDTH;
   const shownStats = stats.slice(0, Math.floor(plotWidth / MIN_SLOT_WIDTH));
-  const spacing = plotWidth / shownStats.length - BAR_WIDTH;
+  const slotWidth = Math.min(plotWidth / shownStats.length, MAX_SLOT_WIDTH);
+  const barWidth = slotWidth * BAR_WIDTH_RATIO;
   const axisText = { color: colors.textSecondary, fontFamily: FONT_FAMILIES.regular, fontSize: 12 };
   const thresholdLabel = t("standards.threshold", { percent: formatPercent(threshold) });
 
@@ -59,11 +61,11 @@ export function AccuracyChart({ stats, threshold }) {
           maxValue={100}
           noOfSections={5}
           minHeight={3}
-          barWidth={BAR_WIDTH}
+          barWidth={barWidth}
           barBorderTopLeftRadius={6}
           barBorderTopRightRadius={6}
-          spacing={spacing}
-          initialSpacing={spacing / 2}
+          spacing={slotWidth - barWidth}
+          initialSpacing={6}
           endSpacing={0}
           yAxisLabelWidth={AXIS_LABEL_WIDTH}
           yAxisLabelSuffix="%"
