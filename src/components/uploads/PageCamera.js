@@ -1,12 +1,13 @@
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, BackHandler, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { useAdapters } from "../../device/AdapterContext";
 import { isPhoto, MAX_PAGE_COUNT } from "../../domain/uploadDraft";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { showToast } from "../../store/overlay.store";
 import { createStylesHook, GUTTER, RADIUS, SPACING } from "../../theme";
 import { AppText } from "../AppText";
@@ -113,14 +114,7 @@ function CaptureScreen({ files, maxCount, onCapture, onClose }) {
 /** Takes page after page until it is closed. `files` is the draft that the photos are added to. */
 export function PageCamera({ files, maxCount = MAX_PAGE_COUNT, onCapture, onClose }) {
   const [permission, requestPermission] = useAdapters().camera.usePermission();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   if (!permission?.granted) {
     return (
