@@ -16,7 +16,7 @@ async function stubCredentials(app, path, buildBody) {
   const items = await fetchSeededAccounts(app);
   const credentials = items.map((account, index) => ({
     account: { ...account, loginId: `km${427356 + index * 1111}` },
-    temporaryPassword: `w7hc${index + 20}xpa4`,
+    temporaryPassword: `w7hc${index + 20}kpa4`,
   }));
   await app.stubApi(path, buildBody(credentials));
 }

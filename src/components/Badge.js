@@ -1,16 +1,15 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING, useTheme, useTone } from "../theme";
+import { RADIUS, SPACING, useTone } from "../theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 export function Badge({ label, icon, tone = "neutral", style }) {
-  const { isLargeText } = useTheme();
   const hue = useTone(tone);
 
   return (
     <View style={[styles.badge, { backgroundColor: hue.tint, borderColor: hue.border }, style]}>
-      {icon && <Icon name={icon} size={isLargeText ? 20 : 13} color={hue.text} />}
+      {icon && <Icon name={icon} size={13} color={hue.text} />}
       <AppText variant="caption" weight="semibold" color={hue.text}>
         {label}
       </AppText>

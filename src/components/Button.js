@@ -28,10 +28,8 @@ export function Button({
   style,
   ...props
 }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors } = useTheme();
   const { ground, border, content } = getVariantColors(variant, useTone(tone), colors);
-  const regularIconSize = isCompact ? 16 : 18;
-  const iconSize = isLargeText ? 24 : regularIconSize;
 
   return (
     <Touchable
@@ -48,7 +46,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} size="small" />}
-      {icon && !isLoading && <Icon name={icon} size={iconSize} color={content} />}
+      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 18} color={content} />}
       {!isIconOnly && (
         <AppText
           variant={isCompact ? "body" : "label"}

@@ -77,6 +77,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.sm, padding: 20 },
-  actions: { paddingHorizontal: 20, paddingBottom: 20 },
+  content: { gap: SPACING.sm, padding: 20, paddingBottom: SPACING.sm },
+  actions: { padding: 20, paddingTop: SPACING.md },
 }));

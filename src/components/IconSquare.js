@@ -14,7 +14,12 @@ export function IconSquare({ icon, tone = "brand", size = 36, isTinted = false }
         { width: size, height: size, borderRadius: size * 0.28, backgroundColor },
       ]}
     >
-      <Icon name={icon} size={Math.round(size * 0.53)} color={isTinted ? hue.accent : "onSolid"} />
+      <Icon
+        isFixedSize
+        name={icon}
+        size={Math.round(size * 0.53)}
+        color={isTinted ? hue.accent : "onSolid"}
+      />
     </View>
   );
 }

@@ -45,6 +45,7 @@ function NextPageFooter({ query }) {
  * It is the only child of a Screen with `isScrollable={false}`. `header` and `empty` are elements.
  */
 export function PagedList({ query, items = query.data, header, empty, skeleton, ...props }) {
+  const { isLargeText } = useTheme();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
   const isLoaded = query.data !== undefined;
@@ -63,7 +64,7 @@ export function PagedList({ query, items = query.data, header, empty, skeleton, 
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={
         isLoaded ? (
-          <View style={!header && styles.empty}>{empty}</View>
+          <View style={!header && !isLargeText && styles.empty}>{empty}</View>
         ) : (
           <QueryPlaceholder query={query} skeleton={skeleton} />
         )

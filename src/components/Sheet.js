@@ -116,5 +116,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: { padding: GUTTER, paddingBottom: SPACING.sm },
   titles: { alignSelf: "center" },
   content: { gap: SPACING.md, padding: GUTTER, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, padding: GUTTER, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, padding: GUTTER, paddingTop: SPACING.md },
 }));

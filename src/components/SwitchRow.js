@@ -27,7 +27,12 @@ export function SwitchRow({ title, subtitle, value, onChange, ...props }) {
         <View style={[styles.track, value && styles.activeTrack]}>
           <View style={styles.thumb}>
             {value && (
-              <Icon name="checkmark" size={16} color={styles.activeTrack.backgroundColor} />
+              <Icon
+                isFixedSize
+                name="checkmark"
+                size={16}
+                color={styles.activeTrack.backgroundColor}
+              />
             )}
           </View>
         </View>
