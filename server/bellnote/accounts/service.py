@@ -47,15 +47,15 @@ def choose_department(
     classes: list[SchoolClassItem], grade: int, class_name: str, department: str | None
 ) -> str | None:
     """Follow the timetable's departments, and keep `department` for a class without lessons."""
-    names_by_key = {
-        get_name_key(item.department or ""): item.department
-        for item in classes
-        if (item.grade, item.class_name) == (grade, class_name)
-    }
-    if not names_by_key:
+    listed_names = [
+        item.department for item in classes if (item.grade, item.class_name) == (grade, class_name)
+    ]
+    if not listed_names:
         return department
-    listed_name = names_by_key.get(get_name_key(department or ""))
-    return resolve_department(classes, grade, class_name, listed_name)
+    if department not in listed_names:
+        names_by_key = {get_name_key(name or ""): name for name in listed_names}
+        department = names_by_key.get(get_name_key(department or ""))
+    return resolve_department(classes, grade, class_name, department)
 
 
 async def insert_account(

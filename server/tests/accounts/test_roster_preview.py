@@ -238,6 +238,16 @@ def test_department_is_matched_without_spaces_or_case() -> None:
     assert row.department == "AI융합과"
 
 
+def test_departments_that_differ_only_in_spacing_are_told_apart() -> None:
+    names = ["AI융합과", "AI 융합과"]
+    classes = [SchoolClassItem(grade=1, class_name="1", department=name) for name in names]
+    roster = read_roster_text("학번,이름,학과\n10101,강도윤,AI융합과\n10102,이지안,AI 융합과")
+
+    rows = build_preview(roster, [], classes, 2026, TODAY).rows
+
+    assert [row.department for row in rows] == names
+
+
 # Few distinct names, so that most rosters contain namesakes.
 ROSTERS = st.dictionaries(
     st.tuples(st.integers(1, 3), st.integers(1, 3), st.integers(1, 5)),
