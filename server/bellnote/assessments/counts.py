@@ -80,7 +80,7 @@ async def _list_classes(
     return [
         StudentClass(
             (grade, class_name, department, academic_year),
-            get_placement_start(User(academic_year=academic_year), now),
+            get_placement_start(academic_year, now),
             # Not validated, so that grade 0, which no audience names, can stand for no grade.
             AudienceTarget.model_construct(
                 grade=grade or 0, class_name=class_name, department=department

@@ -152,7 +152,7 @@ def _select_student_assessments(
     student: User, now: datetime
 ) -> Select[Assessment, str, Submission]:
     is_assigned = build_audience_condition(Assessment.audience, student) & (
-        Assessment.due_at >= get_placement_start(student, now)
+        Assessment.due_at >= get_placement_start(student.academic_year, now)
     )
     return (
         select(Assessment, User.display_name, Submission)

@@ -12,9 +12,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from bellnote.accounts.queries import CLASS_SORT_KEYS
 from bellnote.audiences.schemas import AudienceClass, StoredAudience
 from bellnote.clock import (
-    CLASS_ASSIGNMENT_MONTH,
-    SCHOOL_TIME_ZONE,
     get_academic_year,
+    get_assignment_start,
     get_assignment_year,
     get_school_date,
 )
@@ -40,14 +39,14 @@ def build_audience_condition(
     )
 
 
-def get_placement_start(student: User, now: datetime) -> datetime:
-    """Return the first day of the February in which the class of `student` was assigned.
+def get_placement_start(academic_year: int | None, now: datetime) -> datetime:
+    """Return the first day of the February in which a student of `academic_year` got the class.
 
     Anything older that names this class was meant for the class's previous students.
     """
     today = get_school_date(now)
-    year = min(student.academic_year or get_academic_year(today), get_assignment_year(today))
-    return datetime(year, CLASS_ASSIGNMENT_MONTH, 1, tzinfo=SCHOOL_TIME_ZONE)
+    year = min(academic_year or get_academic_year(today), get_assignment_year(today))
+    return get_assignment_start(year)
 
 
 def build_member_condition(

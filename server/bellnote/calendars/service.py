@@ -129,7 +129,9 @@ async def replace_staff_lessons(
     if lesson:
         values = {**key, "subject": lesson.subject or "", "room": lesson.room}
         await session.execute(insert(ClassLesson), [{**values, "date": date} for date in dates])
-    await rebuild_school_classes(session, [school_id], dates)
+    await rebuild_school_classes(
+        session, [school_id], dates, grade=series.grade, class_name=series.class_name
+    )
     await publish_change(session, school_id, series)
 
 

@@ -91,7 +91,7 @@ def _select_application_count(status: ApplicationStatus) -> ScalarSelect[int]:
 
 def _select_student_clubs(student: User, now: datetime) -> Select[Club, int, ClubApplication]:
     is_eligible = build_audience_condition(Club.audience, student) & (
-        Club.deadline >= get_placement_start(student, now)
+        Club.deadline >= get_placement_start(student.academic_year, now)
     )
     return (
         select(Club, _select_application_count(ApplicationStatus.ACCEPTED), ClubApplication)

@@ -140,7 +140,7 @@ def _build_visibility_condition(user: User, now: datetime) -> ColumnElement[bool
         Notice.school_id == user.school_id,
         build_audience_condition(Notice.audience, user),
         or_(
-            Notice.posted_at >= get_placement_start(user, now),
+            Notice.posted_at >= get_placement_start(user.academic_year, now),
             Notice.is_pinned & (Notice.audience == []),
         ),
     )

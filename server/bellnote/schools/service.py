@@ -13,28 +13,41 @@ from bellnote.schools.schemas import SchoolClassItem, SchoolClassList
 
 SECONDARY_GRADE_COUNT = 3
 
-DELETE_SCHOOL_CLASSES = text("""
-    DELETE FROM school_classes
-    WHERE school_id = ANY(:school_ids) AND academic_year = ANY(:academic_years)
-""")
+REBUILD_CONDITION = """
+    school_id = ANY(:school_ids) AND academic_year = ANY(:academic_years)
+    AND (CAST(:grade AS smallint) IS NULL OR (grade = :grade AND class_name = :class_name))
+"""
+DELETE_SCHOOL_CLASSES = text(f"DELETE FROM school_classes WHERE {REBUILD_CONDITION}")
 
-# Departments separate classes if two of them have lessons under one class name on one date. A
-# department that was only renamed never shares a date with its other name. Staff name a
-# department only where it separates classes.
-INSERT_SCHOOL_CLASSES = text("""
-    WITH class_days AS (
-        SELECT school_id, academic_year, grade, class_name, department,
-               count(nullif(department, ''))
-                   OVER (PARTITION BY school_id, grade, class_name, date) > 1
-               OR (department <> '' AND bool_or(source = 'staff')) AS shows_separation
+# Departments separate classes if two of them have different lessons under one class name on one
+# date, or share a date in the class's first week. A name that appears later and only repeats the
+# stored lessons is the same department, renamed. Staff name a department only where it separates
+# classes.
+INSERT_SCHOOL_CLASSES = text(f"""
+    WITH department_days AS (
+        SELECT school_id, academic_year, grade, class_name, date, department,
+               bool_or(source = 'staff') AS has_staff_lesson,
+               sum(CASE WHEN kind = 'holiday' THEN 0 ELSE hashtext(period || subject) END)
+                   AS lessons_checksum
         FROM class_lessons
-        WHERE school_id = ANY(:school_ids) AND academic_year = ANY(:academic_years)
-          AND class_name <> ''
+        WHERE {REBUILD_CONDITION} AND class_name <> ''
         GROUP BY school_id, academic_year, grade, class_name, date, department
+    ), comparisons AS (
+        SELECT *, department <> '' AND (
+            has_staff_lesson
+            OR min(lessons_checksum) OVER class_day <> max(lessons_checksum) OVER class_day
+            OR (count(*) OVER class_day > 1 AND date < min(date) OVER class_year + 7)
+        ) AS shows_separation
+        FROM department_days
+        WINDOW class_year AS (
+            PARTITION BY school_id, academic_year, grade, class_name, department = ''
+        ), class_day AS (
+            PARTITION BY school_id, academic_year, grade, class_name, department = '', date
+        )
     ), classes AS (
         SELECT *, bool_or(shows_separation)
                   OVER (PARTITION BY school_id, academic_year, grade, class_name) AS is_separated
-        FROM class_days
+        FROM comparisons
     )
     INSERT INTO school_classes (school_id, academic_year, grade, class_name, department)
     SELECT DISTINCT school_id, academic_year, grade, class_name,
@@ -62,12 +75,22 @@ async def lock_schools(session: AsyncSession, school_ids: Sequence[UUID]) -> Non
 
 
 async def rebuild_school_classes(
-    session: AsyncSession, school_ids: Sequence[UUID], dates: Iterable[dt.date]
+    session: AsyncSession,
+    school_ids: Sequence[UUID],
+    dates: Iterable[dt.date],
+    *,
+    grade: int | None = None,
+    class_name: str | None = None,
 ) -> None:
-    """Derive the classes from the lessons, for the academic years of `dates`."""
+    """Derive the classes from the lessons, for the academic years of `dates`.
+
+    `grade` and `class_name`, given together, limit the work to the classes of that name.
+    """
     parameters = {
         "school_ids": list(school_ids),
         "academic_years": list({get_academic_year(date) for date in dates}),
+        "grade": grade,
+        "class_name": class_name,
     }
     await session.execute(DELETE_SCHOOL_CLASSES, parameters)
     await session.execute(INSERT_SCHOOL_CLASSES, parameters)

@@ -59,6 +59,12 @@ def resolve_status(base_status: BaseStatus, statuses: list[StatusRow]) -> Resolv
     return ResolvedDayStatus(kind=base_status.kind, label=base_status.label, cancelled=cancelled)
 
 
+def get_common_room(lessons: list[LessonRow]) -> str | None:
+    """A lesson has two equal rows if it was imported under a department's old and new name."""
+    is_one_lesson = len({(lesson["subject"], lesson["room"]) for lesson in lessons}) == 1
+    return lessons[0]["room"] if is_one_lesson else None
+
+
 def resolve_lessons(lessons: list[LessonRow]) -> list[DayLesson]:
     """A staff row replaces its period. A class that splits in one period shows every subject."""
     staff_periods = {lesson["period"] for lesson in lessons if lesson["source"] == "staff"}
@@ -71,7 +77,7 @@ def resolve_lessons(lessons: list[LessonRow]) -> list[DayLesson]:
         DayLesson(
             period=period,
             subject=" / ".join(sorted({lesson["subject"] for lesson in period_lessons})),
-            room=period_lessons[0]["room"] if len(period_lessons) == 1 else None,
+            room=get_common_room(period_lessons),
             is_make_up=any(lesson["is_make_up"] for lesson in period_lessons),
         )
         for period, period_lessons in sorted(lessons_by_period.items())

@@ -31,9 +31,21 @@ from bellnote.upsert import upsert_rows
 from bellnote.users.models import User
 
 
-def build_enrollment_key(user: User, today: dt.date) -> str:
-    parts = [get_academic_year(today), user.school_id, user.grade, user.class_name, user.department]
+def format_enrollment_key(
+    academic_year: int,
+    school_id: UUID | None,
+    grade: int | None,
+    class_name: str | None,
+    department: str | None,
+) -> str:
+    parts = [academic_year, school_id, grade, class_name, department]
     return "/".join(str(part or "") for part in parts)
+
+
+def build_enrollment_key(user: User, today: dt.date) -> str:
+    return format_enrollment_key(
+        get_academic_year(today), user.school_id, user.grade, user.class_name, user.department
+    )
 
 
 async def lock_plan(session: AsyncSession, user: User) -> None:

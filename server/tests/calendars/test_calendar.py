@@ -228,6 +228,18 @@ async def test_weekly_lesson_skips_imported_exam_days(
     assert subjects == [["특강"], ["문학"], ["특강"], []]
 
 
+async def test_staff_lesson_changes_the_listing_of_its_own_class_only(
+    session: AsyncSession, school: School, staff_client: AsyncClient
+) -> None:
+    await create_lesson(session, school, class_name="4")
+    await create_lesson(session, school, grade=1)
+
+    await staff_client.put("/calendar/lessons", json={**FIRST_PERIOD, "subject": "특강"})
+
+    items = (await staff_client.get("/calendar/classes")).json()["items"]
+    assert [f"{item['grade']}-{item['className']}" for item in items] == ["1-3", "2-3", "2-4"]
+
+
 async def test_classes_include_those_with_only_accounts(
     session: AsyncSession, school: School, staff_client: AsyncClient
 ) -> None:
