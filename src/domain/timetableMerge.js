@@ -11,7 +11,7 @@ import { isEditablePeriod } from "./timetablePlan";
  *
  * @typedef {object} Slot One period of one date.
  * @property {number} period
- * @property {string | null} start Null when the bell schedule has no such period.
+ * @property {string | null} start Null when the period has no bell on this date.
  * @property {string | null} end
  * @property {"lesson" | "free" | "cancelled"} kind
  * @property {string | null} subject A cancelled slot keeps it, to be shown struck through.
@@ -73,15 +73,11 @@ function listPeriodNumbers(bells, lessons, overrides) {
   return [...new Set(numbers)].sort((first, second) => first - second);
 }
 
-/** Weekly overrides do not extend the school's exam day beyond the class's last period. */
-function listApplicableOverrides(day, plan, weekday) {
-  const isPublishedExamDay = day.status.kind === "exam" && day.lessons.length > 0;
-  const lastPeriod = isPublishedExamDay
-    ? Math.max(...day.lessons.map(({ period }) => period))
-    : Infinity;
-  return plan.overrides.filter(
-    (override) => override.weekday === weekday && override.period <= lastPeriod,
-  );
+/** On the school's exam day, the regular bells end at the class's last period. */
+function getLastTimedPeriod(day, bells) {
+  const isShortened =
+    day.status.kind === "exam" && bells.source !== "dayStatus" && day.lessons.length > 0;
+  return isShortened ? Math.max(...day.lessons.map(({ period }) => period)) : Infinity;
 }
 
 function findCanceller(day, plan, period) {
@@ -95,7 +91,8 @@ function findCanceller(day, plan, period) {
 }
 
 function mergeSlot({ day, plan, overrides, period, bells, isExamDay }) {
-  const bell = bells.periods.find(({ no }) => no === period);
+  const isTimed = period <= getLastTimedPeriod(day, bells);
+  const bell = isTimed ? bells.periods.find(({ no }) => no === period) : null;
   const lesson = day.lessons.find((candidate) => candidate.period === period);
   const override = overrides.find((candidate) => candidate.period === period);
   const elective = plan.electives.find(({ id }) => id === override?.electiveId);
@@ -136,7 +133,7 @@ export function mergeSchoolDay(day, plan) {
   const status = resolveStatus(day, personalStatus);
   const bells = resolveBells(day, plan, personalStatus);
   const isOpen = status.kind === "normal" || status.kind === "exam";
-  const overrides = listApplicableOverrides(day, plan, weekday);
+  const overrides = plan.overrides.filter((override) => override.weekday === weekday);
   const periodNumbers = isOpen ? listPeriodNumbers(bells, day.lessons, overrides) : [];
   const isExamDay = status.kind === "exam";
 

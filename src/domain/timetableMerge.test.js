@@ -60,19 +60,28 @@ describe("overrides", () => {
     });
   });
 
-  test("an elective after the class's last exam is left out", () => {
-    const status = createDayStatus({ kind: "exam" });
-    const day = createDay({ status, lessons: createLessons(["Algebra", "English"]) });
-    const plan = createPlanWithOverride(5, { electiveId: CHEMISTRY.id });
+  describe("on an exam day", () => {
+    function mergeFifthPeriod(dayFields) {
+      const status = createDayStatus({ kind: "exam" });
+      const day = createDay({ status, lessons: createLessons(["Algebra"]), ...dayFields });
+      return mergeSchoolDay(day, createPlanWithOverride(5, { electiveId: CHEMISTRY.id })).slots[4];
+    }
 
-    expect(mergeSchoolDay(day, plan).slots[4].kind).toBe("free");
-  });
+    test("an elective after the class's last period appears without times", () => {
+      expect(mergeFifthPeriod()).toMatchObject({ subject: "Chemistry", start: null, end: null });
+    });
 
-  test("an elective stays on an exam day without class lessons", () => {
-    const day = createDay({ status: createDayStatus({ kind: "exam" }), lessons: [] });
-    const plan = createPlanWithOverride(5, { electiveId: CHEMISTRY.id });
+    test("an elective has the times of the date's own bells", () => {
+      const slot = mergeFifthPeriod({ bellSource: "dayStatus" });
 
-    expect(mergeSchoolDay(day, plan).slots[4].subject).toBe("Chemistry");
+      expect(slot).toMatchObject({ subject: "Chemistry", start: "13:30" });
+    });
+
+    test("an elective has the regular times when the class has no lessons", () => {
+      const slot = mergeFifthPeriod({ lessons: [] });
+
+      expect(slot).toMatchObject({ subject: "Chemistry", start: "13:30" });
+    });
   });
 
   test("an override after the last bell appears without times", () => {

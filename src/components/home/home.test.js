@@ -10,7 +10,7 @@ import {
   setOnline,
 } from "../../../testing/render";
 import { mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
-import { createDayStatus, WEDNESDAY } from "../../../testing/schoolDayFactories";
+import { createDayStatus, createLessons, WEDNESDAY } from "../../../testing/schoolDayFactories";
 import * as dayProgress from "../../domain/dayProgress";
 import { createOverride } from "../../domain/timetablePlan";
 
@@ -151,6 +151,18 @@ describe("cancellations", () => {
 
     expect(await screen.findByText("Period 4 is cancelled")).toBeOnTheScreen();
   });
+});
+
+test("an exam day is over after the class's last period, despite a later elective", async () => {
+  const status = createDayStatus({ kind: "exam" });
+  mockSchoolDays({
+    plan: { overrides: [createOverride({ weekday: 3, period: 5 }, { subject: "Physics" })] },
+    dayFields: { [WEDNESDAY]: { status, lessons: createLessons(["Algebra"]) } },
+  });
+
+  await renderHome();
+
+  expect(await findHeading("School's over")).toBeOnTheScreen();
 });
 
 test("offers no handout upload on an exam day", async () => {

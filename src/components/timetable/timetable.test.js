@@ -6,7 +6,12 @@ import ElectivesScreen from "../../../app/student/electives";
 import { pressButton } from "../../../testing/actions";
 import { mockApi, renderScreen, SCHOOL_STUDENT, setOnline } from "../../../testing/render";
 import { listPutRequests, mockSchoolDays, WEDNESDAY_MORNING } from "../../../testing/schoolDayApi";
-import { createDayStatus, PERIODS, WEDNESDAY } from "../../../testing/schoolDayFactories";
+import {
+  createDayStatus,
+  createLessons,
+  PERIODS,
+  WEDNESDAY,
+} from "../../../testing/schoolDayFactories";
 import { SCHOOL_WEEKDAYS, shiftDate } from "../../domain/schoolCalendar";
 import { createOverride } from "../../domain/timetablePlan";
 import { i18n } from "../../i18n";
@@ -76,8 +81,8 @@ describe("the week", () => {
 });
 
 describe("the cell sheet", () => {
-  async function openWednesdayFifth(plan) {
-    mockSchoolDays({ plan });
+  async function openWednesdayFifth(plan, day) {
+    mockSchoolDays({ plan, dayFields: { [WEDNESDAY]: day } });
     mockApi.onPut().reply(204);
     const view = await renderStudentScreen(<TimetableScreen />);
     fireEvent.press(await screen.findByLabelText(/^Wednesday Period 5/));
@@ -105,6 +110,17 @@ describe("the cell sheet", () => {
 
     expect(await screen.findByLabelText(/^Wednesday Period 5, Debate/)).toBeOnTheScreen();
     expect(listPutRequests()).toEqual([]);
+  });
+
+  test("shows an edit of a period after the class's last exam", async () => {
+    const status = createDayStatus({ kind: "exam" });
+    await openWednesdayFifth({}, { status, lessons: createLessons(["Algebra"]) });
+    await setOnline(false);
+
+    fireEvent.changeText(screen.getByLabelText("Subject"), "Debate");
+    await pressButton("Save");
+
+    expect(await findButton(/^Wednesday Period 5, Debate/)).toBeOnTheScreen();
   });
 
   test("an unsent edit is described by its weekday and period", async () => {
