@@ -3,15 +3,19 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 /** Part of every key. Increment it, with a migration, when a stored shape changes. */
 const STORAGE_FORMAT_VERSION = 1;
 
+// The second message is that of Android 8 and earlier. "Could not allocate CursorWindow" must not
+// match: it means low memory, and the row is intact.
+const OVERSIZED_ROW_PATTERN = /Row too big to fit into CursorWindow|Couldn't read row 0, col 0/;
+
 /**
- * Android stores a row of any size but cannot read one that exceeds its 2 MB CursorWindow. Only a
- * cached query can grow that large, so such a row is deleted and reads as missing.
+ * Android stores a row of any size but can never read one over 2 MB, so such a row is deleted and
+ * reads as missing. It is a cached query, or a write above the API's 1 MB body limit.
  */
 async function readRow(key) {
   try {
     return await AsyncStorage.getItem(key);
   } catch (error) {
-    if (!error.message.includes("CursorWindow")) throw error;
+    if (!OVERSIZED_ROW_PATTERN.test(error.message)) throw error;
     await AsyncStorage.removeItem(key);
     return null;
   }

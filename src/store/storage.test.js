@@ -25,18 +25,24 @@ test("entries lists the other rows when one is too large for Android to read", a
   expect(await storage.entries()).toEqual([["small", 1]]);
 });
 
-test("a row that is too large for Android to read is deleted", async () => {
-  failReadsOf("large", OVERSIZED_ROW_ERROR);
+test.each([OVERSIZED_ROW_ERROR, new Error("Couldn't read row 0, col 0 from CursorWindow.")])(
+  "a row that is too large for Android to read is deleted: %s",
+  async (error) => {
+    failReadsOf("large", error);
 
-  await storage.entries();
+    await storage.entries();
 
-  expect(await AsyncStorage.getAllKeys()).toEqual(["v1/test/small"]);
-});
+    expect(await AsyncStorage.getAllKeys()).toEqual(["v1/test/small"]);
+  },
+);
 
-test("any other read error rejects and deletes nothing", async () => {
-  failReadsOf("large", new Error("Database Error"));
+test.each([
+  "Database Error",
+  "Could not allocate CursorWindow 'RKStorage' of size 2097152 due to error -12.",
+])("any other read error rejects and deletes nothing: %s", async (message) => {
+  failReadsOf("large", new Error(message));
 
-  await expect(storage.entries()).rejects.toThrow("Database Error");
+  await expect(storage.entries()).rejects.toThrow(message);
 
   expect(await AsyncStorage.getAllKeys()).toHaveLength(2);
 });
