@@ -2,40 +2,33 @@ import NetInfo from "@react-native-community/netinfo";
 
 import { API_URL } from "../config/environment";
 
-const HEALTH_URL = `${API_URL}/health`;
-const PROBE_TIMEOUT_MS = 3000;
+const listeners = new Set();
+
+// On a network that Android has not validated, NetInfo emits `isInternetReachable: false` despite
+// useNativeReachability, and emits no correction when its probe succeeds.
+async function reportProbeResponse(response) {
+  if (response.ok) listeners.forEach((listener) => listener(true));
+  return response.ok;
+}
 
 NetInfo.configure({
-  reachabilityUrl: HEALTH_URL,
+  reachabilityUrl: `${API_URL}/health`,
   reachabilityMethod: "GET",
-  reachabilityTest: async (response) => response.ok,
+  reachabilityTest: reportProbeResponse,
   useNativeReachability: false,
 });
 
-async function probeApi() {
-  try {
-    return (await fetch(HEALTH_URL, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) })).ok;
-  } catch {
-    return false;
-  }
-}
-
-async function resolveIsOnline({ isConnected, isInternetReachable }) {
-  // Both fields are null until the first probe finishes, which counts as online.
-  if (isConnected === false) return false;
-  // On a network that Android has not validated, NetInfo reports false despite
-  // useNativeReachability, and its own probe emits no correction while it keeps succeeding.
-  return isInternetReachable !== false || probeApi();
-}
-
 export const network = {
-  /** Calls `listener(isOnline)` with the current state and on every change. */
+  /** Calls `listener(isOnline)` at once, on every change and after a successful probe. */
   subscribe(listener) {
-    let latestState;
-    return NetInfo.addEventListener(async (state) => {
-      latestState = state;
-      const isOnline = await resolveIsOnline(state);
-      if (state === latestState) listener(isOnline);
-    });
+    listeners.add(listener);
+    // Both fields are null until the first probe finishes, which counts as online.
+    const removeStateListener = NetInfo.addEventListener((state) =>
+      listener(state.isConnected !== false && state.isInternetReachable !== false),
+    );
+    return function unsubscribe() {
+      listeners.delete(listener);
+      removeStateListener();
+    };
   },
 };

@@ -32,6 +32,21 @@ test("a network that Android has not validated is online when it reaches the API
   expect(listener).toHaveBeenLastCalledWith(true);
 });
 
+test("a network that Android has not validated is online after a slow probe", async () => {
+  fetch.mockImplementation(
+    (url, { signal }) =>
+      new Promise((resolve, reject) => {
+        setTimeout(resolve, 5000, { ok: true });
+        signal.addEventListener("abort", reject);
+      }),
+  );
+  await emitNativeState(UNVALIDATED_WIFI);
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
 test("a network that cannot reach the API is offline", async () => {
   fetch.mockRejectedValue(new TypeError("Network request failed"));
 
