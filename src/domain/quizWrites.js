@@ -46,9 +46,11 @@ export const REVIEW_REDUCERS = {
     items: review.items.filter((question) => question.id !== questionId),
   }),
   "quizzes.submit": (review, { reviewDate, answers }) => {
-    if (reviewDate !== review.date) return review;
+    if (!reviewDate) return review;
     const answeredIds = new Set(answers.map((answer) => answer.questionId));
     const items = review.items.filter((question) => !answeredIds.has(question.id));
+    // A set that is cached a day ahead also holds the questions that were open on that day.
+    if (reviewDate !== review.date) return { ...review, items };
     const answeredCount = review.answeredCount + review.items.length - items.length;
     return { ...review, items, answeredCount };
   },

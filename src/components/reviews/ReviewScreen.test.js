@@ -4,6 +4,7 @@ import { pressControl } from "../../../testing/actions";
 import { CHOICE_QUESTION, createAttempt, listSentBodies } from "../../../testing/quizFixtures";
 import { mockApi, renderScreen, setOnline } from "../../../testing/render";
 import { resetMemory } from "../../../testing/testApp";
+import { submitAnswers } from "../../services/quizzes.service";
 import { ReviewCard } from "./ReviewCard";
 import { ReviewScreen } from "./ReviewScreen";
 import { ReviewTile } from "./ReviewTile";
@@ -59,16 +60,38 @@ test("names the next review when nothing is due", async () => {
   expect(await screen.findByText("Your next review is on Mon, Mar 22.")).toBeOnTheScreen();
 });
 
-test("opens offline if the Study tab was shown the day before", async () => {
-  mockApi.onGet("/reviews/today").reply(({ params }) => [200, { ...REVIEW, date: params.date }]);
-  const view = await renderScreen(<ReviewCard />, { now: new Date(2027, 2, 16, 20) });
-  await screen.findByText("Today's review");
-  await act(() => jest.advanceTimersByTimeAsync(10));
-  view.unmount();
-  resetMemory();
-  mockApi.onGet("/reviews/today").networkError();
+describe("on a day without a connection", () => {
+  async function cacheReviewOnPreviousDay() {
+    mockApi.onGet("/reviews/today").reply(({ params }) => [200, { ...REVIEW, date: params.date }]);
+    await renderScreen(<ReviewCard />, { now: new Date(2027, 2, 16, 20) });
+    await screen.findByText("Today's review");
+    await act(() => jest.advanceTimersByTimeAsync(10));
+    await setOnline(false);
+  }
 
-  await renderScreen(<ReviewScreen />, { now: NOW, isOnline: false });
+  function relaunchOffline() {
+    screen.unmount();
+    resetMemory();
+    mockApi.onGet("/reviews/today").networkError();
+    return renderScreen(<ReviewScreen />, { now: NOW, isOnline: false });
+  }
 
-  expect(await screen.findByText(CHOICE_QUESTION.stem)).toBeOnTheScreen();
+  test("opens the set that the Study tab cached the day before", async () => {
+    await cacheReviewOnPreviousDay();
+
+    await relaunchOffline();
+
+    expect(await screen.findByText(CHOICE_QUESTION.stem)).toBeOnTheScreen();
+  });
+
+  test("omits the questions that were answered after the set was cached", async () => {
+    await cacheReviewOnPreviousDay();
+    const answers = [{ questionId: CHOICE_QUESTION.id, response: "Nucleus" }];
+    await act(() => submitAnswers({ reviewDate: "2027-03-16", answers }));
+
+    await relaunchOffline();
+
+    expect(await screen.findByText("Your next review is tomorrow.")).toBeOnTheScreen();
+    expect(screen.queryByText(CHOICE_QUESTION.stem)).toBeNull();
+  });
 });
