@@ -104,6 +104,19 @@ test("offers no resubmission after the deadline", async () => {
   expect(screen.queryByRole("button", { name: "Add files" })).toBeNull();
 });
 
+test("attaches the other library photos when one cannot be decoded", async () => {
+  const { photoLibrary, images } = await renderAssessment();
+  photoLibrary.pickImages.mockResolvedValue([{ name: "broken.heic" }, { name: "poster.heic" }]);
+  images.downscaleImage
+    .mockRejectedValueOnce(new Error("decode failed"))
+    .mockResolvedValue({ uri: "file:///b", name: "poster.jpeg" });
+
+  await pressButton("Add photos");
+
+  expect(await screen.findByText("poster.jpeg")).toBeOnTheScreen();
+  expect(screen.getByText(/^broken.heic is empty or damaged/)).toBeOnTheScreen();
+});
+
 test("the current list keeps what was missed in the past week", async () => {
   const pastItems = [
     { ...ASSESSMENT, id: "missed", title: "Missed essay" },

@@ -38,7 +38,11 @@ export function useSubmissionDraft(assessment) {
     const limit = MAX_SUBMISSION_FILE_COUNT - draft.files.length;
     const photos = [];
     for (const photo of await photoLibrary.pickImages({ limit })) {
-      photos.push(await images.downscaleImage(photo));
+      try {
+        photos.push(await images.downscaleImage(photo));
+      } catch {
+        showError({ code: "submission_file_damaged", details: { fileName: photo.name } });
+      }
     }
     return photos;
   }
