@@ -6,6 +6,7 @@ import { OverlayHost } from "../src/components/OverlayHost";
 import { ThemedStack } from "../src/components/ThemedStack";
 import { AdapterProvider } from "../src/device/AdapterContext";
 import { queryClient } from "../src/services/queryClient";
+import { recordRenderedView } from "./accessibility";
 import { startTestApp } from "./testApp";
 
 export { mockApi, setOnline } from "./testApp";
@@ -33,6 +34,7 @@ export async function renderRoutes(routes, { initialUrl, ...options } = {}) {
     { _layout: () => <ThemedStack />, "[...path]": () => null, ...routes },
     { initialUrl, wrapper: createWrapper(adapters) },
   );
+  recordRenderedView(view);
   await act(async () => {});
   return Object.assign(view, { adapters });
 }

@@ -2,6 +2,8 @@ import "react-native-gesture-handler/jestSetup";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { expectAccessibleControls } from "./accessibility";
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -21,3 +23,5 @@ jest.mock("react-native/Libraries/Modal/Modal", () => ({
 }));
 
 beforeEach(() => AsyncStorage.clear());
+// Hooks run in the order of registration, so this precedes the testing library's unmount.
+afterEach(expectAccessibleControls);

@@ -135,6 +135,14 @@ describe("a row that shares only its name with last year's account", () => {
     ]);
   });
 
+  test("is a checked checkbox after all are selected", async () => {
+    await openNameMatches();
+
+    fireEvent.press(screen.getByRole("checkbox", { name: /Select all 2/ }));
+
+    expect(screen.getByRole("checkbox", { name: /Ethan Choi/ })).toBeChecked();
+  });
+
   test("can be searched for and excluded after all are selected", async () => {
     await openNameMatches();
 

@@ -118,6 +118,15 @@ test("a malformed address is explained beside the field", async () => {
   expect(await screen.findByRole("alert")).toHaveTextContent(/Enter an address like/);
 });
 
+test("the sign-in button is busy and disabled until the server responds", async () => {
+  mockApi.onPost("/auth/school").reply(() => new Promise(() => {}));
+  await renderApp();
+
+  await signInByPassword();
+
+  expect(await screen.findByRole("button", { name: "Sign in", busy: true })).toBeDisabled();
+});
+
 test("staff land on Notices", async () => {
   mockApi.onPost("/auth/school").reply(200, { token: "token", user: STAFF_MEMBER });
   const view = await renderApp();

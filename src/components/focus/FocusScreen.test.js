@@ -55,6 +55,23 @@ test("acceptance 9: a 10-minute session shields the chosen app and completes at 
   expect(await screen.findByText("Completed")).toBeOnTheScreen();
 });
 
+test("the countdown is a timer that is named in whole minutes", async () => {
+  await renderFocus();
+
+  await startTenMinuteSession();
+
+  expect(await screen.findByRole("timer")).toHaveAccessibleName("10 minutes left");
+});
+
+test("a chosen app is a checked checkbox", async () => {
+  await renderFocus();
+  await pressControl("button", /Apps to lock/);
+
+  await pressControl("checkbox", "Videos");
+
+  expect(screen.getByRole("checkbox", { name: "Videos" })).toBeChecked();
+});
+
 test("Start is disabled until an app is chosen", async () => {
   await renderFocus();
 

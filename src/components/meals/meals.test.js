@@ -54,6 +54,14 @@ test("starts at the week of the date in the route", async () => {
   expect(await screen.findByText("697 kcal")).toBeOnTheScreen();
 });
 
+test("only a saved allergen is a checked checkbox", async () => {
+  mockSchoolDays({ allergenCodes: [2] });
+
+  await renderScreen(<AllergySettingsScreen />);
+
+  expect(await screen.findByRole("checkbox", { checked: true })).toHaveAccessibleName("2 Milk");
+});
+
 test("saving allergies sends the selected codes in order", async () => {
   mockSchoolDays({ allergenCodes: [9] });
   mockApi.onPut().reply(200, {});

@@ -27,3 +27,11 @@ describe.each([
     expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 });
+
+test("a link's percent-encoded subject is decoded once", async () => {
+  const initialUrl = `/student/subject?subject=${encodeURIComponent("생명과학 Ⅰ")}`;
+
+  await renderRoutes(ROUTES, { initialUrl });
+
+  expect(await screen.findByText("생명과학 Ⅰ")).toBeOnTheScreen();
+});

@@ -160,6 +160,14 @@ test("reading mode shows one section a page", async () => {
   expect(screen.getByText("Body of topic 2.")).toBeOnTheScreen();
 });
 
+test("reading mode is a switch", async () => {
+  await openReader(buildNote());
+
+  await pressControl("switch", "Reading mode");
+
+  expect(screen.getByRole("switch", { name: "Reading mode" })).toBeChecked();
+});
+
 test("reading mode enlarges the heading with the text", async () => {
   await openReader(buildNote());
 

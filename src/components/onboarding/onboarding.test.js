@@ -50,6 +50,12 @@ describe("choosing a class", () => {
     expect(await screen.findByText("Choose your department.")).toBeOnTheScreen();
   });
 
+  test("only the chosen grade is a checked radio button", async () => {
+    await selectSchool({ classes: [] });
+
+    expect(screen.getByRole("radio", { checked: true })).toHaveAccessibleName("Grade 1");
+  });
+
   test("the class is typed for a school without a timetable", async () => {
     await selectSchool({ classes: [] });
 

@@ -136,6 +136,14 @@ test("opens a preparing quiz once it is ready", async () => {
   expect(await screen.findByText("1 / 2")).toBeOnTheScreen();
 });
 
+test("a result exposes that its explanation is expanded", async () => {
+  await renderQuiz({ isCompleted: true });
+
+  await pressControl("button", /Explanation · Note p. 5/);
+
+  expect(screen.getByRole("button", { name: /Note p. 5/, expanded: true })).toBeOnTheScreen();
+});
+
 test("links an explanation to its section of the note", async () => {
   const view = await renderQuiz({ isCompleted: true });
   await pressControl("button", /Explanation · Note p. 5/);

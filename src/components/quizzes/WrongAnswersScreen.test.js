@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { pressControl } from "../../../testing/actions";
 import { CHOICE_QUESTION, createAttempt, listSentBodies } from "../../../testing/quizFixtures";
@@ -42,10 +42,10 @@ test("counts and lists an item that is marked mastered offline under Mastered", 
   await setOnline(false);
   await pressControl("button", "Mark mastered");
 
-  fireEvent.press(await screen.findByText("Mastered 1"));
+  await pressControl("radio", "Mastered 1");
 
   expect(await screen.findByText(CHOICE_QUESTION.stem)).toBeOnTheScreen();
-  expect(screen.getByText("To review 0")).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "To review 0" })).not.toBeChecked();
 });
 
 test("announces mastery after the second correct retry", async () => {
@@ -58,6 +58,14 @@ test("announces mastery after the second correct retry", async () => {
   await pressControl("button", "Check answer");
 
   expect(await screen.findByText("You'll find it under Mastered.")).toBeOnTheScreen();
+});
+
+test("the chosen subject is a checked radio button", async () => {
+  await renderNotebook();
+
+  await pressControl("radio", "Biology");
+
+  expect(screen.getByRole("radio", { name: "Biology" })).toBeChecked();
 });
 
 test("retries the current filter as a quiz", async () => {

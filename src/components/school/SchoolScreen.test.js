@@ -17,5 +17,6 @@ test.each([1, 2])("each sub-tab leads to the next at text scale %d", async (text
     fireEvent.press(screen.getByRole("radio", { name }));
 
     expect(await screen.findByText(emptyText)).toBeOnTheScreen();
+    expect(screen.getByRole("radio", { name })).toBeChecked();
   }
 });

@@ -38,6 +38,15 @@ describe("Settings", () => {
     expect(usePreferencesStore.getState()).toMatchObject({ textScale: 1.3, highContrast: true });
   });
 
+  test("a switch exposes its new state", async () => {
+    usePreferencesStore.setState({ highContrast: false });
+    await renderScreen(<AccessibilityScreen />);
+
+    fireEvent.press(screen.getByRole("switch", { name: "Higher contrast", checked: false }));
+
+    expect(screen.getByRole("switch", { name: "Higher contrast" })).toBeChecked();
+  });
+
   test("has no school day settings for staff", async () => {
     await renderScreen(<SettingsScreen />, { user: STAFF_MEMBER });
 

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import SubjectRoute from "../../../app/student/subject";
 import UploadRoute from "../../../app/student/upload";
 import ProcessingRoute from "../../../app/student/uploads/[id]";
-import { pressButton } from "../../../testing/actions";
+import { pressButton, pressControl } from "../../../testing/actions";
 import { TEST_PHOTO } from "../../../testing/createTestAdapters";
 import { buildNoteSummary } from "../../../testing/noteFactories";
 import { mockApi, renderRoutes } from "../../../testing/render";
@@ -101,6 +101,14 @@ describe("choosing pages", () => {
         files: [{ name: "small.jpg" }, { name: "small.jpg" }],
       },
     ]);
+  });
+
+  test("the camera's flashlight is a switch", async () => {
+    await renderComposer({ initialUrl: "/student/upload?source=camera" });
+
+    await pressControl("switch", "Flashlight");
+
+    expect(screen.getByRole("switch", { name: "Flashlight" })).toBeChecked();
   });
 
   test("the first upload queues nothing until the AI disclosure is accepted", async () => {
