@@ -129,6 +129,11 @@ def test_header_without_students_is_refused() -> None:
         read_roster_text("학년,반,번호,이름")
 
 
+def test_department_is_not_read_as_the_name_when_that_column_is_missing() -> None:
+    with pytest.raises(errors.EmptyRosterError):
+        read_roster_text("학년,반,번호,학과\n2,3,15,조리과")
+
+
 def test_list_over_the_row_limit_is_refused() -> None:
     with pytest.raises(errors.RosterTooLargeError):
         read_roster_text("20315 김민준\n" * (MAX_ROSTER_ROW_COUNT + 1))

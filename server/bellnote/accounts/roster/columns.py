@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Set
 
-from bellnote.accounts.errors import RepeatedRosterColumnsError
+from bellnote.accounts.errors import EmptyRosterError, RepeatedRosterColumnsError
 from bellnote.tabular.errors import TabularError
 from bellnote.tabular.records import Header, Record, create_header, normalize_label, read_records
 from bellnote.tabular.rows import Row
@@ -45,6 +45,7 @@ PROMOTION_ALIASES = (
     }
 )
 CLASS_FIELDS = {"class", "combined"}
+TEXT_FIELDS = {"department", "login_id"}
 MERGEABLE_FIELDS = ("grade", "class", "department")
 
 
@@ -56,7 +57,10 @@ def read_columns(rows: list[Row]) -> dict[RowKey, dict[str, str]] | None:
     """Return the cells by field name of each row below a header, or None without a header."""
     try:
         records = list(read_records(rows, COLUMN_ALIASES, has_name_field))
-    except TabularError:
+    except TabularError as error:
+        # Without columns, the one text in a row is read as the name.
+        if any(map(has_text_field_label, rows)):
+            raise EmptyRosterError from error
         return None
     headers = {header: resolve_header(header) for header in {record.header for record in records}}
     records = [Record(row, headers[header]) for row, header in records]
@@ -78,6 +82,10 @@ def parse_header_line(line: str) -> list[str] | None:
 
 def has_name_field(fields: Set[str]) -> bool:
     return "name" in fields
+
+
+def has_text_field_label(row: Row) -> bool:
+    return not TEXT_FIELDS.isdisjoint(create_header(row.cells, COLUMN_ALIASES).column_indexes)
 
 
 def resolve_header(header: Header) -> Header:
