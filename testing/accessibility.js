@@ -4,8 +4,8 @@ const isHidden = ({ props }) => props["aria-hidden"] || props.accessibilityEleme
 const isPressable = ({ type, props }) => type === "View" && props.accessible && props.onClick;
 const getRole = ({ props }) => props.role ?? props.accessibilityRole;
 
-// A chart is read as one image. react-native-otp-entry has no props for its digit boxes.
-const isExempt = (node) => getRole(node) === "img" || node.props.testID === "otp-input";
+// CodeField replaces these digit boxes with a text field when a screen reader is on.
+const isExempt = (node) => node.props.testID === "otp-input";
 
 function getName(node) {
   if (typeof node === "string") return node;

@@ -99,6 +99,17 @@ test("a wrong code shows the remaining tries and clears the field", async () => 
   expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
 });
 
+test("a screen reader gets one text field for the code", async () => {
+  mockApi.onPost("/auth/verify").networkError();
+  await renderApp({ isScreenReaderEnabled: true });
+  await signInByCode();
+
+  await pressButton("Sign in");
+
+  expect(screen.queryByTestId("otp-input")).not.toBeOnTheScreen();
+  expect(JSON.parse(mockApi.history.post.at(-1).data).code).toBe("123456");
+});
+
 test("an unreachable server keeps the entered code", async () => {
   mockApi.onPost("/auth/verify").networkError();
   await renderApp();

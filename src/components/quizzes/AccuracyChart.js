@@ -50,43 +50,45 @@ export function AccuracyChart({ stats, threshold }) {
           : t("standards.chartTitle")}
       </AppText>
       <View accessible role="img" aria-label={t("standards.chartLabel")} style={styles.chart}>
-        <BarChart
-          data={shownStats.map((stat, index) => ({
-            value: stat.accuracy * 100,
-            label: String(index + 1),
-            frontColor: stat.hasEnoughData ? tones[getStatTone(stat)].accent : colors.track,
-          }))}
-          width={plotWidth}
-          height={PLOT_HEIGHT}
-          maxValue={100}
-          noOfSections={5}
-          minHeight={3}
-          barWidth={barWidth}
-          barBorderTopLeftRadius={6}
-          barBorderTopRightRadius={6}
-          spacing={slotWidth - barWidth}
-          initialSpacing={6}
-          endSpacing={0}
-          yAxisLabelWidth={AXIS_LABEL_WIDTH}
-          yAxisLabelSuffix="%"
-          yAxisThickness={0}
-          yAxisTextStyle={axisText}
-          xAxisColor={colors.border}
-          xAxisLabelTextStyle={axisText}
-          rulesType="solid"
-          rulesColor={colors.surfaceMuted}
-          showReferenceLine1
-          referenceLine1Position={threshold * 100}
-          referenceLine1Config={{
-            color: tones.exam.accent,
-            thickness: 2,
-            type: "solid",
-            width: plotWidth,
-          }}
-          allowFontScaling={false}
-          disableScroll
-          disablePress
-        />
+        <View aria-hidden>
+          <BarChart
+            data={shownStats.map((stat, index) => ({
+              value: stat.accuracy * 100,
+              label: String(index + 1),
+              frontColor: stat.hasEnoughData ? tones[getStatTone(stat)].accent : colors.track,
+            }))}
+            width={plotWidth}
+            height={PLOT_HEIGHT}
+            maxValue={100}
+            noOfSections={5}
+            minHeight={3}
+            barWidth={barWidth}
+            barBorderTopLeftRadius={6}
+            barBorderTopRightRadius={6}
+            spacing={slotWidth - barWidth}
+            initialSpacing={6}
+            endSpacing={0}
+            yAxisLabelWidth={AXIS_LABEL_WIDTH}
+            yAxisLabelSuffix="%"
+            yAxisThickness={0}
+            yAxisTextStyle={axisText}
+            xAxisColor={colors.border}
+            xAxisLabelTextStyle={axisText}
+            rulesType="solid"
+            rulesColor={colors.surfaceMuted}
+            showReferenceLine1
+            referenceLine1Position={threshold * 100}
+            referenceLine1Config={{
+              color: tones.exam.accent,
+              thickness: 2,
+              type: "solid",
+              width: plotWidth,
+            }}
+            allowFontScaling={false}
+            disableScroll
+            disablePress
+          />
+        </View>
       </View>
       <Row wrap gap="md" justify="center">
         <LegendEntry color={tones.exam.accent} height={2} label={thresholdLabel} />
