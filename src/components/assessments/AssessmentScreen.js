@@ -39,7 +39,7 @@ function SubmitButton({ draft, isResubmission }) {
       tone="school"
       icon="paper-plane"
       label={t(isResubmission ? "resubmit.action" : "submit")}
-      disabled={draft.files.length === 0}
+      disabled={draft.files.length === 0 || draft.isAddingPhotos}
       isLoading={draft.isQueueing}
       onPress={submitDraft}
     />
