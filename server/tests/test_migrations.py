@@ -1,8 +1,9 @@
+import psycopg
 from alembic import command
 from sqlalchemy import create_engine, inspect
 
 from bellnote.database import Base, build_driver_url
-from bellnote.migrate import build_alembic_config
+from bellnote.migrate import build_alembic_config, upgrade_database
 
 
 def test_migrations_match_the_models(database_url: str) -> None:
@@ -14,3 +15,14 @@ def test_migrations_match_the_models(database_url: str) -> None:
     engine = create_engine(build_driver_url(database_url))
     assert set(Base.metadata.tables) <= set(inspect(engine).get_table_names())
     engine.dispose()
+
+
+def test_upgrade_leaves_no_transaction_open(database_url: str) -> None:
+    upgrade_database(database_url)
+
+    with psycopg.connect(database_url) as connection:
+        open_transactions = connection.execute(
+            "SELECT query FROM pg_stat_activity"
+            " WHERE datname = current_database() AND state = 'idle in transaction'"
+        )
+        assert open_transactions.fetchall() == []

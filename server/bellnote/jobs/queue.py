@@ -46,7 +46,10 @@ def create_broker_tables(database_url: str) -> None:
     """Celery would create them on first use, where two workers that start together collide."""
     celery_app = Celery(broker=_build_database_broker_url(database_url), set_as_current=False)
     with celery_app, celery_app.connection_for_write() as connection:
-        celery_app.amqp.default_queue(connection.default_channel).declare()
+        channel = connection.default_channel
+        celery_app.amqp.default_queue(channel).declare()
+        # Closing the channel would leave the transaction that counted the queue's messages open.
+        channel.session.close()  # type: ignore[attr-defined]
 
 
 def _build_database_broker_url(database_url: str) -> str:
