@@ -1,5 +1,6 @@
 import { API_URL } from "../support/environment";
 import { buildRosterCsv, chooseRosterFile } from "../support/rosters";
+import { stubDepartments } from "../support/departments";
 
 const LIST_PATH = "/staff/accounts";
 const ADD_PATH = "/staff/accounts/new";
@@ -82,6 +83,17 @@ const accountScreens = [
       await app.getButton("accounts:add.student").click();
       await app.getField("accounts:fields.grade").fill("9");
       await app.getButton("accounts:add.submit").click();
+    },
+  },
+  {
+    name: "add-student-department",
+    path: ADD_PATH,
+    arrange: (app) => stubDepartments(app, { grade: 2, className: "3" }),
+    async steps(app) {
+      await app.getButton("accounts:add.student").click();
+      await app.getField("accounts:fields.grade").fill("2");
+      await app.getField("accounts:fields.className").fill("3");
+      await app.getField("accounts:fields.department").scrollIntoViewIfNeeded();
     },
   },
   {

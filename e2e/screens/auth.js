@@ -11,6 +11,11 @@ export const screens = [
     },
   },
   {
+    name: "code-screen-reader",
+    arrange: (app) => app.setDevSettings({ isScreenReaderEnabled: true }),
+    steps: requestEmailCode,
+  },
+  {
     name: "school-refused",
     async steps(app) {
       await app.stubApi("/auth/school", { code: "invalid_credentials" }, 400);

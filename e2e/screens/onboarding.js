@@ -1,11 +1,7 @@
 import { addYears } from "date-fns/addYears";
 
+import { stubDepartments } from "../support/departments";
 import { CLASS_STUDENT, NEW_STUDENT } from "../support/schoolDaySteps";
-
-const DEPARTMENTS = {
-  ko: ["호텔조리과", "스마트전기전자과"],
-  en: ["Culinary Arts", "Electronics"],
-};
 
 function searchSchool(app, text) {
   return app.getField("onboarding:school.searchLabel").fill(text);
@@ -34,14 +30,7 @@ export const screens = [
     name: "class-with-departments",
     login: CLASS_STUDENT,
     path: "/onboarding/class",
-    arrange(app) {
-      const items = DEPARTMENTS[app.language].map((department) => ({
-        grade: app.user.grade,
-        className: app.user.className,
-        department,
-      }));
-      return app.stubApi("/schools/*/classes", { items, gradeCount: 3 });
-    },
+    arrange: (app) => stubDepartments(app, app.user),
     async steps(app) {
       await app.getField("onboarding:class.departmentLabel").waitFor();
       await app.getButton("common:next").click();

@@ -93,5 +93,14 @@ export const screens = [
   },
   { name: "notebook-empty", login: { kind: "personal" }, path: "/student/wrong-answers" },
   { name: "weak-standards", login: "personal", path: "/student/weak-standards" },
+  {
+    name: "weak-standards-two",
+    login: "personal",
+    async arrange(app) {
+      const { items } = await app.api.get("/standard-stats");
+      await app.stubApi("/standard-stats*", { items: items.slice(0, 2), nextCursor: null });
+    },
+    path: "/student/weak-standards",
+  },
   { name: "weak-standards-empty", login: { kind: "personal" }, path: "/student/weak-standards" },
 ];

@@ -56,6 +56,7 @@ const studentScreens = [
     steps: (app) => app.getText("notices:unavailable").waitFor(),
   },
   { name: "assessments", path: "/student/school?section=assessments" },
+  { name: "assessments-missed", login: NEW_STUDENT, path: "/student/school?section=assessments" },
   { name: "assessment", path: OPEN_ASSESSMENT_PATH },
   {
     name: "assessment-draft",
