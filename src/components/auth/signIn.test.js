@@ -99,14 +99,21 @@ test("a wrong code shows the remaining tries and clears the field", async () => 
   expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
 });
 
-test("a screen reader gets one text field for the code", async () => {
+test("a screen reader gets no digit boxes", async () => {
+  await renderApp({ isScreenReaderEnabled: true });
+
+  await signInByCode();
+
+  expect(screen.queryByTestId("otp-input")).not.toBeOnTheScreen();
+});
+
+test("the code typed with a screen reader is sent", async () => {
   mockApi.onPost("/auth/verify").networkError();
   await renderApp({ isScreenReaderEnabled: true });
   await signInByCode();
 
   await pressButton("Sign in");
 
-  expect(screen.queryByTestId("otp-input")).not.toBeOnTheScreen();
   expect(JSON.parse(mockApi.history.post.at(-1).data).code).toBe("123456");
 });
 
